@@ -1,0 +1,17 @@
+import type { Unsubscribe } from '../audio/AudioEngine';
+
+export interface Emitter<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit: (value) => listeners.forEach((listener) => listener(value)),
+  };
+}
