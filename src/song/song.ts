@@ -1,0 +1,127 @@
+import type { Chord } from '../music/chord';
+import type { Key, Mode } from '../music/key';
+import type { NoteEvent } from '../music/noteEvent';
+import type { TimeSignature } from '../music/timeSignature';
+
+export const SECTION_TYPES = ['intro', 'verse', 'chorus', 'fill', 'ending'] as const;
+
+export type SectionType = (typeof SECTION_TYPES)[number];
+
+export type CreateId = () => string;
+
+export interface ChordSlot {
+  /** Zero-based, below the meter's `chordBeatCount`. */
+  beat: number;
+  /** `null` is N.C. */
+  chord: Chord | null;
+}
+
+export interface Bar {
+  id: string;
+  /** Ordered by beat. Until the first slot, the previous bar's chord continues. */
+  chords: ChordSlot[];
+}
+
+export interface Section {
+  id: string;
+  type: SectionType;
+  label: string | null;
+  repeatCount: number;
+  barIds: string[];
+}
+
+export interface MixLevels {
+  /** 0–127, as are `reverb` and `chorus`. */
+  volume: number;
+  /** −64…63. */
+  pan: number;
+  reverb: number;
+  chorus: number;
+}
+
+export interface TrackSettings extends MixLevels {
+  /** A General MIDI program, or a drum kit's program on a drum track. */
+  instrument: number;
+}
+
+export interface RecordedTrack extends TrackSettings {
+  id: string;
+  /** The name that the user gave the track. */
+  part: string;
+  isDrumKit: boolean;
+}
+
+/**
+ * A note anchored to a bar. `tick` is the offset in that bar, negative for a note played up to a
+ * sixteenth early. On a pitched track, `pitch` sounds `Song.pitchOffset` semitones higher.
+ */
+export interface RecordedNote extends NoteEvent {
+  id: string;
+  /** Zero-based repeat of the section in which the note plays. */
+  repeatIndex: number;
+}
+
+export type NotesByBarId = Record<string, RecordedNote[]>;
+
+/** Immutable: an edit makes a new song that shares every unchanged record. */
+export interface Song {
+  id: string;
+  title: string;
+  styleId: string;
+  /** Pitch class of the tonic. */
+  key: number;
+  /** Letter of the tonic, which tells F♯ from G♭. */
+  keyLetter: number;
+  mode: Mode;
+  /** Counted beats per minute. */
+  tempo: number;
+  timeSig: TimeSignature;
+  isDemo: boolean;
+  createdAt: string;
+  updatedAt: string;
+  /** Semitones added to the stored pitches of every pitched recorded track. */
+  pitchOffset: number;
+  sectionOrder: string[];
+  sections: Record<string, Section>;
+  bars: Record<string, Bar>;
+  /** What the user changed on the style's parts, by part name, kept across style switches. */
+  partSettings: Record<string, Partial<TrackSettings>>;
+  trackOrder: string[];
+  tracks: Record<string, RecordedTrack>;
+  /** By recorded track id. Bars without notes have no entry. */
+  notes: Record<string, NotesByBarId>;
+  /** Mute and solo stand apart from the tracks, because undo never touches them. */
+  mutedTrackIds: string[];
+  soloedTrackIds: string[];
+}
+
+export function getSongKey(song: Pick<Song, 'key' | 'keyLetter' | 'mode'>): Key {
+  return { pitchClass: song.key, letter: song.keyLetter, mode: song.mode };
+}
+
+/** Returns `records[id]`. A missing record is a broken invariant, so it throws. */
+export function getRecord<Value>(records: Record<string, Value>, id: string): Value {
+  const record = records[id];
+  if (record === undefined) throw new RangeError(`no record has id "${id}"`);
+  return record;
+}
+
+export function listSections(song: Song): Section[] {
+  return song.sectionOrder.map((sectionId) => getRecord(song.sections, sectionId));
+}
+
+export function hasChords(song: Song): boolean {
+  return Object.values(song.bars).some((bar) => bar.chords.length > 0);
+}
+
+export const SECTION_TYPE_NAMES: Record<SectionType, string> = {
+  intro: 'Intro',
+  verse: 'Verse',
+  chorus: 'Chorus',
+  fill: 'Fill',
+  ending: 'Ending',
+};
+
+export function getSectionName(section: Pick<Section, 'type' | 'label'>): string {
+  return section.label ?? SECTION_TYPE_NAMES[section.type];
+}
