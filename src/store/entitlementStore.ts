@@ -111,11 +111,7 @@ export function createEntitlementStore({
       async loadProducts() {
         set({ catalog: { status: 'loading' }, checkoutResult: null });
         try {
-          const products = await billing.getProducts();
-          set({
-            catalog:
-              products.length > 0 ? { status: 'ready', products } : { status: 'unavailable' },
-          });
+          set({ catalog: { status: 'ready', products: await billing.getProducts() } });
         } catch (error) {
           const isOffline = getBillingFailure(error) === 'offline';
           set({ catalog: { status: isOffline ? 'offline' : 'unavailable' } });

@@ -13,7 +13,7 @@ export interface Entitlement {
 
 export interface TrialPeriod {
   count: number;
-  unit: 'day' | 'week' | 'month' | 'year';
+  unit: 'day' | 'month' | 'year';
 }
 
 export interface Product {
@@ -34,8 +34,11 @@ export interface Storefront {
 export type BillingFailure = 'cancelled' | 'pending' | 'offline' | 'refused';
 
 export class BillingError extends Error {
-  constructor(readonly failure: BillingFailure) {
-    super(`Store request did not complete: failure=${failure}`);
+  constructor(
+    readonly failure: BillingFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`Store request did not complete: failure=${failure}`, options);
   }
 }
 

@@ -1,4 +1,3 @@
-import type { Unsubscribe } from '../../audio/AudioEngine';
 import type { PlanKind, Storefront, TrialPeriod } from './Billing';
 
 /** The product identifiers in App Store Connect and the Play Console. */
@@ -19,7 +18,8 @@ export interface StorePurchase {
   /** The StoreKit transaction id or the Google Play purchase token. */
   purchaseId: string;
   productId: string;
-  state: 'purchased' | 'pending' | 'suspended';
+  /** `ended` is an expired or refunded transaction that still has to be acknowledged. */
+  state: 'purchased' | 'pending' | 'ended';
   isAcknowledged: boolean;
   isTrial: boolean;
   expiresAtMs: number | null;
@@ -31,10 +31,10 @@ export interface StoreClient {
   queryProducts(): Promise<StoreProduct[]>;
   /** Shows the store's purchase sheet, and resolves when the user has paid. */
   launchPurchase(product: StoreProduct): Promise<void>;
-  /** The purchases that are neither expired nor refunded. The store may answer from its cache. */
+  /** The store may answer from its cache on the device. */
   queryPurchases(): Promise<StorePurchase[]>;
   acknowledgePurchase(purchaseId: string): Promise<void>;
-  /** Refreshes the store's cache. The App Store shows a sign-in sheet for this. */
-  syncPurchases(): Promise<void>;
-  onPurchasesChanged(listener: () => void): Unsubscribe;
+  /** Refreshes the App Store's cache, after a sign-in sheet. Google Play has no such call. */
+  syncPurchases?(): Promise<void>;
+  onPurchasesChanged(listener: () => void): void;
 }

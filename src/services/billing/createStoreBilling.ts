@@ -1,7 +1,12 @@
 import { createEmitter } from '../createEmitter';
 import { BillingError, type Billing, type Entitlement, type PlanKind } from './Billing';
 import { deriveEntitlement } from './deriveEntitlement';
-import { PRODUCT_IDS, type StoreClient, type StorePurchase } from './StoreClient';
+import {
+  PRODUCT_IDS,
+  type StoreClient,
+  type StoreProduct,
+  type StorePurchase,
+} from './StoreClient';
 
 export const STORE_TIMEOUT_MS = 15_000;
 
@@ -21,10 +26,17 @@ export function createStoreBilling(client: StoreClient, clock: { now(): number }
   let queryCount = 0;
   let newestAnswer: { queryNumber: number; entitlement: Entitlement } | null = null;
 
+  /** A store that lists no product has not answered for this app. */
+  async function queryProducts(): Promise<StoreProduct[]> {
+    const products = await client.queryProducts();
+    if (products.length === 0) throw new BillingError('refused');
+    return products;
+  }
+
   /** Google Play refunds a purchase that stays unacknowledged for three days. */
   function acknowledgePurchases(purchases: StorePurchase[]): void {
     const requests = purchases
-      .filter((purchase) => purchase.state === 'purchased' && !purchase.isAcknowledged)
+      .filter((purchase) => purchase.state !== 'pending' && !purchase.isAcknowledged)
       .map((purchase) => client.acknowledgePurchase(purchase.purchaseId));
     // The next reconciliation retries a failed acknowledgement.
     void Promise.allSettled(requests);
@@ -36,7 +48,7 @@ export function createStoreBilling(client: StoreClient, clock: { now(): number }
     const purchases = await client.queryPurchases();
     const entitlement = deriveEntitlement(purchases, clock.now());
     // An offline device's cache lacks the latest renewal, so "free" needs a network round trip.
-    if (entitlement.tier === 'free') await client.queryProducts();
+    if (entitlement.tier === 'free') await queryProducts();
 
     // A slow answer to an earlier query must not undo a later purchase.
     if (newestAnswer && newestAnswer.queryNumber > queryNumber) return newestAnswer.entitlement;
@@ -55,7 +67,7 @@ export function createStoreBilling(client: StoreClient, clock: { now(): number }
     currentEntitlement: () => applyTimeout(reconcilePurchases()),
 
     async getProducts() {
-      const products = await applyTimeout(client.queryProducts());
+      const products = await applyTimeout(queryProducts());
       return PLAN_KINDS.flatMap((kind) =>
         products
           .filter((product) => product.productId === PRODUCT_IDS[kind])
@@ -69,7 +81,7 @@ export function createStoreBilling(client: StoreClient, clock: { now(): number }
     },
 
     async purchase(productId) {
-      const products = await applyTimeout(client.queryProducts());
+      const products = await applyTimeout(queryProducts());
       const product = products.find((candidate) => candidate.productId === productId);
       if (!product) throw new BillingError('refused');
       // The time that the user spends in the store's sheet is not limited.
@@ -79,8 +91,8 @@ export function createStoreBilling(client: StoreClient, clock: { now(): number }
 
     async restore() {
       // Offline, StoreKit reports a sync as cancelled, so connectivity is tested first.
-      await applyTimeout(client.queryProducts());
-      await client.syncPurchases();
+      await applyTimeout(queryProducts());
+      await client.syncPurchases?.();
       return applyTimeout(reconcilePurchases());
     },
   };
