@@ -1,0 +1,83 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
+import { Button, type ButtonProps } from './Button';
+import { useOverlayRegistration } from './overlays';
+import { Text } from './Text';
+
+export interface DialogProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  /** The buttons under the content, the main one last. */
+  actions: ButtonProps[];
+  /** Called by Android's back button and by a tap outside. */
+  onClose: () => void;
+  /** Ignores a tap outside, so that typed text is not lost by accident. */
+  hasUnsavedInput?: boolean;
+  children?: ReactNode;
+}
+
+/** A centred dialog. It is hidden while another screen covers the one that opened it. */
+export function Dialog({ isOpen, ...props }: DialogProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenDialog {...props} /> : null;
+}
+
+function OpenDialog({
+  title,
+  message,
+  actions,
+  onClose,
+  hasUnsavedInput = false,
+  children,
+}: Omit<DialogProps, 'isOpen'>): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  useOverlayRegistration(true);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* A modal has its own view hierarchy, so the theme's variables are set again. */}
+      <ThemeProvider themeId={theme.id}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View
+            className="flex-1 items-center justify-center bg-scrim/60 px-4"
+            style={{ paddingTop: insets.top + 12, paddingBottom: insets.bottom + 12 }}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              className="absolute inset-0"
+              onPress={hasUnsavedInput ? undefined : onClose}
+            />
+            <View className="max-h-full w-full max-w-[420px] rounded-sheet border border-outline bg-surface">
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+                <Text variant="heading" role="heading">
+                  {title}
+                </Text>
+                {message && <Text color="textSecondary">{message}</Text>}
+                {children}
+              </ScrollView>
+              <View className="flex-row flex-wrap gap-2 px-5 pb-5">
+                {actions.map((action) => (
+                  <Button key={action.label} className="min-w-[120px] grow" {...action} />
+                ))}
+              </View>
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </ThemeProvider>
+    </Modal>
+  );
+}

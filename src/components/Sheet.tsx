@@ -1,0 +1,176 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '../hooks/useAndroidBack';
+import { PaneContext, usePane } from '../hooks/usePane';
+import { useTheme } from '../theme/ThemeProvider';
+import { IconButton } from './IconButton';
+import { useOverlayRegistration } from './overlays';
+import { Text } from './Text';
+
+const HANDLE_HEIGHT = 20;
+const ANIMATION_CONFIG = { duration: 220 };
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called by the close button, a drag down, a tap outside and Android's back button. */
+  onClose: () => void;
+  /** Draws a title row with a close button. */
+  title?: string;
+  /** When false, there is no backdrop and the screen above the sheet stays usable. */
+  isModal?: boolean;
+  /** Fixes the height, as a fraction of the window, for a child that is a bottom-sheet list. */
+  heightFraction?: number;
+  maxWidth?: number;
+  /** Replaces the padding and gap around children that set the sheet's height. */
+  contentClassName?: string;
+  /** Reports the height of a sheet without `heightFraction`, in points. */
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet over the pane that opens it, as tall as its children. It is hidden while another
+ * screen covers that one. The children render at the app's root, outside the screen's own contexts.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactElement | null {
+  const isScreenFocused = useIsFocused();
+  return isOpen && isScreenFocused ? <OpenSheet {...props} /> : null;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+      <View className="h-1 w-10 rounded-full bg-outlineStrong" />
+    </View>
+  );
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  isModal = true,
+  heightFraction,
+  maxWidth = 560,
+  contentClassName = 'gap-3 px-4 pb-4',
+  onHeightChange,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const pane = usePane();
+  const windowWidth = useWindowDimensions().width;
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  useAndroidBack(true, onClose);
+  useOverlayRegistration(isModal);
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    isMountedRef.current = true;
+    modal?.present();
+    return () => {
+      isMountedRef.current = false;
+      modal?.dismiss();
+    };
+  }, []);
+
+  const safeWidth = pane.width - insets.left - insets.right;
+  const width = Math.min(maxWidth, safeWidth);
+  const left = pane.left + insets.left + (safeWidth - width) / 2;
+  const bounds = useMemo(() => ({ left, width }), [left, width]);
+  const snapPoints = useMemo(
+    () => (heightFraction ? [`${heightFraction * 100}%`] : undefined),
+    [heightFraction],
+  );
+  const titleRow = title && (
+    <View className="flex-row items-center pb-1 pl-4 pr-1">
+      <Text variant="heading" role="heading" numberOfLines={2} className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon="close" color="textSecondary" accessibilityLabel="Close" onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title ?? null}
+      stackBehavior="push"
+      snapPoints={snapPoints}
+      enableDynamicSizing={!heightFraction}
+      // Sliders and keys inside the sheet keep their own drags; the handle moves the sheet.
+      enableContentPanningGesture={false}
+      enableOverDrag={false}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      topInset={insets.top + 8}
+      backdropComponent={isModal ? Backdrop : undefined}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={{
+        marginLeft: left,
+        marginRight: windowWidth - left - width,
+        backgroundColor: colors.surface,
+        borderTopLeftRadius: 22,
+        borderTopRightRadius: 22,
+        boxShadow: `0 0 0 1px ${colors.outline}`,
+      }}
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <PaneContext value={bounds}>
+        <IsInSheetContext value>
+          {heightFraction ? (
+            <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
+              {titleRow}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                style={{ paddingBottom: insets.bottom }}
+                onLayout={(event) =>
+                  onHeightChange?.(event.nativeEvent.layout.height + HANDLE_HEIGHT)
+                }
+              >
+                {titleRow}
+                <View className={contentClassName}>{children}</View>
+              </View>
+            </BottomSheetScrollView>
+          )}
+        </IsInSheetContext>
+      </PaneContext>
+    </BottomSheetModal>
+  );
+}
