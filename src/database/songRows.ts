@@ -1,0 +1,160 @@
+import { getRecord, listSections, type NotesByBarId, type Song } from '../song/song';
+import type { SongDocument, UndoEntry } from '../song/undoRing';
+import type { SongSummary } from './SongStore';
+import type { SqlDatabase } from './SqlDatabase';
+
+/*
+ * A song is one row of `songs`, plus one row of `song_records` for each section, bar, track and
+ * bar of a track's notes. SQLite's JSON functions split and join the records, so that a
+ * collection crosses the native boundary as one string.
+ */
+
+type Collection = Record<string, unknown>;
+
+const SUMMARY_COLUMNS =
+  'id, title, style_id AS styleId, tempo, time_sig AS timeSig, created_at AS createdAt, updated_at AS updatedAt';
+
+function getNotesCollectionName(trackId: string): string {
+  return `notes/${trackId}`;
+}
+
+function getCollections(song: Song): Record<string, Collection> {
+  const collections: Record<string, Collection> = {
+    sections: song.sections,
+    bars: song.bars,
+    tracks: song.tracks,
+  };
+  for (const [trackId, notes] of Object.entries(song.notes)) {
+    collections[getNotesCollectionName(trackId)] = notes;
+  }
+  return collections;
+}
+
+async function writeCollection(
+  database: SqlDatabase,
+  songId: string,
+  name: string,
+  records: Collection = {},
+  savedRecords: Collection = {},
+): Promise<void> {
+  if (records === savedRecords) return;
+  const removedIds = Object.keys(savedRecords).filter((id) => records[id] === undefined);
+  const changedIds = Object.keys(records).filter((id) => records[id] !== savedRecords[id]);
+  if (removedIds.length > 0) {
+    await database.runAsync(
+      'DELETE FROM song_records WHERE song_id = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))',
+      [songId, name, JSON.stringify(removedIds)],
+    );
+  }
+  if (changedIds.length > 0) {
+    const changedRecords: Collection = {};
+    for (const id of changedIds) changedRecords[id] = records[id];
+    await database.runAsync(
+      'INSERT OR REPLACE INTO song_records SELECT ?, ?, key, value FROM json_each(?)',
+      [songId, name, JSON.stringify(changedRecords)],
+    );
+  }
+}
+
+async function writeUndoEntries(
+  database: SqlDatabase,
+  songId: string,
+  entries: readonly UndoEntry[],
+  savedEntries: readonly UndoEntry[],
+): Promise<void> {
+  if (entries === savedEntries) return;
+  await database.runAsync(
+    'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT BETWEEN ? AND ?',
+    [songId, entries[0]?.seq ?? 0, entries[entries.length - 1]?.seq ?? 0],
+  );
+  for (const { seq, patch, inversePatch } of entries.filter(
+    (entry) => !savedEntries.includes(entry),
+  )) {
+    await database.runAsync('INSERT OR REPLACE INTO undo_entries VALUES (?, ?, ?, ?)', [
+      songId,
+      seq,
+      patch,
+      inversePatch,
+    ]);
+  }
+}
+
+/** Writes the records that differ by identity from `savedDocument`. Call it in a transaction. */
+export async function writeSongRows(
+  database: SqlDatabase,
+  { song, undoEntries, undoCount }: SongDocument,
+  savedDocument: SongDocument | null,
+): Promise<void> {
+  const {
+    id,
+    title,
+    styleId,
+    tempo,
+    timeSig,
+    createdAt,
+    updatedAt,
+    sections,
+    bars,
+    tracks,
+    notes,
+    ...details
+  } = song;
+  await database.runAsync(
+    savedDocument
+      ? 'UPDATE songs SET title = ?, style_id = ?, tempo = ?, time_sig = ?, created_at = ?, updated_at = ?, undo_count = ?, details = ? WHERE id = ?'
+      : 'INSERT INTO songs (title, style_id, tempo, time_sig, created_at, updated_at, undo_count, details, id) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    [title, styleId, tempo, timeSig, createdAt, updatedAt, undoCount, JSON.stringify(details), id],
+  );
+  const collections = getCollections(song);
+  const savedCollections = savedDocument ? getCollections(savedDocument.song) : {};
+  for (const name of Object.keys({ ...savedCollections, ...collections })) {
+    await writeCollection(database, id, name, collections[name], savedCollections[name]);
+  }
+  await writeUndoEntries(database, id, undoEntries, savedDocument?.undoEntries ?? []);
+}
+
+export function readSongSummaries(database: SqlDatabase): Promise<SongSummary[]> {
+  return database.getAllAsync(`SELECT ${SUMMARY_COLUMNS} FROM songs ORDER BY rowid`, []);
+}
+
+/** Throws if a record that the song refers to is missing. */
+function assertComplete(song: Song): void {
+  for (const { barIds } of listSections(song))
+    barIds.forEach((barId) => getRecord(song.bars, barId));
+  song.trackOrder.forEach((trackId) => getRecord(song.tracks, trackId));
+}
+
+export async function readSongRows(database: SqlDatabase, songId: string): Promise<SongDocument> {
+  const [row] = await database.getAllAsync<SongSummary & { undoCount: number; details: string }>(
+    `SELECT ${SUMMARY_COLUMNS}, undo_count AS undoCount, details FROM songs WHERE id = ?`,
+    [songId],
+  );
+  if (!row) throw new Error(`no song has songId "${songId}"`);
+  const collectionRows = await database.getAllAsync<{ collection: string; records: string }>(
+    'SELECT collection, json_group_object(id, json(value)) AS records FROM song_records WHERE song_id = ? GROUP BY collection',
+    [songId],
+  );
+  const undoEntries = await database.getAllAsync<UndoEntry>(
+    'SELECT seq, patch, inverse_patch AS inversePatch FROM undo_entries WHERE song_id = ? ORDER BY seq',
+    [songId],
+  );
+
+  const parseCollection = <Records>(name: string): Records =>
+    JSON.parse(
+      collectionRows.find(({ collection }) => collection === name)?.records ?? '{}',
+    ) as Records;
+  const { undoCount, details, ...summary } = row;
+  const song: Song = {
+    ...(JSON.parse(details) as Song),
+    ...summary,
+    sections: parseCollection('sections'),
+    bars: parseCollection('bars'),
+    tracks: parseCollection('tracks'),
+    notes: {},
+  };
+  assertComplete(song);
+  for (const trackId of song.trackOrder) {
+    song.notes[trackId] = parseCollection<NotesByBarId>(getNotesCollectionName(trackId));
+  }
+  return { song, undoEntries, undoCount };
+}

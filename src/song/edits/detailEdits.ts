@@ -1,0 +1,72 @@
+import { rebaseChord } from '../../music/chord';
+import { transposeKey, type Key } from '../../music/key';
+import type { TimeSignature } from '../../music/timeSignature';
+import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../limits';
+import { getSongKey, hasChords, type Song } from '../song';
+import type { StyleSummary } from '../style';
+import { refuseEdit, requireName, type SongEdit } from './songEdit';
+import { setTimeSignature } from './timeSignatureEdits';
+
+export interface SongDetails {
+  title?: string;
+  /** Corrects the key: no chord and no recorded pitch changes. */
+  key?: Key;
+  tempo?: number;
+  timeSig?: TimeSignature;
+}
+
+function writeKey(draft: Song, key: Key): void {
+  draft.key = key.pitchClass;
+  draft.keyLetter = key.letter;
+  draft.mode = key.mode;
+}
+
+function correctKey(draft: Song, song: Song, key: Key): void {
+  const oldKey = getSongKey(song);
+  writeKey(draft, key);
+  if (key.pitchClass === oldKey.pitchClass && key.letter === oldKey.letter) return;
+  for (const bar of Object.values(draft.bars)) {
+    if (bar.chords.length === 0) continue;
+    bar.chords = bar.chords.map(({ beat, chord }) => ({
+      beat,
+      chord: chord && rebaseChord(chord, oldKey, key),
+    }));
+  }
+}
+
+export function setTempo(tempo: number): SongEdit {
+  return (draft) => {
+    if (!(tempo >= MIN_TEMPO && tempo <= MAX_TEMPO)) {
+      refuseEdit(`The tempo must be from ${MIN_TEMPO} to ${MAX_TEMPO}.`);
+    }
+    draft.tempo = Math.round(tempo);
+  };
+}
+
+/** Changes any of the details as one edit. */
+export function updateDetails({ title, key, tempo, timeSig }: SongDetails): SongEdit {
+  return (draft, song) => {
+    if (title !== undefined) draft.title = requireName(title, MAX_TITLE_LENGTH, 'title');
+    if (tempo !== undefined) setTempo(tempo)(draft, song);
+    if (timeSig) setTimeSignature(timeSig)(draft, song);
+    if (key) correctKey(draft, song, key);
+  };
+}
+
+/** Moves the key, and with it every chord and every pitched recording. */
+export function transposeSong(semitones: number): SongEdit {
+  return (draft, song) => {
+    writeKey(draft, transposeKey(getSongKey(song), semitones));
+    draft.pitchOffset = song.pitchOffset + semitones;
+  };
+}
+
+/** A song with no chords and no notes yet also takes the style's tempo and time signature. */
+export function setStyle(style: StyleSummary): SongEdit {
+  return (draft, song) => {
+    draft.styleId = style.id;
+    const hasNotes = Object.values(song.notes).some((notes) => Object.keys(notes).length > 0);
+    if (hasChords(song) || hasNotes) return;
+    updateDetails({ tempo: style.tempo, timeSig: style.timeSig })(draft, song);
+  };
+}

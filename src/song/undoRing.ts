@@ -1,0 +1,102 @@
+import type { Patch } from 'immer';
+import { applyPatches, type EditResult } from './applyEdit';
+import type { Song } from './song';
+
+export const UNDO_RING_SIZE = 50;
+
+/** Patches stay JSON text until they are used, so that opening a song parses none of them. */
+export interface UndoEntry {
+  seq: number;
+  patch: string;
+  inversePatch: string;
+}
+
+/** A song with its undo ring. Entries from `undoCount` on have been undone and can be redone. */
+export interface SongDocument {
+  song: Song;
+  undoEntries: UndoEntry[];
+  undoCount: number;
+}
+
+export function createDocument(song: Song): SongDocument {
+  return { song, undoEntries: [], undoCount: 0 };
+}
+
+function parsePatches(text: string): Patch[] {
+  return JSON.parse(text) as Patch[];
+}
+
+function replacesSamePaths(first: readonly Patch[], second: readonly Patch[]): boolean {
+  const describe = ({ op, path }: Patch): string => `${op} ${path.join('/')}`;
+  return (
+    second.every((patch) => patch.op === 'replace') &&
+    first.map(describe).join() === second.map(describe).join()
+  );
+}
+
+function mergeEntry(entry: UndoEntry, { patches, inversePatches }: EditResult): UndoEntry {
+  const earlierPatches = parsePatches(entry.patch);
+  // A fader sends many values for one path. Only the last is kept, so the entry does not grow.
+  if (replacesSamePaths(earlierPatches.slice(-patches.length), patches)) {
+    return {
+      ...entry,
+      patch: JSON.stringify([...earlierPatches.slice(0, -patches.length), ...patches]),
+    };
+  }
+  return {
+    seq: entry.seq,
+    patch: JSON.stringify([...earlierPatches, ...patches]),
+    inversePatch: JSON.stringify([...inversePatches, ...parsePatches(entry.inversePatch)]),
+  };
+}
+
+/**
+ * Adds an edit to the ring and clears redo. With `shouldMerge`, it joins the last entry instead.
+ * An edit that changes nothing returns `document` itself.
+ */
+export function recordEdit(
+  document: SongDocument,
+  result: EditResult,
+  timestamp: string,
+  shouldMerge = false,
+): SongDocument {
+  const patch = JSON.stringify(result.patches);
+  const inversePatch = JSON.stringify(result.inversePatches);
+  if (patch === inversePatch) return document;
+
+  const keptEntries = document.undoEntries.slice(0, document.undoCount);
+  const lastEntry = keptEntries[keptEntries.length - 1];
+  const undoEntries =
+    lastEntry && shouldMerge
+      ? [...keptEntries.slice(0, -1), mergeEntry(lastEntry, result)]
+      : [...keptEntries, { seq: (lastEntry?.seq ?? 0) + 1, patch, inversePatch }].slice(
+          -UNDO_RING_SIZE,
+        );
+  return {
+    song: { ...result.song, updatedAt: timestamp },
+    undoEntries,
+    undoCount: undoEntries.length,
+  };
+}
+
+function replayPatch(
+  document: SongDocument,
+  patch: string,
+  undoCount: number,
+  timestamp: string,
+): SongDocument {
+  const song = { ...applyPatches(document.song, parsePatches(patch)), updatedAt: timestamp };
+  return { song, undoEntries: document.undoEntries, undoCount };
+}
+
+export function undoEdit(document: SongDocument, timestamp: string): SongDocument {
+  const entry = document.undoEntries[document.undoCount - 1];
+  return entry
+    ? replayPatch(document, entry.inversePatch, document.undoCount - 1, timestamp)
+    : document;
+}
+
+export function redoEdit(document: SongDocument, timestamp: string): SongDocument {
+  const entry = document.undoEntries[document.undoCount];
+  return entry ? replayPatch(document, entry.patch, document.undoCount + 1, timestamp) : document;
+}

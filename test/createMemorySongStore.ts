@@ -1,0 +1,52 @@
+import { summarizeSong, type SongStore } from '../src/database/SongStore';
+import { DEFAULT_SETTINGS } from '../src/song/settings';
+
+export interface MemorySongStore extends SongStore {
+  /** While true, every write rejects, as on full storage. */
+  isFull: boolean;
+  saveSongCount: number;
+}
+
+const clone = (value) => JSON.parse(JSON.stringify(value));
+
+export function createMemorySongStore(): MemorySongStore {
+  const documents = new Map();
+  const styles = new Map();
+  let bindings = [];
+  let settings = DEFAULT_SETTINGS;
+
+  async function write(change) {
+    if (store.isFull) throw new Error('database or disk is full');
+    change();
+  }
+
+  const store: MemorySongStore = {
+    isFull: false,
+    saveSongCount: 0,
+    listSongs: async () => [...documents.values()].map(({ song }) => summarizeSong(song)),
+    async loadSong(songId) {
+      if (!documents.has(songId)) throw new Error(`no song has songId "${songId}"`);
+      return clone(documents.get(songId));
+    },
+    saveSong: (document) =>
+      write(() => {
+        documents.set(document.song.id, clone(document));
+        store.saveSongCount += 1;
+      }),
+    deleteSong: (songId) => write(() => documents.delete(songId)),
+    listStyles: async () => clone([...styles.values()]),
+    saveStyle: (style) => write(() => styles.set(style.id, clone(style))),
+    deleteStyle: (styleId, replacementStyleId) =>
+      write(() => {
+        styles.delete(styleId);
+        for (const { song } of documents.values()) {
+          if (song.styleId === styleId) song.styleId = replacementStyleId;
+        }
+      }),
+    listBindings: async () => clone(bindings),
+    saveBindings: (newBindings) => write(() => (bindings = clone(newBindings))),
+    loadSettings: async () => clone(settings),
+    saveSettings: (newSettings) => write(() => (settings = clone(newSettings))),
+  };
+  return store;
+}
