@@ -1,0 +1,46 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { SongEdit } from '../song/edits/songEdit';
+import type { Song } from '../song/song';
+
+export interface EditOptions {
+  /** Consecutive edits with one key make one undo step and, when they come quickly, one save. */
+  mergeKey?: string;
+  /** The longest pause between edits that merge; one second by default. */
+  mergeWindowMs?: number;
+  /** Set by note editing, where deleting notes is the intent and needs no notice. */
+  isNoteEdit?: boolean;
+}
+
+/** The song that the song screens show and the transport plays. */
+export interface OpenSongState {
+  status: 'closed' | 'loading' | 'open' | 'error';
+  song: Song | null;
+  /** The id of the open song, or of the one that is loading or failed to load. */
+  songId: string | null;
+  /** Increases when a song is opened or closed, but not when a demo becomes its copy. */
+  openCount: number;
+  canUndo: boolean;
+  canRedo: boolean;
+
+  openSong(songId: string): Promise<void>;
+  closeSong(): Promise<void>;
+  /**
+   * Applies and saves `edit` as one undo step. Returns false if it was refused, with a notice, or
+   * if it needs a copy of a demo and led to the Paywall.
+   */
+  editSong(edit: SongEdit, options?: EditOptions): boolean;
+  /** Runs `action` if the song's content may be edited; on a demo at the limit, after the Paywall. */
+  requireEditableSong(action: () => void): boolean;
+  undo(): void;
+  redo(): void;
+  toggleMute(trackId: string): void;
+  toggleSolo(trackId: string): void;
+  /** Saves `changes` without an undo step, and keeps redo. */
+  updateWithoutUndo(
+    changes: Partial<Pick<Song, 'styleId' | 'mutedTrackIds' | 'soloedTrackIds'>>,
+  ): void;
+  /** Resolves when every edit so far is written, or has failed and been reverted. */
+  flushSaves(): Promise<void>;
+}
+
+export type OpenSongStore = StoreApi<OpenSongState>;
