@@ -4,7 +4,11 @@ import { resolveExpoModules } from './checkAutolinking';
 import { compareSets } from './compareSets';
 import { runJsonCommand } from './runJsonCommand';
 
-const EXPECTED_USAGE_DESCRIPTIONS = ['NSBluetoothAlwaysUsageDescription'];
+const EXPECTED_USAGE_DESCRIPTIONS = [
+  'NSBluetoothAlwaysUsageDescription',
+  // expo-dev-client adds this key, and its build phase removes it from a release build.
+  'NSLocalNetworkUsageDescription',
+];
 
 const EXPECTED_ANDROID_PERMISSIONS = [
   // Bluetooth MIDI on Android 12 and later.
