@@ -1,10 +1,11 @@
-const { name, slug, version, scheme } = require('../app.json').expo;
+const { name, slug, version, scheme, userInterfaceStyle } = require('../app.json').expo;
 
 module.exports = {
   name,
   slug,
   version,
   scheme,
+  userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
 };

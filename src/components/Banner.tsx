@@ -19,7 +19,7 @@ export interface BannerProps {
   /** Replaces the tone's icon. */
   icon?: IconName;
   title?: string;
-  message: string;
+  message?: string;
   action?: { label: string; onPress: () => void };
   className?: string;
 }
@@ -44,12 +44,14 @@ export function Banner({
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View className="flex-1 gap-0.5">
         {title && <Text variant="label">{title}</Text>}
-        <Text
-          color={title ? 'textSecondary' : 'textPrimary'}
-          className="text-[13px] leading-[18px]"
-        >
-          {message}
-        </Text>
+        {message && (
+          <Text
+            color={title ? 'textSecondary' : 'textPrimary'}
+            className="text-[13px] leading-[18px]"
+          >
+            {message}
+          </Text>
+        )}
       </View>
       {action && <Button size="small" className="max-w-[45%]" {...action} />}
     </View>

@@ -10,6 +10,8 @@ export interface ScreenLayoutProps {
   header?: ReactNode;
   /** Stays under the content and above the software keyboard. */
   footer?: ReactNode;
+  /** Spans the pane's bottom edge, behind the software keyboard, and pads its own safe areas. */
+  bottomBar?: ReactNode;
   /** Scrolls the children inside the 16 pt gutter, 12 pt apart. Otherwise they fill the screen. */
   isScrollable?: boolean;
   /** Uses the pane's whole width instead of a centred column of 720 pt. */
@@ -21,6 +23,7 @@ export interface ScreenLayoutProps {
 export function Screen({
   header,
   footer,
+  bottomBar,
   isScrollable = false,
   isFullWidth = false,
   children,
@@ -28,29 +31,34 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const columnClasses = isFullWidth ? undefined : COLUMN_CLASSES;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View
-        className="flex-1 bg-background"
-        style={{
-          paddingTop: insets.top,
-          paddingLeft: insets.left,
-          paddingRight: insets.right,
-          paddingBottom: insets.bottom,
-        }}
-      >
-        <View className={columnClasses}>{header}</View>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={joinClasses('grow gap-3 px-4 pb-6 pt-1', columnClasses)}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View className={joinClasses('flex-1', columnClasses)}>{children}</View>
-        )}
-        {footer && <View className={joinClasses('gap-2 px-4 py-3', columnClasses)}>{footer}</View>}
-      </View>
-    </KeyboardAvoidingView>
+    <View className="flex-1 bg-background">
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className="flex-1"
+          style={{
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+            paddingBottom: bottomBar ? 0 : insets.bottom,
+          }}
+        >
+          <View className={columnClasses}>{header}</View>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={joinClasses('grow gap-3 px-4 pb-6 pt-1', columnClasses)}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className={joinClasses('flex-1', columnClasses)}>{children}</View>
+          )}
+          {footer && (
+            <View className={joinClasses('gap-2 px-4 py-3', columnClasses)}>{footer}</View>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      {bottomBar}
+    </View>
   );
 }

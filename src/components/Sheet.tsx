@@ -6,10 +6,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import {
-  createContext,
   useLayoutEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -18,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { PaneContext, usePane } from '../hooks/usePane';
+import { useAppStore, useStores } from '../hooks/useStores';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { useOverlayRegistration } from './overlays';
@@ -25,8 +26,6 @@ import { Text } from './Text';
 
 const HANDLE_HEIGHT = 20;
 const ANIMATION_CONFIG = { duration: 220 };
-
-export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
   isOpen: boolean;
@@ -73,6 +72,19 @@ function Handle(): ReactElement {
       <View className="h-1 w-10 rounded-full bg-outlineStrong" />
     </View>
   );
+}
+
+/**
+ * A closing sheet outlives the screen that opened it. Its children refer to that screen's song, so
+ * they are removed as soon as the song is closed.
+ */
+function SheetContent({ children }: { children: ReactNode }): ReactNode {
+  const [initialState] = useState(useStores().song.getState);
+  const isSongClosed = useAppStore(
+    'song',
+    ({ openCount }) => initialState.song !== null && openCount !== initialState.openCount,
+  );
+  return isSongClosed ? null : children;
 }
 
 function OpenSheet({
@@ -150,7 +162,7 @@ function OpenSheet({
       onDismiss={() => isMountedRef.current && onClose()}
     >
       <PaneContext value={bounds}>
-        <IsInSheetContext value>
+        <SheetContent>
           {heightFraction ? (
             <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
               {titleRow}
@@ -169,7 +181,7 @@ function OpenSheet({
               </View>
             </BottomSheetScrollView>
           )}
-        </IsInSheetContext>
+        </SheetContent>
       </PaneContext>
     </BottomSheetModal>
   );

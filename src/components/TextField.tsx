@@ -1,5 +1,5 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useEffect, useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useEffect, useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,7 +7,6 @@ import { useTheme } from '../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { joinClasses } from './joinClasses';
-import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
 import { releaseTextInputFocus, textInputFocusStore } from './textInputFocus';
 
@@ -39,9 +38,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const id = useId();
   const isFocused = useStore(textInputFocusStore, (state) => state.focusedId === id);
-  const Input = useContext(IsInSheetContext)
-    ? (BottomSheetTextInput as unknown as typeof TextInput)
-    : TextInput;
+  const sheet = useBottomSheetInternal(true);
   useEffect(() => () => releaseTextInputFocus(id), [id]);
 
   const idleBorderClass = isFocused ? 'border-primary' : 'border-outlineStrong';
@@ -56,7 +53,7 @@ export function TextField({
         )}
       >
         {icon && <Icon name={icon} color="textSecondary" />}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
@@ -65,6 +62,11 @@ export function TextField({
           textAlignVertical={props.multiline ? 'top' : 'center'}
           onFocus={(event) => {
             textInputFocusStore.setState({ focusedId: id });
+            // A sheet rises with the keyboard only while one of its inputs is the keyboard's target.
+            sheet?.animatedKeyboardState.set({
+              ...sheet.animatedKeyboardState.get(),
+              target: event.nativeEvent.target,
+            });
             onFocus?.(event);
           }}
           onBlur={(event) => {

@@ -56,7 +56,19 @@ function createDarkPreset(name: string, overrides: Partial<ThemeColors>): ThemeP
   return { name, isDark: true, colors: { ...GRAPHITE, ...overrides } };
 }
 
-export const THEME_PRESETS = {
+export const THEME_IDS = [
+  'graphite',
+  'black',
+  'navy',
+  'plum',
+  'forest',
+  'ember',
+  'daylight',
+] as const;
+
+export type ThemeId = (typeof THEME_IDS)[number];
+
+export const THEME_PRESETS: Record<ThemeId, ThemePreset> = {
   graphite: createDarkPreset('Graphite', {}),
   black: createDarkPreset('Black', {
     background: '#000000',
@@ -140,6 +152,4 @@ export const THEME_PRESETS = {
       whiteKey: '#ffffff',
     },
   },
-} satisfies Record<string, ThemePreset>;
-
-export type ThemeId = keyof typeof THEME_PRESETS;
+};

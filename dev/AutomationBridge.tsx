@@ -1,0 +1,35 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useStores } from '../src/hooks/useStores';
+import type { RouteParameters } from '../src/navigation/routes';
+import type { Stores } from '../src/store/createStores';
+import type { DevServices } from './createDevServices';
+import { addSampleSongs } from './storage/addSampleSongs';
+
+export interface Automation {
+  services: DevServices;
+  stores: Stores;
+  navigation: NavigationProp<RouteParameters>;
+  addSampleSongs(songCount: number): Promise<void>;
+}
+
+declare global {
+  /** Defined by the dev entry once the first screen is shown. */
+  var barline: Automation;
+}
+
+/** Exposes the running app as the global `barline`, for Playwright and the browser's console. */
+export function AutomationBridge({ services }: { services: DevServices }): null {
+  const stores = useStores();
+  const navigation = useNavigation<NavigationProp<RouteParameters>>();
+  useEffect(() => {
+    globalThis.barline = {
+      services,
+      stores,
+      navigation,
+      addSampleSongs: (songCount) => addSampleSongs(services, stores, songCount),
+    };
+  }, [services, stores, navigation]);
+  return null;
+}

@@ -1,0 +1,46 @@
+import path from 'node:path';
+
+import type { ThemeId } from '../../src/theme/presets';
+import type { AppPage } from '../../test/e2e/support/AppPage';
+import { test } from '../../test/e2e/support/fixtures';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const THEME_IDS = (process.env.THEMES ?? 'graphite,daylight').split(',') as ThemeId[];
+const TEXT_PERCENT = Number(process.env.TEXT_PERCENT ?? 100);
+const ANIMATION_MS = 450;
+
+/** Scales text as the system setting does, which leaves icons at their size. */
+const TEXT_SCALE_CSS = `
+  html { text-size-adjust: ${TEXT_PERCENT}% !important }
+  svg, [style*="font-family: material"] { text-size-adjust: 100% !important }`;
+
+type Capture = (state: string) => Promise<void>;
+
+/**
+ * Declares a scene, which starts from a fresh install. `capture(state)` writes
+ * `screenshots/<name>-<state>.<window>.<theme>.png` for each theme. A scene that never calls it is
+ * captured once, at its end, as `<name>`.
+ */
+export function defineScene(
+  name: string,
+  prepare: (app: AppPage, capture: Capture) => Promise<void>,
+): void {
+  test(name, async ({ app }, { project }) => {
+    const textSuffix = TEXT_PERCENT === 100 ? '' : `.text${TEXT_PERCENT}`;
+    let hasCaptured = false;
+
+    async function writeScreenshots(baseName: string): Promise<void> {
+      hasCaptured = true;
+      for (const themeId of THEME_IDS) {
+        await app.page.evaluate((id) => barline.stores.theme.getState().setValue(id), themeId);
+        await app.page.waitForTimeout(ANIMATION_MS);
+        const fileName = `${baseName}.${project.name}.${themeId}${textSuffix}.png`;
+        await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
+      }
+    }
+
+    await app.page.addStyleTag({ content: TEXT_SCALE_CSS });
+    await prepare(app, (state) => writeScreenshots(`${name}-${state}`));
+    if (!hasCaptured) await writeScreenshots(name);
+  });
+}

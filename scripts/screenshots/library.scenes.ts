@@ -1,0 +1,5 @@
+import { defineScene } from './defineScene';
+
+defineScene('library', async (app) => {
+  await app.openDemo();
+});

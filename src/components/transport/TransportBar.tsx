@@ -1,0 +1,3 @@
+export function TransportBar(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestSong } from '../../../test/createTestSong';
+import { renderApp, runAndSettle } from '../../../test/renderApp';
+
+test('deleting the open song leaves its screens', async () => {
+  const song = createTestSong('C | G');
+  const app = await renderApp({ openSong: song });
+  await app.navigate('Mixer');
+
+  await runAndSettle(() => app.stores.library.getState().deleteSong(song.id));
+
+  expect(app.getRouteName()).toBe('Library');
+});
+
+test('opening another song shows its Arrangement, whatever screen was shown', async () => {
+  const otherSong = createTestSong('Dm | G7');
+  const app = await renderApp({ openSong: createTestSong('C | G'), songs: [otherSong] });
+  await app.navigate('Mixer');
+
+  await runAndSettle(() => app.stores.library.getState().showSong(otherSong.id));
+
+  expect(app.getRouteName()).toBe('Arrangement');
+});
+
+test('a notice is shown as a toast', async () => {
+  const app = await renderApp();
+
+  await runAndSettle(app.stores.notices.getState().showSaveError);
+
+  expect(screen.getByText('That change could not be saved')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export function ArrangementScreen(): null {
+  return null;
+}

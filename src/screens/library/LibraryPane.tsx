@@ -1,0 +1,3 @@
+export function LibraryPane(): null {
+  return null;
+}

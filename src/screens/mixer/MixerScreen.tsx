@@ -1,0 +1,3 @@
+export function MixerScreen(): null {
+  return null;
+}

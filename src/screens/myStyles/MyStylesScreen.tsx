@@ -1,0 +1,3 @@
+export function MyStylesScreen(): null {
+  return null;
+}

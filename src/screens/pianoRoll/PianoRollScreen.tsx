@@ -1,0 +1,3 @@
+export function PianoRollScreen(): null {
+  return null;
+}

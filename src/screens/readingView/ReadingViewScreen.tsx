@@ -1,0 +1,3 @@
+export function ReadingViewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StyleEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function StylePickerScreen(): null {
+  return null;
+}
