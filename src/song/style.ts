@@ -35,13 +35,27 @@ export const FOLLOW_MODES = ['chord', 'bass', 'drum'] as const;
 export const VOICINGS = ['close', 'guitar', 'line'] as const;
 export const NOTE_ROLES = ['push', 'approach', 'walk', 'upstroke'] as const;
 
+/**
+ * In each bar the whole band plays either variation `a` or `b`, chosen by hash. `change` notes play
+ * only when the bass note changes at the next bar line, and `stay` notes only when it does not.
+ */
+export const NOTE_VARIATIONS = ['a', 'b', 'stay', 'change'] as const;
+
+export const MAX_PATTERN_BAR_COUNT = 8;
+
 export type FollowMode = (typeof FOLLOW_MODES)[number];
 export type Voicing = (typeof VOICINGS)[number];
 export type NoteRole = (typeof NOTE_ROLES)[number];
+export type NoteVariation = (typeof NOTE_VARIATIONS)[number];
 
 /** A note written over a C chord, with `tick` counted from the pattern's start, unswung. */
 export interface PatternNote extends NoteEvent {
   role?: NoteRole;
+  variation?: NoteVariation;
+  /** Plays about half of the time, chosen by hash. */
+  isOptional?: boolean;
+  /** Plays slightly behind the beat. */
+  isLate?: boolean;
 }
 
 export interface Pattern {
@@ -54,6 +68,14 @@ export interface StylePart extends TrackSettings {
   part: string;
   followMode: FollowMode;
   voicing: Voicing;
+  /** How far the whole part plays behind the beat. 0 by default. */
+  delayMs?: number;
+  /** Time between the notes of a chord. By default 8 with the `guitar` voicing, else 0. */
+  spreadMs?: number;
+  /** With the `close` voicing, leaves out the root of chords that have four or more tones. */
+  isRootless?: boolean;
+  /** In the `bass` mode, inserts no note at a chord change. */
+  restsOnChanges?: boolean;
   patterns: Record<SectionType, Pattern>;
 }
 

@@ -1,0 +1,1 @@
+export const BALLAD_STYLE_FILES: readonly unknown[] = [];

@@ -1,0 +1,1 @@
+export const BLUES_STYLE_FILES: readonly unknown[] = [];

@@ -1,0 +1,1 @@
+export const REGGAE_WORLD_STYLE_FILES: readonly unknown[] = [];

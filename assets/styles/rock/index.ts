@@ -1,0 +1,1 @@
+export const ROCK_STYLE_FILES: readonly unknown[] = [];

@@ -1,0 +1,1 @@
+export const SOUL_FUNK_STYLE_FILES: readonly unknown[] = [];
