@@ -29,6 +29,7 @@ export interface ScriptedMidiPort extends MidiPort {
   send(message: ScriptedMessage): void;
   /** Sends the messages `intervalMs` apart. */
   replay(messages: ScriptedMessage[], intervalMs: number): void;
+  getScanResult(): BluetoothScanResult;
   /** With `finished`, a scan finds `BLUETOOTH_PEDAL` and lasts until `stopBluetoothScan`. */
   setScanResult(result: BluetoothScanResult): void;
 }
@@ -78,6 +79,7 @@ export function createScriptedMidiPort(clock: { now(): number } = Date): Scripte
     replay(script, intervalMs) {
       script.forEach((message, index) => setTimeout(() => send(message), index * intervalMs));
     },
+    getScanResult: () => scanResult,
     setScanResult(result) {
       scanResult = result;
     },

@@ -5,6 +5,8 @@ import { Sheet } from '../../src/components/Sheet';
 import { Touchable } from '../../src/components/Touchable';
 import type { DevServices } from '../createDevServices';
 import { AudioSection } from './AudioSection';
+import { BillingSection } from './BillingSection';
+import { MidiSection } from './MidiSection';
 import { StorageSection } from './StorageSection';
 
 export interface SectionProps {
@@ -26,6 +28,8 @@ export function DevPanel({ services }: SectionProps): ReactElement {
         <Icon name="wrench" size={10} color="textSecondary" />
       </Touchable>
       <Sheet isOpen={isOpen} title="Developer panel" onClose={() => setIsOpen(false)}>
+        <BillingSection services={services} />
+        <MidiSection services={services} />
         <StorageSection services={services} />
         <AudioSection services={services} />
       </Sheet>

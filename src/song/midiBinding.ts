@@ -1,4 +1,20 @@
-export type TransportAction = 'play' | 'record' | 'loop' | 'undo' | 'cursorLeft' | 'cursorRight';
+/** Each is the name of an entry in the command table. */
+export type TransportAction =
+  | 'play'
+  | 'record'
+  | 'loop'
+  | 'undo'
+  | 'redo'
+  | 'cursorLeft'
+  | 'cursorRight'
+  | 'goToStart'
+  | 'nextSection'
+  | 'finishAfterPass'
+  | 'tempoUp'
+  | 'tempoDown'
+  | 'keyUp'
+  | 'keyDown'
+  | 'metronome';
 
 export type MixerAction = 'volume' | 'pan' | 'mute' | 'solo';
 

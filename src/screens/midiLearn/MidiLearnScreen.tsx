@@ -26,6 +26,28 @@ const TRANSPORT_ACTIONS: TransportAction[] = [
   'cursorRight',
 ];
 
+const FURTHER_ACTIONS: TransportAction[] = [
+  'goToStart',
+  'nextSection',
+  'finishAfterPass',
+  'tempoUp',
+  'tempoDown',
+  'keyUp',
+  'keyDown',
+  'metronome',
+  'redo',
+];
+
+function ActionList({ actions }: { actions: TransportAction[] }): ReactElement {
+  return (
+    <Card isList>
+      {actions.map((action) => (
+        <BindingRow key={action} target={{ action, stripIndex: null }} />
+      ))}
+    </Card>
+  );
+}
+
 function ReplacementDialog(): ReactElement | null {
   const { confirmReplacement, cancelLearning } = useStores().midiBindings.getState();
   const replacement = useAppStore('midiBindings', (state) => state.replacement);
@@ -78,12 +100,10 @@ export function MidiLearnScreen({ navigation }: ScreenProps<'MidiLearn'>): React
             />
           )}
           <SectionHeading title="Transport" />
-          <Card isList>
-            {TRANSPORT_ACTIONS.map((action) => (
-              <BindingRow key={action} target={{ action, stripIndex: null }} />
-            ))}
-          </Card>
+          <ActionList actions={TRANSPORT_ACTIONS} />
           <MixerSection />
+          <SectionHeading title="More" className="mt-2" />
+          <ActionList actions={FURTHER_ACTIONS} />
           <ReplacementDialog />
         </>
       )}

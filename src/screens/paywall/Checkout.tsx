@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { useAppStore } from '../../hooks/useStores';
+import type { Product } from '../../services/billing/Billing';
+import { CHECKOUT_BANNERS, describeTerms, getPurchaseLabel } from './paywallText';
+
+/** The last result, the purchase button for `product` with its terms, Restore and the legal links. */
+export function Checkout({ product }: { product: Product | undefined }): ReactElement {
+  const navigation = useNavigation();
+  const { isPro, storefront, activeRequest, checkoutResult, purchase, restore } = useAppStore(
+    'entitlement',
+    (state) => state,
+  );
+  const banner = checkoutResult && CHECKOUT_BANNERS[checkoutResult];
+
+  return (
+    <View className="gap-2">
+      <View aria-live="polite">{banner && <Banner {...banner} />}</View>
+      {product && (
+        <>
+          <Button
+            variant="primary"
+            size="large"
+            label={
+              activeRequest === 'purchase' ? 'Waiting for the store…' : getPurchaseLabel(product)
+            }
+            isBusy={activeRequest === 'purchase'}
+            isDisabled={activeRequest === 'restore'}
+            onPress={() => void purchase(product.id)}
+          />
+          <Text variant="meta" className="text-center">
+            {describeTerms(product, storefront.name, isPro)}
+          </Text>
+        </>
+      )}
+      <View className="flex-row flex-wrap justify-center">
+        <Button
+          variant="ghost"
+          size="small"
+          label="Restore purchase"
+          isBusy={activeRequest === 'restore'}
+          isDisabled={activeRequest === 'purchase'}
+          onPress={() => void restore()}
+        />
+        <Button
+          variant="ghost"
+          size="small"
+          label="Terms"
+          accessibilityLabel="Terms of use"
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+        <Button
+          variant="ghost"
+          size="small"
+          label="Privacy"
+          accessibilityLabel="Privacy policy"
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Pitch } from '../../music/units';
+import type { MidiMessage } from '../../services/midi/MidiPort';
+
+/** Keys pressed within this interval of each other belong to one chord. */
+export const CHORD_SETTLE_MS = 90;
+
+const MIN_KEY_COUNT = 3;
+
+export interface ChordListener {
+  handleMessage(message: MidiMessage): void;
+  releaseKeys(): void;
+}
+
+/** Reports the keys that were down together. It ignores the pedal, which would merge chords. */
+export function createChordListener(onChord: (pitches: Pitch[]) => void): ChordListener {
+  const heldPitches = new Set<Pitch>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  return {
+    handleMessage({ messageType, number, value }) {
+      if (messageType !== 'note') return;
+      if (value === 0) return void heldPitches.delete(number);
+      heldPitches.add(number);
+      if (heldPitches.size < MIN_KEY_COUNT) return;
+      // The pitches are copied now, because a short chord is released before the timer fires.
+      const pitches = [...heldPitches];
+      clearTimeout(timer);
+      timer = setTimeout(() => onChord(pitches), CHORD_SETTLE_MS);
+    },
+    releaseKeys: () => heldPitches.clear(),
+  };
+}
