@@ -1,0 +1,119 @@
+import { getMeter } from '../../music/timeSignature';
+import { DEFAULT_TIME_SIGNATURE } from '../assembleSong';
+import { quoteText, type ProblemLog } from '../importProblems';
+import { parseBarLine, type ChartItem } from './barLine';
+import { parseChordLine, parseInlineChords } from './chordLine';
+import { splitRepeatCount } from './chordTokens';
+import type { ChartBuilder } from './createChartBuilder';
+import { applyHeader, type Header, type HeaderDraft } from './headerLine';
+
+/** What has been read of a chord sheet so far. */
+export interface SheetState {
+  problems: ProblemLog;
+  draft: HeaderDraft;
+  chart: ChartBuilder;
+  /** The line being read, one-based. */
+  line: number;
+  /** The last line that added bars, for a repeat count on a later line. */
+  lastChartLine: { line: number; startIndex: number } | null;
+  hasUnbarredChords: boolean;
+}
+
+const JUMP_PATTERN =
+  /\(?(?:\bD\. ?[CS]\.?(?: al (?:coda|fine|\w+ end(?:ing)?))?|\bD[CS] al (?:coda|fine)|\b(?:da capo|dal segno)(?: al (?:coda|fine))?|\b(?:to|al) coda\b|\bsegno\b|\uD834[\uDD0B\uDD0C]|[⊕§]|^fine$)\)?/gi;
+
+export function applySheetHeader(state: SheetState, header: Header): void {
+  applyHeader(header, { ...state, hasBars: state.chart.bars.length > 0 });
+}
+
+/** Warns of each D.C., D.S. and coda sign in `text`, and returns `text` without them. */
+export function removeJumpSigns(state: SheetState, text: string): string {
+  const warnOfSign = (sign: string): string => {
+    state.problems.addWarning(
+      state.line,
+      `${quoteText(sign)} is not followed: the song plays straight through. Copy the sections that it repeats.`,
+    );
+    return '';
+  };
+  const remainder = text.replace(JUMP_PATTERN, warnOfSign);
+  const chartText = text.includes('|')
+    ? remainder.replace(/\(?\b(?:Fine|FINE|Coda|CODA)\b\)?/g, warnOfSign)
+    : remainder;
+  return chartText === text
+    ? text
+    : chartText
+        .replace(/\[ ?\]|< ?>/g, '')
+        .replace(/ +/g, ' ')
+        .trim();
+}
+
+function applyItem(state: SheetState, item: ChartItem): void {
+  const { chart, line } = state;
+  switch (item.kind) {
+    case 'bar':
+      return chart.addBar(item.text, line);
+    case 'previousTwoBars':
+      return chart.bars.slice(-2).forEach((bar) => chart.addBar(bar.text, line));
+    case 'repeatStart':
+      return chart.startRepeat(line);
+    case 'repeatEnd':
+      return chart.endRepeat(item.playCount, line);
+    case 'ending':
+      return chart.startEnding(item.passNumbers, line);
+    case 'timeSignature':
+      return applySheetHeader(state, { name: 'time', value: item.text });
+    case 'warning':
+      return state.problems.addWarning(line, item.message);
+  }
+}
+
+function parseItems(state: SheetState, text: string): ChartItem[] {
+  const { chordBeatCount } = getMeter(state.draft.timeSig ?? DEFAULT_TIME_SIGNATURE);
+  if (text.includes('|')) {
+    const message = `${quoteText(text)} is read as lyrics, so it adds no bars.`;
+    return parseBarLine(text, chordBeatCount) ?? [{ kind: 'warning', message }];
+  }
+  const { barTexts, warnings } = /\[[^[\]]*\]/.test(text)
+    ? parseInlineChords(text)
+    : parseChordLine(text, chordBeatCount);
+  state.hasUnbarredChords ||=
+    barTexts.length > 0 && !barTexts.some((barText) => barText.includes(' '));
+  return [
+    ...barTexts.map((barText): ChartItem => ({ kind: 'bar', text: barText })),
+    ...warnings.map((message): ChartItem => ({ kind: 'warning', message })),
+  ];
+}
+
+/** A count after lyrics, or on a line of its own, repeats the chords above it. */
+function repeatLastChartLine(state: SheetState, repeatCount: number): void {
+  const { chart, lastChartLine, line, problems } = state;
+  if (lastChartLine) {
+    problems.addWarning(line, `the repeat is applied to the chords of line ${lastChartLine.line}.`);
+  }
+  chart.repeatBars(lastChartLine?.startIndex ?? chart.bars.length, repeatCount, line);
+  state.lastChartLine = null;
+}
+
+/**
+ * Reads a line of chords or lyrics. Returns false, having done nothing, when `mayBeTitle` and the
+ * line adds no bar.
+ */
+export function readChartLine(state: SheetState, lineText: string, mayBeTitle: boolean): boolean {
+  const { chart, line } = state;
+  const { text, repeatCount } = splitRepeatCount(lineText);
+  const items = parseItems(state, text);
+  const hasChart = items.some((item) => item.kind !== 'warning');
+  if (mayBeTitle && !hasChart) return false;
+
+  const lastItem = items[items.length - 1];
+  const isCountOfRepeatSign = lastItem?.kind === 'repeatEnd' && lastItem.playCount === null;
+  if (isCountOfRepeatSign) lastItem.playCount = repeatCount;
+  const startIndex = chart.bars.length;
+  for (const item of items) applyItem(state, item);
+
+  if (hasChart) state.lastChartLine = { line, startIndex };
+  if (repeatCount === null || isCountOfRepeatSign) return true;
+  if (hasChart) chart.repeatBars(startIndex, repeatCount, line);
+  else repeatLastChartLine(state, repeatCount);
+  return true;
+}

@@ -1,0 +1,216 @@
+import { assembleSong, DEFAULT_TIME_SIGNATURE, type ImportedSong } from '../assembleSong';
+import { formatCount, quoteText, type ProblemLog } from '../importProblems';
+import { splitRepeatCount } from './chordTokens';
+import { createChartBuilder } from './createChartBuilder';
+import { findHeaderName, parseHeader, splitHeaders } from './headerLine';
+import { outlineSections } from './outlineSections';
+import { applySheetHeader, readChartLine, removeJumpSigns, type SheetState } from './readChartLine';
+import { isMetadataLine, parseHeading, parseSectionWords, type Heading } from './sectionHeading';
+
+const MAX_LINE_LENGTH = 10_000;
+const MAX_LINE_COUNT = 20_000;
+
+const DIRECTIVE_PATTERN = /^\{ ?([a-z_]+)(?:-[a-z]+)?(?: ?: ?| |(?=\}))([^{}]*)\}/i;
+
+/** `e|--3--0--|`, with or without the string's name. */
+const TABLATURE_PATTERN = /^(?:[a-h][b#]?\d? ?[|:]{0,2}|[|:]{0,2})[-\dhpbrsvx/\\~^*().<>|: ]*$/i;
+
+/** A fingering such as `Am x02210` or `G: 3-2-0-0-0-3`. */
+const FINGERING_PATTERN = /(?:^|[ :=([])(?:[x\d]{4,6}|(?:[x\d]{1,2}-){5}[x\d]{1,2})[)\]]?$/i;
+
+const SECTION_ABBREVIATIONS = new Map([['soc', 'chorus'], ['sov', 'verse'], ['sob', 'bridge'], ['sog', 'grid'], ['sot', 'tab']]); // prettier-ignore
+
+interface TextState extends SheetState {
+  /** The first line of plain text before the music. */
+  titleLine: { text: string; line: number } | null;
+  /** Inside a ChordPro block that holds no chords, such as tablature. */
+  isSkipping: boolean;
+  /** After `{end_of_chorus}`, further chords begin a new section. */
+  isSectionClosed: boolean;
+  hasTablature: boolean;
+}
+
+function collapseSpaces(text: string): string {
+  return text
+    .replace(/[\u200B\u2060\uFEFF\u00AD]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Full-width forms, accidentals and other bar line glyphs as ASCII, without markup. */
+function normalizeLine(text: string): string {
+  const asciiText = /^[ -~]*$/.test(text)
+    ? text
+    : text
+        .normalize('NFKC')
+        .replace(/♭/g, 'b')
+        .replace(/♯/g, '#')
+        .replace(/[│¦‖]/g, '|')
+        .replace(/[×✕]/g, 'x')
+        .replace(/[–—−]/g, '-')
+        .replace(/\uD834\uDD06/g, '|:')
+        .replace(/\uD834\uDD07/g, ':|')
+        .replace(/【(.{1,30}?)】/g, '[$1]');
+  return asciiText.replace(/\[\/?(?:ch|tab)\]|\*\*/g, '').trim();
+}
+
+function startSection(
+  state: TextState,
+  { name, repeatCount }: Pick<Heading, 'name' | 'repeatCount'>,
+): void {
+  state.chart.startSection({ name, line: state.line, repeatCount });
+  state.lastChartLine = null;
+  state.isSectionClosed = false;
+}
+
+function readDirective(state: TextState, name: string, value: string): void {
+  const [, metaName = '', metaValue = ''] =
+    name === 'meta' ? (/^(\S+) (.*)$/.exec(value) ?? []) : [];
+  const headerName = findHeaderName(metaName || name);
+  const blockName = SECTION_ABBREVIATIONS.get(name) ?? /^start_of_(.+)$/.exec(name)?.[1];
+  if (headerName) {
+    applySheetHeader(state, { name: headerName, value: metaValue || value });
+  } else if (/^(?:end_of_|eo[cvbgt]$)/.test(name)) {
+    state.isSectionClosed ||= !state.isSkipping && !/^(?:end_of_grid|eog)$/.test(name);
+    state.isSkipping = false;
+  } else if (blockName && /^(?:tab|abc|ly|svg|textblock)$/.test(blockName)) {
+    state.isSkipping = true;
+    state.problems.addWarning(state.line, `the ${blockName} block is not read.`);
+  } else if (name === 'chorus' || (blockName && blockName !== 'grid')) {
+    const defaultName = (blockName ?? name).replace(/^./, (letter) => letter.toUpperCase());
+    const label = splitRepeatCount(value.replace(/^label ?= ?"([^"]*)".*/, '$1'));
+    const keepsType = blockName === 'chorus' && label.text !== '' && !/^chorus/i.test(label.text);
+    startSection(state, {
+      name: keepsType ? `Chorus: ${label.text}` : label.text || defaultName,
+      repeatCount: label.repeatCount ?? 1,
+    });
+  } else if (/^(?:c|ci|cb|comment|comment_italic|comment_box|highlight)$/.test(name)) {
+    const comment = removeJumpSigns(state, normalizeLine(value));
+    const heading = parseSectionWords(comment);
+    const header = parseHeader(comment);
+    if (heading) startSection(state, heading);
+    else if (header) applySheetHeader(state, header);
+    else if (splitRepeatCount(comment).repeatCount !== null || /[[|]/.test(comment))
+      readLine(state, comment, '');
+  } else if (name === 'new_song' || name === 'ns') {
+    state.problems.abortImport(state.line, 'a second song starts here. Import one song at a time.');
+  }
+}
+
+function readLine(state: TextState, writtenText: string, nextText: string): void {
+  const text = removeJumpSigns(state, normalizeLine(writtenText));
+  if (/^[-=_*~+`.#> ]*$/.test(text)) return;
+  const header = parseHeader(text);
+  if (header) {
+    const value =
+      header.name === 'title' ? writtenText.replace(/^[^:=：]*[:=：]/, '') : header.value;
+    return applySheetHeader(state, { ...header, value });
+  }
+  if (isMetadataLine(text)) return;
+  if (text.includes('--') && TABLATURE_PATTERN.test(text)) {
+    if (!state.hasTablature && /\d/.test(text)) {
+      state.problems.addWarning(state.line, 'tablature is not read.');
+      state.hasTablature = true;
+    }
+    return;
+  }
+
+  const heading = parseHeading(text, normalizeLine(nextText));
+  if (heading) startSection(state, heading);
+  const chartText = heading ? heading.remainder : text;
+  const isPreamble = state.chart.bars.length === 0 && state.chart.sections.length === 1;
+  if (
+    chartText === '' ||
+    ((!isPreamble || state.titleLine) &&
+      FINGERING_PATTERN.test(chartText) &&
+      !chartText.includes('|'))
+  )
+    return;
+  if (state.isSectionClosed) {
+    state.chart.startSection({ name: null, line: state.line, repeatCount: 1 });
+    state.isSectionClosed = false;
+  }
+  const mayBeTitle = isPreamble && !state.titleLine && !state.draft.title;
+  if (!readChartLine(state, chartText, mayBeTitle))
+    state.titleLine = { text: writtenText.replace(/^\*\*|\*\*$/g, ''), line: state.line };
+}
+
+function readSourceLine(state: TextState, sourceText: string, nextText: string): void {
+  let text = sourceText;
+  for (let match = DIRECTIVE_PATTERN.exec(text); match; match = DIRECTIVE_PATTERN.exec(text)) {
+    readDirective(state, match[1]?.toLowerCase() ?? '', match[2]?.trim() ?? '');
+    text = text.slice(match[0].length).trim();
+  }
+  if (text === '' || state.isSkipping) return;
+  const comment = /^(?:#+|\/\/)(.*)$/.exec(text)?.[1];
+  if (comment !== undefined) {
+    const heading = parseSectionWords(normalizeLine(comment));
+    if (heading) startSection(state, heading);
+  } else if (/^\{[^|]*$/.test(text)) {
+    state.problems.addWarning(
+      state.line,
+      `${quoteText(text)} is not a ChordPro directive, so it is ignored.`,
+    );
+  } else {
+    for (const piece of splitHeaders(text)) readLine(state, piece, nextText);
+  }
+}
+
+function listLines(text: string, problems: ProblemLog): { text: string; line: number }[] {
+  const lines = text.split(/\r\n|[\r\n\u0085\u2028\u2029]/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) {
+    problems.abortImport(
+      null,
+      `The text has more than ${formatCount(MAX_LINE_COUNT)} lines, the most that Barline reads.`,
+    );
+  }
+  return lines.flatMap((lineText, index) => {
+    if (lineText.length > MAX_LINE_LENGTH) {
+      problems.abortImport(
+        index + 1,
+        `the line has ${formatCount(lineText.length)} characters, but a line holds at most ${formatCount(MAX_LINE_LENGTH)}.`,
+      );
+    }
+    const collapsedText = collapseSpaces(lineText);
+    return collapsedText ? { text: collapsedText, line: index + 1 } : [];
+  });
+}
+
+/** Reads a chart with bar lines, chords above lyrics, or ChordPro. */
+export function readChordText(
+  text: string,
+  fileName: string | null,
+  problems: ProblemLog,
+): ImportedSong {
+  const chart = createChartBuilder(problems);
+  const state: TextState = {
+    problems, chart, draft: {}, line: 1, lastChartLine: null, hasUnbarredChords: false,
+    titleLine: null, isSkipping: false, isSectionClosed: false, hasTablature: false,
+  }; // prettier-ignore
+  listLines(text, problems).forEach((sourceLine, index, lines) => {
+    state.line = sourceLine.line;
+    readSourceLine(state, sourceLine.text, lines[index + 1]?.text ?? '');
+  });
+  chart.closeChart();
+
+  if (chart.bars.length === 0) {
+    problems.abortImport(
+      null,
+      'No chords were found. Write them between bar lines, like | C | Am | F G |, or above the lyrics.',
+    );
+  }
+  if (state.titleLine && !state.draft.title) {
+    applySheetHeader(
+      { ...state, line: state.titleLine.line },
+      { name: 'title', value: state.titleLine.text },
+    );
+  }
+  if (state.hasUnbarredChords) {
+    problems.addWarning(
+      null,
+      'Chords without bar lines last one bar each. Check the chart against the song.',
+    );
+  }
+  const sections = outlineSections(chart, state.draft.timeSig ?? DEFAULT_TIME_SIGNATURE, problems);
+  return { song: assembleSong({ ...state.draft, sections }, fileName, problems), userStyle: null };
+}

@@ -1,0 +1,101 @@
+import { MAX_LABEL_LENGTH } from '../../song/limits';
+import { isChordToken, splitChordTokens, splitRepeatCount } from './chordTokens';
+
+export interface Heading {
+  name: string;
+  repeatCount: number;
+  /** Whatever follows the heading on its line. */
+  remainder: string;
+}
+
+const SECTION_WORDS =
+  '(?:(?:1st|2nd|3rd|\\dth|first|second|third|last|final|guitar|piano|bass|sax) )?' +
+  '(?:intro(?:duction)?|verse|(?:pre|post)[- ]?chorus|chorus|refrain|bridge|middle (?:8|eight)|fill|ending|outro|coda|' +
+  'solo|interlude|instrumental|break(?:down)?|tag|turnaround|vamp|hook|riff|(?:part|section) [a-h\\d]|[a-h] (?:part|section))' +
+  '(?: ?\\d{1,2}[ab]?| [iv]{1,3}\\b)?';
+
+const SECTION_NAME_PATTERN = new RegExp(`^(?:repeat )?(${SECTION_WORDS})(?: \\([^()]*\\))?$`, 'i');
+const SECTION_PREFIX_PATTERN = new RegExp(`^(${SECTION_WORDS})(?: -| ?(?=\\|)|(?= ))(.+)$`, 'i');
+
+const REHEARSAL_MARK_PATTERN = /^[A-H][1-3]?'{0,2}$/;
+
+/** Header lines whose values can look like chords, as in `Tuning: E A D G B E`. */
+const METADATA_LABEL_PATTERN =
+  /\b(?:tuning|tuned|chords?|artist|album|author|composer|by|key|copyright|ccli|year|difficulty|strum|strumming|pattern|notes?|scale|flow|order|form|structure|genre|source|subtitle|duration|keywords)\b/i;
+
+export function isMetadataLine(text: string): boolean {
+  return METADATA_LABEL_PATTERN.test(/^([^:|[\]]{1,30}):/.exec(text)?.[1] ?? '');
+}
+
+function hasOnlyChords(text: string, minChordCount: number): boolean {
+  const words = splitChordTokens(splitRepeatCount(text).text).tokens.filter((token) =>
+    /\w|%/.test(token),
+  );
+  return words.length >= minChordCount && words.every(isChordToken);
+}
+
+function isChartText(text: string, minChordCount: number): boolean {
+  return text.includes('|') || hasOnlyChords(text, minChordCount);
+}
+
+function createHeading(nameText: string, remainderText: string): Heading {
+  const { text: name, repeatCount } = splitRepeatCount(nameText.trim());
+  const remainder = splitRepeatCount(remainderText.trim());
+  const isOnlyCount = remainder.text === '';
+  return {
+    name: name.replace(/^repeat (?:the )?|:$/gi, '').trim(),
+    repeatCount: (isOnlyCount ? remainder.repeatCount : null) ?? repeatCount ?? 1,
+    remainder: isOnlyCount ? '' : remainderText.trim(),
+  };
+}
+
+/** A heading such as `Chorus`, `VERSE 2:` or `(Bridge x2)`, which needs no context to be one. */
+export function parseSectionWords(text: string): Heading | null {
+  const heading = createHeading(text.replace(/^[-=*_(< ]+|[-=*_>.: ]{1,20}$/g, ''), '');
+  if (text.startsWith('(') && !heading.name.includes('('))
+    heading.name = heading.name.replace(/\)$/, '');
+  return SECTION_NAME_PATTERN.test(heading.name) ? heading : null;
+}
+
+/** `nextText` is the next line that is not blank, which tells the mark `[A]` from the chord. */
+export function parseHeading(text: string, nextText: string): Heading | null {
+  const [, bracketedName, afterBracket = ''] = /^\[([^[\]|]+)\]:?(.*)$/.exec(text) ?? [];
+  if (bracketedName) {
+    const heading = createHeading(bracketedName, afterBracket);
+    const chartText = heading.remainder || nextText;
+    const precedesChart = !/\[[^\d|]/.test(chartText) && isChartText(chartText, 1);
+    if (/^\d[.\d, ]*$/.test(heading.name) && heading.remainder) return null;
+    if (hasOnlyChords(heading.name, 1))
+      return REHEARSAL_MARK_PATTERN.test(heading.name) && precedesChart ? heading : null;
+    return heading.name &&
+      (!heading.remainder || precedesChart || SECTION_NAME_PATTERN.test(heading.name))
+      ? heading
+      : null;
+  }
+
+  const [, label, afterColon = ''] = /^([^:|[\]]+):(?! ?\|(?!:)$)(.*)$/.exec(text) ?? [];
+  if (
+    label &&
+    label.length <= MAX_LABEL_LENGTH &&
+    !/^\d(?:st|nd|rd|th)?(?: ending| time)?$/i.test(label)
+  ) {
+    const heading = createHeading(label, afterColon);
+    const isCustomName = heading.remainder
+      ? isChartText(heading.remainder, 2) &&
+        !(
+          afterColon.startsWith('|') &&
+          hasOnlyChords(label, 1) &&
+          !REHEARSAL_MARK_PATTERN.test(label)
+        )
+      : nextText.includes('|') || /^\S+(?: \d+)?$/.test(heading.name);
+    if (SECTION_NAME_PATTERN.test(heading.name) || isCustomName) return heading;
+  }
+
+  const [, prefix, afterPrefix = ''] = SECTION_PREFIX_PATTERN.exec(text) ?? [];
+  if (prefix && isChartText(afterPrefix, 1))
+    return parseSectionWords(text) ?? createHeading(prefix, afterPrefix);
+  const [, star, mark = '', afterMark = ''] =
+    /^(\*?)([A-H][1-3]?'{0,2})(?: (.*))?$/.exec(text) ?? [];
+  if (star || (mark && !afterMark && nextText.includes('|'))) return createHeading(mark, afterMark);
+  return parseSectionWords(text);
+}
