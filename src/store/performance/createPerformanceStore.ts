@@ -1,0 +1,176 @@
+import { createStore } from 'zustand/vanilla';
+import { PIANO } from '../../music/instruments';
+import { MIDDLE_C } from '../../music/units';
+import { createSongGrid } from '../../playback/recording/songGrid';
+import type { Services } from '../../services/Services';
+import { addTrack, createTrackName } from '../../song/edits/trackEdits';
+import type { Grid } from '../../song/grid';
+import { isActiveStatus } from '../transport/transportState';
+import { createLiveNotes } from './createLiveNotes';
+import { createLiveRecorder } from './createLiveRecorder';
+import { createStepRecorder, type StepRecorder } from './createStepRecorder';
+import type {
+  PerformanceDependencies,
+  PerformanceState,
+  PerformanceStore,
+  Recorder,
+} from './performanceState';
+
+export function createPerformanceStore(
+  services: Services,
+  dependencies: PerformanceDependencies,
+): PerformanceStore {
+  const { song, band, transport, notices } = dependencies;
+  const liveNotes = createLiveNotes(transport);
+  let recorder: (Recorder & Partial<StepRecorder>) | null = null;
+
+  function finishRecording(): void {
+    const finishedRecorder = recorder;
+    if (!finishedRecorder) return;
+    recorder = null;
+    finishedRecorder.finish();
+    store.setState({ isRecording: false });
+  }
+
+  function getGrid(): Grid | null {
+    const openSong = song.getState().song;
+    const { style } = band.getState();
+    return openSong && style && createSongGrid(openSong, style, store.getState().division);
+  }
+
+  function startLiveRecording(trackId: string): void {
+    const { status, cursorTick, play } = transport.getState();
+    recorder = createLiveRecorder(services, dependencies, {
+      trackId,
+      startTick: cursorTick,
+      getGrid,
+      shouldQuantize: () => store.getState().shouldQuantizeTakes,
+      onRefused: finishRecording,
+    });
+    store.setState({ isRecording: true });
+    if (isActiveStatus(status)) return;
+    const startedRecorder = recorder;
+    void play().then(() => {
+      const hasFailed = !isActiveStatus(transport.getState().status);
+      if (hasFailed && recorder === startedRecorder) finishRecording();
+    });
+  }
+
+  function startStepRecording(trackId: string): void {
+    transport.getState().stop();
+    recorder = createStepRecorder(services, dependencies, {
+      trackId,
+      getDivision: () => store.getState().division,
+      onSongEnd() {
+        finishRecording();
+        notices.getState().showNotice({
+          kind: 'info',
+          title: 'That was the song’s last step',
+          message: 'Add bars to go on recording.',
+        });
+      },
+    });
+    store.setState({ isRecording: true, arePadsOpen: true });
+  }
+
+  function startRecording(): void {
+    if (!store.getState().armedTrackId) {
+      store.getState().armTrackOfKind(store.getState().padsLayout === 'pads');
+      store.setState({ arePadsOpen: true });
+    }
+    const { armedTrackId, recordMode } = store.getState();
+    if (!armedTrackId) return;
+    if (recordMode === 'live') startLiveRecording(armedTrackId);
+    else startStepRecording(armedTrackId);
+  }
+
+  const store = createStore<PerformanceState>((set, get) => ({
+    armedTrackId: null,
+    recordMode: 'live',
+    isRecording: false,
+    heldPitches: [],
+    division: '1/8',
+    shouldQuantizeTakes: false,
+    arePadsOpen: false,
+    padsLayout: 'keys',
+    lowestKeyPitch: MIDDLE_C,
+
+    startNote(sourceId, pitch, velocity, timestampMs) {
+      // A finger that slides to another key ends its earlier note. Writing that note can wait.
+      const isSliding = liveNotes.stop(sourceId);
+      liveNotes.start(sourceId, { trackId: get().armedTrackId, pitch }, velocity);
+      if (isSliding) recorder?.stopNote(sourceId, timestampMs);
+      recorder?.startNote(sourceId, pitch, velocity, timestampMs);
+      set({ heldPitches: liveNotes.listPitches() });
+    },
+
+    stopNote(sourceId, timestampMs) {
+      if (!liveNotes.stop(sourceId)) return;
+      recorder?.stopNote(sourceId, timestampMs);
+      set({ heldPitches: liveNotes.listPitches() });
+    },
+
+    releaseNotes(sourcePrefix) {
+      for (const sourceId of liveNotes.listSourceIds()) {
+        if (sourceId.startsWith(sourcePrefix)) get().stopNote(sourceId, services.clock.now());
+      }
+    },
+
+    armTrack(armedTrackId) {
+      const track = armedTrackId === null ? null : song.getState().song?.tracks[armedTrackId];
+      if (track === undefined || armedTrackId === get().armedTrackId) return;
+      finishRecording();
+      set({ armedTrackId, padsLayout: track?.isDrumKit ? 'pads' : 'keys' });
+    },
+
+    armTrackOfKind(isDrumKit) {
+      const openSong = song.getState().song;
+      const { style, tracks } = band.getState();
+      if (!openSong || !style) return;
+      const track = tracks.find(
+        (other) => other.kind === 'recorded' && other.isDrumKit === isDrumKit,
+      );
+      if (track) return get().armTrack(track.id);
+
+      const trackId = services.createId();
+      const name = createTrackName(openSong, isDrumKit ? 'My Drums' : 'Melody');
+      const edit = addTrack(trackId, name, { ...PIANO, isDrumKit }, style.parts.length);
+      song.getState().requireEditableSong(() => {
+        if (song.getState().editSong(edit)) get().armTrack(trackId);
+      });
+    },
+
+    toggleRecord() {
+      if (recorder) finishRecording();
+      else song.getState().requireEditableSong(startRecording);
+    },
+
+    setRecordMode(recordMode) {
+      if (recordMode === get().recordMode) return;
+      finishRecording();
+      set({ recordMode });
+    },
+
+    setOptions: (options) => set(options),
+    enterRest: () => recorder?.enterRest?.(),
+    enterTie: () => recorder?.enterTie?.(),
+    stepBack: () => recorder?.stepBack?.(),
+  }));
+
+  transport.getState().subscribeToStop(finishRecording);
+  transport.subscribe(({ status }) => {
+    if (store.getState().recordMode === 'step' && isActiveStatus(status)) finishRecording();
+  });
+  song.subscribe((state, previousState) => {
+    const { armedTrackId, armTrack } = store.getState();
+    const isOtherSong = state.openCount !== previousState.openCount;
+    if (armedTrackId && (isOtherSong || !state.song?.tracks[armedTrackId])) armTrack(null);
+  });
+  services.appLifecycle.subscribe((isForeground) => {
+    if (isForeground) return;
+    finishRecording();
+    // The system does not always report the end of a touch that was down.
+    store.getState().releaseNotes('');
+  });
+  return store;
+}
