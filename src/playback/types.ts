@@ -25,6 +25,12 @@ export interface PlaybackPlan {
   keyShifts?: readonly number[] | null;
 }
 
+export interface StartOptions {
+  /** A song tick. Outside the loop, playback starts at the loop's start instead. */
+  startTick?: Ticks;
+  countInBars?: number;
+}
+
 /** `finish` leaves the loop at its end. `nextSection` jumps at the next bar line. */
 export type JumpCommand = 'finish' | 'nextSection';
 
@@ -35,6 +41,8 @@ export interface PlaybackLocation {
   /** Only increases while playing, so a difference is a duration even across a loop's end. */
   transportTick: Ticks;
   isCountIn: boolean;
+  /** During a count-in, the song tick at which the band enters. Otherwise `null`. */
+  entryTick: Ticks | null;
   /** Zero-based. */
   loopPass: number;
   /** The song tick at which playback next jumps or ends. */

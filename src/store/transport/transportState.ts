@@ -52,12 +52,18 @@ export interface TransportValues {
   selection: BarRange | null;
   /** `null` while Loop is off. */
   loopRange: BarRange | null;
+  /** True if Loop was turned on with nothing selected. The intro then plays into the loop. */
+  isLoopingForm: boolean;
+  /** True from a command that leaves the loop until playback stops. */
+  hasLeftLoop: boolean;
   /** Zero-based. */
   loopPass: number;
   pendingCommand: JumpCommand | null;
 
   speedTrainer: SpeedTrainer | null;
   keyCycle: KeyCycle | null;
+  /** The key cycle's twelve shifts, in playing order. */
+  keyShifts: number[] | null;
   /** The speed trainer's current tempo. `null` while the song's own tempo applies. */
   trainerTempo: number | null;
   /** Semitones by which the key cycle has moved the song. Charts show the moved key. */
@@ -94,7 +100,7 @@ export interface TransportActions {
   /** Jumps to the next section at the next bar line, with a fill. A second call cancels it. */
   jumpToNextSection(): void;
 
-  /** These edit the song. A burst of calls is one undo step. Tempos are clamped. */
+  /** These edit the song, and a burst of calls is one undo step. A tempo ends the speed trainer. */
   setTempo(tempo: number): void;
   changeTempoBy(beatsPerMinute: number): void;
   transposeBy(semitones: number): void;

@@ -1,0 +1,154 @@
+import { createStore } from 'zustand/vanilla';
+import { PIANO, type Instrument } from '../../music/instruments';
+import { clamp } from '../../music/units';
+import {
+  createBlockPhrase,
+  createChordPhrase,
+  createInstrumentPhrase,
+  type AuditionNote,
+} from '../../playback/auditionPhrases';
+import { createLiveSound } from '../../playback/createLiveSound';
+import type { PlaybackPlan } from '../../playback/types';
+import type { Services } from '../../services/Services';
+import { setTempo, transposeSong } from '../../song/edits/detailEdits';
+import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
+import type { CoreStores } from '../createCoreStores';
+import { connectDevice } from './connectDevice';
+import { createCursorActions } from './createCursorActions';
+import { createPlaybackController } from './createPlaybackController';
+import { createPracticeActions } from './createPracticeActions';
+import { followSongEdit } from './followSongEdit';
+import { createStillAnchor, getStoppedValues } from './position';
+import {
+  isActiveStatus,
+  type TransportState,
+  type TransportStore,
+  type TransportValues,
+} from './transportState';
+
+/** Tapped at the slowest tempo, the taps are two seconds apart. */
+const TEMPO_MERGE_WINDOW_MS = 2100;
+
+const INITIAL_VALUES: TransportValues = {
+  status: 'stopped',
+  cursorTick: 0,
+  positionTick: 0,
+  countInBeatsLeft: 0,
+  nextBarIndex: null,
+  anchor: createStillAnchor(0),
+  selection: null,
+  loopRange: null,
+  isLoopingForm: false,
+  hasLeftLoop: false,
+  loopPass: 0,
+  pendingCommand: null,
+  speedTrainer: null,
+  keyCycle: null,
+  keyShifts: null,
+  trainerTempo: null,
+  keyShift: 0,
+  nextKeyShift: null,
+  preview: null,
+  previewAnchor: createStillAnchor(0),
+};
+
+export function createTransportStore(
+  services: Pick<Services, 'audioEngine' | 'mediaSession' | 'appLifecycle' | 'clock'>,
+  { song, band, settings, notices }: Pick<CoreStores, 'song' | 'band' | 'settings' | 'notices'>,
+): TransportStore {
+  const get = (): TransportState => transport.getState();
+  const set = (values: Partial<TransportState>): void => transport.setState(values);
+  const isSounding = (): boolean => isActiveStatus(get().status) || get().preview !== null;
+  const liveSound = createLiveSound(services.audioEngine, isSounding);
+  const controller = createPlaybackController(services, {
+    get,
+    set,
+    notices,
+    getSongPlan,
+    getCountInBars: () => settings.getState().settings.countInBars,
+  });
+  const context = { get, set, controller, getSongPlan, setPlanValues };
+  let { song: followedSong, openCount: followedOpenCount } = song.getState();
+
+  function getSongPlan(): PlaybackPlan | null {
+    const { style } = band.getState();
+    if (!followedSong || !style) return null;
+    const { loopRange, isLoopingForm, speedTrainer, keyShifts } = get();
+    const { metronome: isMetronomeOn, metronomeSound } = settings.getState().settings;
+    const loop = loopRange && { ...loopRange, hasLeadIn: isLoopingForm };
+    return {
+      song: followedSong,
+      style,
+      loop,
+      isMetronomeOn,
+      metronomeSound,
+      speedTrainer,
+      keyShifts,
+    };
+  }
+
+  function setPlanValues(values: Partial<TransportState>): void {
+    set(values);
+    controller.applySongPlan();
+    const plan = getSongPlan();
+    if (plan && !isActiveStatus(get().status)) set(getStoppedValues(plan, get().cursorTick));
+  }
+
+  function followOpenSong(): void {
+    const { song: newSong, openCount } = song.getState();
+    const oldSong = openCount === followedOpenCount ? followedSong : null;
+    if (openCount !== followedOpenCount) {
+      followedOpenCount = openCount;
+      controller.actions.stop();
+      set(INITIAL_VALUES);
+    }
+    followedSong = newSong;
+    setPlanValues(oldSong && newSong ? followSongEdit(get(), oldSong, newSong) : {});
+    if (newSong && !oldSong) liveSound.loadPiano();
+  }
+
+  function editTempo(tempo: number): void {
+    if (get().speedTrainer) get().setSpeedTrainer(null);
+    const edit = setTempo(clamp(tempo, MIN_TEMPO, MAX_TEMPO));
+    song.getState().editSong(edit, { mergeKey: 'tempo', mergeWindowMs: TEMPO_MERGE_WINDOW_MS });
+  }
+
+  function audition(instrument: Instrument, notes: AuditionNote[]): void {
+    void liveSound.audition(instrument, notes).then((hasLoaded) => {
+      if (!hasLoaded) controller.reportLoadFailure([instrument]);
+    });
+  }
+
+  const transport: TransportStore = createStore<TransportState>(() => ({
+    ...INITIAL_VALUES,
+    ...controller.actions,
+    ...createCursorActions(context),
+    ...createPracticeActions(context),
+
+    togglePlayback: () => (isSounding() ? get().stop() : void get().play()),
+    setTempo: editTempo,
+    changeTempoBy(beatsPerMinute) {
+      if (followedSong) editTempo((get().trainerTempo ?? followedSong.tempo) + beatsPerMinute);
+    },
+    transposeBy: (semitones) =>
+      void song.getState().editSong(transposeSong(semitones), { mergeKey: 'key' }),
+
+    auditionChord(chord, key) {
+      if (!isSounding()) audition(PIANO, createChordPhrase(chord, key));
+    },
+    auditionInstrument: (instrument, pitches) =>
+      audition(
+        instrument,
+        pitches ? createBlockPhrase(pitches) : createInstrumentPhrase(instrument),
+      ),
+    startLiveNote: liveSound.startNote,
+    stopLiveNote: liveSound.stopNote,
+  }));
+
+  song.subscribe(followOpenSong);
+  // The style also changes without the song, as when Pro lapses or a user style is edited.
+  band.subscribe((state, previous) => state.style !== previous.style && followOpenSong());
+  settings.subscribe(controller.applySongPlan);
+  connectDevice(services, { transport, controller, liveSound, song, band });
+  return transport;
+}

@@ -1,0 +1,76 @@
+import { getMeter, getSecondsPerTick } from '../../music/timeSignature';
+import { clamp, modulo, type Ticks } from '../../music/units';
+import { findNextPoint, FIRST_PASS } from '../../playback/route';
+import type { PlaybackLocation, PlaybackPlan } from '../../playback/types';
+import type { Song } from '../../song/song';
+import { getSongTicks } from '../../song/timeline';
+import type { PlayheadAnchor, TransportValues } from './transportState';
+
+export function clampToSong(song: Song, tick: Ticks): Ticks {
+  return clamp(Math.round(tick), 0, getSongTicks(song) - 1);
+}
+
+export function createStillAnchor(tick: Ticks): PlayheadAnchor {
+  return { tick, timeMs: 0, ticksPerMs: 0, endTick: tick };
+}
+
+/** Moves to the end of the beat, where the next anchor takes over. */
+export function createAnchor(
+  song: Song,
+  location: PlaybackLocation,
+  timeMs: number,
+): PlayheadAnchor {
+  const { tick, entryTick, tempo } = location;
+  if (entryTick !== null) return createStillAnchor(entryTick);
+  const { beatTicks } = getMeter(song.timeSig);
+  const ticksPerMs = 1 / (getSecondsPerTick(tempo, song.timeSig) * 1000);
+  return { tick, timeMs, ticksPerMs, endTick: tick - modulo(tick, beatTicks) + beatTicks };
+}
+
+/** The values that follow the position, for a playhead that stands at `tick`. */
+export function getStillValues(plan: PlaybackPlan, tick: Ticks): Partial<TransportValues> {
+  const barIndex = Math.floor(tick / getMeter(plan.song.timeSig).barTicks);
+  return {
+    positionTick: tick,
+    countInBeatsLeft: 0,
+    nextBarIndex:
+      findNextPoint(plan, { barIndex, pass: FIRST_PASS, command: null })?.barIndex ?? null,
+    anchor: createStillAnchor(tick),
+    pendingCommand: null,
+    hasLeftLoop: false,
+    nextKeyShift: null,
+  };
+}
+
+export function getStoppedValues(plan: PlaybackPlan, cursorTick: Ticks): Partial<TransportValues> {
+  return {
+    ...getStillValues(plan, cursorTick),
+    cursorTick,
+    loopPass: 0,
+    trainerTempo: plan.speedTrainer?.startTempo ?? null,
+    keyShift: 0,
+  };
+}
+
+export function getPlayingValues(
+  { song, speedTrainer }: PlaybackPlan,
+  location: PlaybackLocation,
+  timeMs: number,
+): Partial<TransportValues> {
+  const { tick, entryTick, keyShift, nextKeyShift } = location;
+  const { beatTicks } = getMeter(song.timeSig);
+  const beatTick = tick - modulo(tick, beatTicks);
+  return {
+    status: entryTick === null ? 'playing' : 'countIn',
+    positionTick: clampToSong(song, entryTick ?? beatTick),
+    countInBeatsLeft: entryTick === null ? 0 : Math.ceil((entryTick - beatTick) / beatTicks),
+    nextBarIndex: location.nextBarIndex,
+    anchor: createAnchor(song, location, timeMs),
+    loopPass: location.loopPass,
+    pendingCommand: location.pendingCommand,
+    hasLeftLoop: location.hasLeftLoop,
+    trainerTempo: speedTrainer ? location.tempo : null,
+    keyShift,
+    nextKeyShift: nextKeyShift === keyShift ? null : nextKeyShift,
+  };
+}
