@@ -6,13 +6,18 @@ export const CHORD_SETTLE_MS = 90;
 
 const MIN_KEY_COUNT = 3;
 
+interface ChordTarget {
+  isListening(): boolean;
+  onChord(pitches: Pitch[]): void;
+}
+
 export interface ChordListener {
   handleMessage(message: MidiMessage): void;
   releaseKeys(): void;
 }
 
 /** Reports the keys that were down together. It ignores the pedal, which would merge chords. */
-export function createChordListener(onChord: (pitches: Pitch[]) => void): ChordListener {
+export function createChordListener({ isListening, onChord }: ChordTarget): ChordListener {
   const heldPitches = new Set<Pitch>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -21,7 +26,7 @@ export function createChordListener(onChord: (pitches: Pitch[]) => void): ChordL
       if (messageType !== 'note') return;
       if (value === 0) return void heldPitches.delete(number);
       heldPitches.add(number);
-      if (heldPitches.size < MIN_KEY_COUNT) return;
+      if (heldPitches.size < MIN_KEY_COUNT || !isListening()) return;
       // The pitches are copied now, because a short chord is released before the timer fires.
       const pitches = [...heldPitches];
       clearTimeout(timer);

@@ -1,7 +1,14 @@
+import { detectChord } from '../../music/detectChord';
+import { transposeKey } from '../../music/key';
+import type { Pitch } from '../../music/units';
 import type { MidiMessage } from '../../services/midi/MidiPort';
 import type { Services } from '../../services/Services';
+import { getSongKey } from '../../song/song';
+import type { EditorStore } from '../editor/editorState';
 import type { PerformanceStore } from '../performance/performanceState';
+import type { TransportStore } from '../transport/transportState';
 import { createBindingRunner, type BindingRunnerDependencies } from './createBindingRunner';
+import { createChordListener } from './createChordListener';
 import { createSustainFilter } from './createSustainFilter';
 import { isSameControl } from './matchBindings';
 import { createMidiBindingStore, type MidiBindingStore } from './midiBindingStore';
@@ -13,18 +20,32 @@ export interface MidiStores {
 }
 
 interface Dependencies extends BindingRunnerDependencies {
+  editor: EditorStore;
   performance: PerformanceStore;
+  transport: TransportStore;
 }
 
-/** Creates the MIDI stores, and routes each message to Learn, a binding or the armed track. */
+function enterPlayedChord(pitches: Pitch[], stores: Dependencies): void {
+  const { song } = stores.song.getState();
+  if (!song) return;
+  const soundingKey = transposeKey(getSongKey(song), stores.transport.getState().keyShift);
+  const chord = detectChord(pitches, soundingKey);
+  if (chord) stores.editor.getState().enterChord(chord);
+}
+
+/** Creates the MIDI stores, and routes each message to Learn, a binding or the keys. */
 export function createMidiStores(services: Services, stores: Dependencies): MidiStores {
   const { midiPort, clock } = services;
-  const { access, notices, performance } = stores;
+  const { access, editor, notices, performance } = stores;
   const midiDevices = createMidiDeviceStore(services, notices);
   const midiBindings = createMidiBindingStore(services, { access, notices, midiDevices });
   const runner = createBindingRunner(services, stores);
   const { startNote, stopNote } = performance.getState();
   const sustain = createSustainFilter({ onNoteOn: startNote, onNoteOff: stopNote });
+  const chords = createChordListener({
+    isListening: () => editor.getState().entry !== null,
+    onChord: (pitches) => enterPlayedChord(pitches, stores),
+  });
 
   /** Returns whether Learn or a binding took the message. */
   function handleControl(message: MidiMessage): boolean {
@@ -42,10 +63,12 @@ export function createMidiStores(services: Services, stores: Dependencies): Midi
     // A release always passes, because its key or pedal may have gone down before Learn began.
     if (handleControl(message) && message.value > 0) return;
     sustain.handleMessage(message);
+    chords.handleMessage(message);
   });
 
   midiPort.onDisconnect((device) => {
     sustain.releaseDevice(device.id, clock.now());
+    chords.releaseKeys();
     runner.resetControls();
   });
 
