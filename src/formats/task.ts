@@ -11,11 +11,12 @@ export function runTask<Result>(task: Task<Result>): Result {
   }
 }
 
-/** Runs `task`, and awaits `yieldToEventLoop` after each time slice so that playback goes on. */
-export async function runTaskInSlices<Result>(
-  task: Task<Result>,
-  yieldToEventLoop: () => Promise<void>,
-): Promise<Result> {
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Runs `task` in short time slices, so that playback and touches go on meanwhile. */
+export async function runTaskInSlices<Result>(task: Task<Result>): Promise<Result> {
   let sliceEndTime = Date.now() + SLICE_DURATION_MS;
   for (;;) {
     const step = task.next();
