@@ -22,7 +22,7 @@ export function getTrainerTempo(trainer: SpeedTrainer, completedPassCount: numbe
 }
 
 /** The equivalent shift in −5…6, which keeps recorded melodies near their own register. */
-function toNearestShift(semitones: number): number {
+export function toNearestShift(semitones: number): number {
   return toPitchClass(semitones + 5) - 5;
 }
 

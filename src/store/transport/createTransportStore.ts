@@ -8,6 +8,7 @@ import {
   type AuditionNote,
 } from '../../playback/auditionPhrases';
 import { createLiveSound } from '../../playback/createLiveSound';
+import { MAX_TAP_INTERVAL_MS } from '../../playback/tapTempo';
 import type { PlaybackPlan } from '../../playback/types';
 import type { Services } from '../../services/Services';
 import { setTempo, transposeSong } from '../../song/edits/detailEdits';
@@ -26,15 +27,13 @@ import {
   type TransportValues,
 } from './transportState';
 
-/** Tapped at the slowest tempo, the taps are two seconds apart. */
-const TEMPO_MERGE_WINDOW_MS = 2100;
-
 const INITIAL_VALUES: TransportValues = {
   status: 'stopped',
   cursorTick: 0,
   positionTick: 0,
   countInBeatsLeft: 0,
   nextBarIndex: null,
+  nextChord: null,
   anchor: createStillAnchor(0),
   selection: null,
   loopRange: null,
@@ -110,7 +109,7 @@ export function createTransportStore(
   function editTempo(tempo: number): void {
     if (get().speedTrainer) get().setSpeedTrainer(null);
     const edit = setTempo(clamp(tempo, MIN_TEMPO, MAX_TEMPO));
-    song.getState().editSong(edit, { mergeKey: 'tempo', mergeWindowMs: TEMPO_MERGE_WINDOW_MS });
+    song.getState().editSong(edit, { mergeKey: 'tempo', mergeWindowMs: MAX_TAP_INTERVAL_MS });
   }
 
   function audition(instrument: Instrument, notes: AuditionNote[]): void {

@@ -1,5 +1,6 @@
 import { getMeter, getSecondsPerTick } from '../../music/timeSignature';
 import { clamp, modulo, type Ticks } from '../../music/units';
+import { findNextChord } from '../../playback/findNextChord';
 import { findNextPoint, FIRST_PASS } from '../../playback/route';
 import type { PlaybackLocation, PlaybackPlan } from '../../playback/types';
 import type { Song } from '../../song/song';
@@ -8,6 +9,10 @@ import type { PlayheadAnchor, TransportValues } from './transportState';
 
 export function clampToSong(song: Song, tick: Ticks): Ticks {
   return clamp(Math.round(tick), 0, getSongTicks(song) - 1);
+}
+
+export function getBarIndex(song: Song, tick: Ticks): number {
+  return Math.floor(tick / getMeter(song.timeSig).barTicks);
 }
 
 export function createStillAnchor(tick: Ticks): PlayheadAnchor {
@@ -29,12 +34,12 @@ export function createAnchor(
 
 /** The values that follow the position, for a playhead that stands at `tick`. */
 export function getStillValues(plan: PlaybackPlan, tick: Ticks): Partial<TransportValues> {
-  const barIndex = Math.floor(tick / getMeter(plan.song.timeSig).barTicks);
+  const point = { barIndex: getBarIndex(plan.song, tick), pass: FIRST_PASS, command: null };
   return {
     positionTick: tick,
     countInBeatsLeft: 0,
-    nextBarIndex:
-      findNextPoint(plan, { barIndex, pass: FIRST_PASS, command: null })?.barIndex ?? null,
+    nextBarIndex: findNextPoint(plan, point)?.barIndex ?? null,
+    nextChord: findNextChord(plan, point, tick),
     anchor: createStillAnchor(tick),
     pendingCommand: null,
     hasLeftLoop: false,
@@ -53,22 +58,27 @@ export function getStoppedValues(plan: PlaybackPlan, cursorTick: Ticks): Partial
 }
 
 export function getPlayingValues(
-  { song, speedTrainer }: PlaybackPlan,
+  plan: PlaybackPlan,
   location: PlaybackLocation,
   timeMs: number,
 ): Partial<TransportValues> {
-  const { tick, entryTick, keyShift, nextKeyShift } = location;
+  const { song, speedTrainer } = plan;
+  const { tick, entryTick, keyShift, nextKeyShift, hasLeftLoop, pendingCommand } = location;
   const { beatTicks } = getMeter(song.timeSig);
   const beatTick = tick - modulo(tick, beatTicks);
+  const positionTick = clampToSong(song, entryTick ?? beatTick);
+  const pass = { ...FIRST_PASS, keyShift, hasLeftLoop };
+  const point = { barIndex: getBarIndex(song, positionTick), pass, command: pendingCommand };
   return {
     status: entryTick === null ? 'playing' : 'countIn',
-    positionTick: clampToSong(song, entryTick ?? beatTick),
+    positionTick,
     countInBeatsLeft: entryTick === null ? 0 : Math.ceil((entryTick - beatTick) / beatTicks),
     nextBarIndex: location.nextBarIndex,
+    nextChord: findNextChord(plan, point, positionTick),
     anchor: createAnchor(song, location, timeMs),
     loopPass: location.loopPass,
-    pendingCommand: location.pendingCommand,
-    hasLeftLoop: location.hasLeftLoop,
+    pendingCommand,
+    hasLeftLoop,
     trainerTempo: speedTrainer ? location.tempo : null,
     keyShift,
     nextKeyShift: nextKeyShift === keyShift ? null : nextKeyShift,

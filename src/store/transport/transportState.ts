@@ -4,6 +4,7 @@ import type { Chord } from '../../music/chord';
 import type { Instrument } from '../../music/instruments';
 import type { Key } from '../../music/key';
 import type { Pitch, Seconds, Ticks } from '../../music/units';
+import type { NextChord } from '../../playback/findNextChord';
 import type { KeyCycle, SpeedTrainer } from '../../playback/trainers';
 import type { JumpCommand, PlaybackLocation } from '../../playback/types';
 import type { Song } from '../../song/song';
@@ -45,6 +46,8 @@ export interface TransportValues {
   countInBeatsLeft: number;
   /** The played bar that follows the position's, across loops and jumps. `null` in the last. */
   nextBarIndex: number | null;
+  /** `null` if no change comes soon. */
+  nextChord: NextChord | null;
   /** Replaced on every beat. Components read it through `usePlayheadTick`. */
   anchor: PlayheadAnchor;
 

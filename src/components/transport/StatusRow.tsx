@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAppStore, useStores } from '../../hooks/useStores';
+import { transposeKey } from '../../music/key';
+import { COMMAND_LABELS } from '../../store/commands';
+import { Chip } from '../Chip';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { formatKey, KEY_CYCLE_LABELS } from './transportLabels';
+import { useSoundingKey, useSoundingTempo } from './useSoundingValues';
+
+/** Says which trainers are on, and turns them off with one tap. */
+function TrainerChip(): ReactElement {
+  const { transport } = useStores();
+  const targetTempo = useAppStore('transport', ({ speedTrainer }) => speedTrainer?.targetTempo);
+  const keyCycle = useAppStore('transport', (state) => state.keyCycle);
+  const comingSemitones = useAppStore('transport', ({ keyShift, nextKeyShift }) =>
+    nextKeyShift === null ? null : nextKeyShift - keyShift,
+  );
+  const tempo = useSoundingTempo();
+  const key = useSoundingKey();
+  const nextKeyText =
+    comingSemitones !== null && `Next key ${formatKey(transposeKey(key, comingSemitones))}`;
+  const text = [
+    targetTempo && (tempo === targetTempo ? `At ${tempo}` : `${tempo} to ${targetTempo}`),
+    keyCycle && (nextKeyText || `Keys: ${KEY_CYCLE_LABELS[keyCycle].toLowerCase()}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable
+      accessibilityLabel="Turn off the trainer"
+      accessibilityHint={text}
+      hitSlop={4}
+      onPress={transport.getState().turnOffTrainers}
+      className="min-h-9 shrink flex-row items-center gap-1.5 rounded-full border border-warning/50 bg-warning/10 px-3"
+    >
+      <Icon name="speedometer" size={16} color="warning" />
+      <Text variant="label" isTabular numberOfLines={1} className="shrink text-[13px]">
+        {text}
+      </Text>
+      <Icon name="close" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+/** Above the controls, and only when there is something to say: a trainer, a jump or a pause. */
+export function StatusRow(): ReactElement | null {
+  const { commands } = useStores();
+  const isTraining = useAppStore('transport', (state) => !!(state.speedTrainer ?? state.keyCycle));
+  const pendingCommand = useAppStore('transport', (state) => state.pendingCommand);
+  const isInterrupted = useAppStore('transport', ({ status }) => status === 'interrupted');
+  if (isInterrupted) {
+    return (
+      <View role="alert" className="flex-row items-center gap-2 pb-1 pt-1.5">
+        <Icon name="pause-circle" size={18} color="warning" />
+        <Text variant="meta" color="textPrimary" className="flex-1">
+          Paused by a call, another app or your headphones. Play carries on from this bar.
+        </Text>
+      </View>
+    );
+  }
+  if (!isTraining && !pendingCommand) return null;
+  const commandName = pendingCommand === 'finish' ? 'finishAfterPass' : 'nextSection';
+  return (
+    <View className="flex-row gap-2 py-1">
+      {isTraining && <TrainerChip />}
+      {pendingCommand && (
+        <Chip
+          isPill
+          isSelected
+          label={pendingCommand === 'finish' ? 'Last pass' : COMMAND_LABELS.nextSection}
+          accessibilityLabel={`Cancel: ${COMMAND_LABELS[commandName]}`}
+          role="button"
+          icon="close"
+          onPress={commands[commandName]}
+        />
+      )}
+    </View>
+  );
+}
