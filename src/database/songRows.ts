@@ -64,18 +64,9 @@ async function writeUndoEntries(
 ): Promise<void> {
   if (entries === savedEntries) return;
   await database.runAsync(
-    'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT BETWEEN ? AND ?',
-    [songId, entries[0]?.seq ?? 0, entries[entries.length - 1]?.seq ?? 0],
+    'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT IN (SELECT value FROM json_each(?))',
+    [songId, JSON.stringify(entries.map(({ seq }) => seq))],
   );
-  for (const { seq, patch, inversePatch } of entries.filter(
-    (entry) => !savedEntries.includes(entry),
-  )) {
-    await database.runAsync('INSERT OR REPLACE INTO undo_entries VALUES (?, ?, ?, ?)', [
-      songId,
-      seq,
-      patch,
-      inversePatch,
-    ]);
   }
 }
 

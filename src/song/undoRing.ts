@@ -50,28 +50,43 @@ function mergeEntry(entry: UndoEntry, { patches, inversePatches }: EditResult): 
   };
 }
 
+function listChangedFields(entry: UndoEntry): unknown[] {
+  return parsePatches(entry.patch).map(({ path }) => path[0]);
+}
+
+/** The entry `seq`, if it is the last one or shares no field of the song with those after it. */
+function findMergeableEntry(entries: readonly UndoEntry[], seq?: number): UndoEntry | undefined {
+  const index = entries.findIndex((entry) => entry.seq === seq);
+  const entry = entries[index];
+  if (!entry || index === entries.length - 1) return entry;
+  const fields = new Set(listChangedFields(entry));
+  const laterFields = entries.slice(index + 1).flatMap(listChangedFields);
+  return laterFields.some((field) => fields.has(field)) ? undefined : entry;
+}
+
 /**
- * Adds an edit to the ring and clears redo. With `shouldMerge`, it joins the last entry instead.
- * An edit that changes nothing returns `document` itself.
+ * Adds an edit to the end of the ring and clears redo. If it can, the edit takes the entry
+ * `mergeSeq` with it as one step. An edit that changes nothing returns `document` itself.
  */
 export function recordEdit(
   document: SongDocument,
   result: EditResult,
   timestamp: string,
-  shouldMerge = false,
+  mergeSeq?: number,
 ): SongDocument {
   const patch = JSON.stringify(result.patches);
   const inversePatch = JSON.stringify(result.inversePatches);
   if (patch === inversePatch) return document;
 
   const keptEntries = document.undoEntries.slice(0, document.undoCount);
-  const lastEntry = keptEntries[keptEntries.length - 1];
-  const undoEntries =
-    lastEntry && shouldMerge
-      ? [...keptEntries.slice(0, -1), mergeEntry(lastEntry, result)]
-      : [...keptEntries, { seq: (lastEntry?.seq ?? 0) + 1, patch, inversePatch }].slice(
-          -UNDO_RING_SIZE,
-        );
+  const seq = (keptEntries[keptEntries.length - 1]?.seq ?? 0) + 1;
+  const earlierEntry = findMergeableEntry(keptEntries, mergeSeq);
+  const entry = earlierEntry
+    ? { ...mergeEntry(earlierEntry, result), seq }
+    : { seq, patch, inversePatch };
+  const undoEntries = [...keptEntries.filter((other) => other !== earlierEntry), entry].slice(
+    -UNDO_RING_SIZE,
+  );
   return {
     song: { ...result.song, updatedAt: timestamp },
     undoEntries,

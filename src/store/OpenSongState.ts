@@ -3,7 +3,7 @@ import type { SongEdit } from '../song/edits/songEdit';
 import type { Song } from '../song/song';
 
 export interface EditOptions {
-  /** Consecutive edits with one key make one undo step and, when they come quickly, one save. */
+  /** Edits with one key make one undo step and, when they come quickly, one save. */
   mergeKey?: string;
   /** The longest pause between edits that merge; one second by default. */
   mergeWindowMs?: number;

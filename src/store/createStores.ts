@@ -1,24 +1,49 @@
-import { z } from 'zod';
 import type { Services } from '../services/Services';
-import { THEME_IDS, type ThemeId } from '../theme/presets';
+import { createChordDisplayStore, type ChordDisplayStore } from './chordDisplayStore';
+import { createCommands, type Commands } from './commands';
 import { createCoreStores, loadCoreStores, type CoreStores } from './createCoreStores';
 import { createPreferenceStore, type PreferenceStore } from './createPreferenceStore';
+import { createEditorStore } from './editor/createEditorStore';
+import type { EditorStore } from './editor/editorState';
+import { LIBRARY_SORT_ORDER, type SortOrder } from './librarySortOrder';
+import { createMidiStores, loadMidiStores, type MidiStores } from './midi/createMidiStores';
+import { createPerformanceStore } from './performance/createPerformanceStore';
+import type { PerformanceStore } from './performance/performanceState';
+import { THEME_PREFERENCE, type ThemeId } from './themePreference';
+import { createTransportStore } from './transport/createTransportStore';
+import type { TransportStore } from './transport/transportState';
 
-export interface Stores extends CoreStores {
+export interface Stores extends CoreStores, MidiStores {
   theme: PreferenceStore<ThemeId>;
+  librarySortOrder: PreferenceStore<SortOrder>;
+  chordDisplay: ChordDisplayStore;
+  transport: TransportStore;
+  editor: EditorStore;
+  performance: PerformanceStore;
+  commands: Commands;
 }
 
 export function createStores(services: Services): Stores {
   const core = createCoreStores(services);
-  const theme = createPreferenceStore<ThemeId>(
-    { key: 'theme', schema: z.enum(THEME_IDS), defaultValue: 'graphite' },
-    services,
-    core.notices,
-  );
-  return { ...core, theme };
+  const theme = createPreferenceStore(THEME_PREFERENCE, services, core.notices);
+  const librarySortOrder = createPreferenceStore(LIBRARY_SORT_ORDER, services, core.notices);
+  const chordDisplay = createChordDisplayStore(services, core);
+  const transport = createTransportStore(services, core);
+  const editor = createEditorStore(services, { ...core, transport });
+  const performance = createPerformanceStore(services, { ...core, transport });
+  const songStores = { ...core, transport, editor, performance };
+  const commands = createCommands(songStores);
+  const midi = createMidiStores(services, { ...songStores, commands });
+  return { ...songStores, ...midi, theme, librarySortOrder, chordDisplay, commands };
 }
 
 /** Reads everything that the first screen needs. Never rejects. */
 export async function loadStores(stores: Stores): Promise<void> {
-  await Promise.all([loadCoreStores(stores), stores.theme.getState().load()]);
+  await Promise.all([
+    loadCoreStores(stores),
+    loadMidiStores(stores),
+    stores.theme.getState().load(),
+    stores.librarySortOrder.getState().load(),
+    stores.chordDisplay.getState().load(),
+  ]);
 }

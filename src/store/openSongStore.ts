@@ -12,6 +12,7 @@ import {
   type SongDocument,
 } from '../song/undoRing';
 import type { AccessStore } from './accessStore';
+import { createMergeTracker } from './createMergeTracker';
 import { createSongSaver, type SongSaver } from './createSongSaver';
 import { getTimestamp } from './getTimestamp';
 import type { NoticeStore } from './noticeStore';
@@ -19,7 +20,6 @@ import type { EditOptions, OpenSongState, OpenSongStore } from './OpenSongState'
 import type { SongIndexStore } from './songIndexStore';
 import { tryEdit } from './tryEdit';
 
-const DEFAULT_MERGE_WINDOW_MS = 1000;
 const MERGED_SAVE_DELAY_MS = 400;
 
 interface Dependencies {
@@ -40,11 +40,10 @@ export function createOpenSongStore(
   /** `null` while a demo is open: its changes are temporary. */
   let saver: SongSaver | null = null;
   let closingWrites = Promise.resolve();
-  let lastMergeableEdit: { mergeKey: string; timeMs: number } | null = null;
+  const mergeTracker = createMergeTracker(clock);
 
   function showDocument(newDocument: SongDocument): void {
     document = newDocument;
-    lastMergeableEdit = null;
     const { song, undoCount, undoEntries } = newDocument;
     store.setState({
       status: 'open',
@@ -75,7 +74,11 @@ export function createOpenSongStore(
     return newSaver;
   }
 
-  function editDemoCopy(demoDocument: SongDocument, result: EditResult): void {
+  function editDemoCopy(
+    demoDocument: SongDocument,
+    result: EditResult,
+    options: EditOptions,
+  ): void {
     const timestamp = getTimestamp(clock);
     const song = copySong(result.song, result.song.title, createId, timestamp);
     const revertCopy = (): void => {
@@ -90,7 +93,9 @@ export function createOpenSongStore(
       deletion.then(revertCopy, notices.getState().showSaveError);
     };
     songIndex.getState().putSong(song);
-    commitDocument(recordEdit(createDocument(song), { ...result, song }, timestamp));
+    const edited = recordEdit(createDocument(song), { ...result, song }, timestamp);
+    mergeTracker.trackEdit(edited, options);
+    commitDocument(edited);
     notices.getState().showNotice({
       kind: 'success',
       title: 'Saved as your own copy',
@@ -100,16 +105,11 @@ export function createOpenSongStore(
   }
 
   function editDocument(current: SongDocument, result: EditResult, options: EditOptions): void {
-    const { mergeKey, mergeWindowMs = DEFAULT_MERGE_WINDOW_MS } = options;
-    const timeMs = clock.now();
-    const shouldMerge =
-      lastMergeableEdit !== null &&
-      lastMergeableEdit.mergeKey === mergeKey &&
-      timeMs - lastMergeableEdit.timeMs <= mergeWindowMs;
-    const edited = recordEdit(current, result, getTimestamp(clock), shouldMerge);
+    const mergeSeq = mergeTracker.findMergeSeq(current, options);
+    const edited = recordEdit(current, result, getTimestamp(clock), mergeSeq);
     if (edited === current) return;
-    commitDocument(edited, mergeKey ? MERGED_SAVE_DELAY_MS : 0);
-    lastMergeableEdit = mergeKey ? { mergeKey, timeMs } : null;
+    mergeTracker.trackEdit(edited, options);
+    commitDocument(edited, options.mergeKey ? MERGED_SAVE_DELAY_MS : 0);
 
     if (options.isNoteEdit || current.song.notes === edited.song.notes) return;
     const deletedCount = countSongNotes(current.song) - countSongNotes(edited.song);
@@ -169,7 +169,7 @@ export function createOpenSongStore(
       if (!current || !result) return false;
       if (current.song.isDemo && changesContent(result)) {
         return get().requireEditableSong(() => {
-          if (document === current) editDemoCopy(current, result);
+          if (document === current) editDemoCopy(current, result, options);
           else if (document?.song.id === current.song.id) get().editSong(edit, options);
         });
       }

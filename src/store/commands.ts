@@ -1,0 +1,56 @@
+import type { CoreStores } from './createCoreStores';
+import type { PerformanceStore } from './performance/performanceState';
+import type { TransportStore } from './transport/transportState';
+
+export const COMMAND_LABELS = {
+  play: 'Play or stop',
+  record: 'Record',
+  loop: 'Loop',
+  undo: 'Undo',
+  redo: 'Redo',
+  cursorLeft: 'Previous bar',
+  cursorRight: 'Next bar',
+  beatLeft: 'Previous beat',
+  beatRight: 'Next beat',
+  goToStart: 'Go to the start',
+  tempoUp: 'Faster',
+  tempoDown: 'Slower',
+  keyUp: 'Key up',
+  keyDown: 'Key down',
+  metronome: 'Metronome',
+  nextSection: 'Next section',
+  finishAfterPass: 'Finish after this pass',
+} as const;
+
+export type CommandName = keyof typeof COMMAND_LABELS;
+
+/** The one table behind buttons, keyboard shortcuts and MIDI bindings. */
+export type Commands = Record<CommandName, () => void>;
+
+interface Dependencies extends Pick<CoreStores, 'song' | 'settings'> {
+  transport: TransportStore;
+  performance: PerformanceStore;
+}
+
+export function createCommands({ song, settings, transport, performance }: Dependencies): Commands {
+  return {
+    play: () => transport.getState().togglePlayback(),
+    record: () => performance.getState().toggleRecord(),
+    loop: () => transport.getState().toggleLoop(),
+    undo: () => song.getState().undo(),
+    redo: () => song.getState().redo(),
+    cursorLeft: () => transport.getState().moveCursorByBars(-1),
+    cursorRight: () => transport.getState().moveCursorByBars(1),
+    beatLeft: () => transport.getState().moveCursorByBeats(-1),
+    beatRight: () => transport.getState().moveCursorByBeats(1),
+    goToStart: () => transport.getState().seek(0),
+    tempoUp: () => transport.getState().changeTempoBy(1),
+    tempoDown: () => transport.getState().changeTempoBy(-1),
+    keyUp: () => transport.getState().transposeBy(1),
+    keyDown: () => transport.getState().transposeBy(-1),
+    metronome: () =>
+      settings.getState().updateSettings({ metronome: !settings.getState().settings.metronome }),
+    nextSection: () => transport.getState().jumpToNextSection(),
+    finishAfterPass: () => transport.getState().finishAfterPass(),
+  };
+}
