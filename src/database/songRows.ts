@@ -53,20 +53,28 @@ async function writeCollection(
       'INSERT OR REPLACE INTO song_records SELECT ?, ?, key, value FROM json_each(?)',
       [songId, name, JSON.stringify(changedRecords)],
     );
+    const newEntries = entries.filter((entry) => !savedEntries.includes(entry));
+    for (const { seq, patch, inversePatch } of newEntries) {
+      await database.runAsync('INSERT OR REPLACE INTO undo_entries VALUES (?, ?, ?, ?)', [
+        songId,
+        seq,
+        patch,
+        inversePatch,
+      ]);
+    }
   }
-}
 
-async function writeUndoEntries(
-  database: SqlDatabase,
-  songId: string,
-  entries: readonly UndoEntry[],
-  savedEntries: readonly UndoEntry[],
-): Promise<void> {
-  if (entries === savedEntries) return;
-  await database.runAsync(
-    'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT IN (SELECT value FROM json_each(?))',
-    [songId, JSON.stringify(entries.map(({ seq }) => seq))],
-  );
+  async function writeUndoEntries(
+    database: SqlDatabase,
+    songId: string,
+    entries: readonly UndoEntry[],
+    savedEntries: readonly UndoEntry[],
+  ): Promise<void> {
+    if (entries === savedEntries) return;
+    await database.runAsync(
+      'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT IN (SELECT value FROM json_each(?))',
+      [songId, JSON.stringify(entries.map(({ seq }) => seq))],
+    );
   }
 }
 

@@ -1,13 +1,15 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getDefaultStyle, getFallbackStyle } from '../formats/style/builtInStyles';
+import type { Services } from '../services/Services';
 import { setStyle } from '../song/edits/detailEdits';
+import { addTrack, createTrackName } from '../song/edits/trackEdits';
 import type { Song } from '../song/song';
 import type { Style } from '../song/style';
 import { countOmittedParts, listTracks, type Track } from '../song/tracks';
 import { isStyleLocked, type AccessStore } from './accessStore';
 import type { NoticeStore } from './noticeStore';
-import type { OpenSongStore } from './OpenSongState';
+import type { EditOptions, OpenSongStore } from './OpenSongState';
 import type { StyleStore } from './styleStore';
 
 interface Band {
@@ -23,6 +25,8 @@ interface Band {
 export interface BandState extends Band {
   /** Applies a style as one undo step. A locked style leads to the Paywall. */
   selectStyle(styleId: string): boolean;
+  /** Returns the new track's id, or `null` if the edit was refused. */
+  addRecordedTrack(isDrumKit: boolean, options?: EditOptions): string | null;
 }
 
 export type BandStore = StoreApi<BandState>;
@@ -34,7 +38,10 @@ interface Dependencies {
   styles: StyleStore;
 }
 
-export function createBandStore({ notices, access, song, styles }: Dependencies): BandStore {
+export function createBandStore(
+  { createId }: Services,
+  { notices, access, song, styles }: Dependencies,
+): BandStore {
   function resolveBand(openSong: Song | null, previousTracks: Track[]): Band {
     if (!openSong) return { style: null, lockedStyle: null, tracks: [] };
     const ownStyle =
@@ -65,7 +72,7 @@ export function createBandStore({ notices, access, song, styles }: Dependencies)
     });
   }
 
-  const store = createStore<BandState>(() => ({
+  const store = createStore<BandState>((_, get) => ({
     ...resolveBand(song.getState().song, []),
 
     selectStyle(styleId) {
@@ -78,6 +85,20 @@ export function createBandStore({ notices, access, song, styles }: Dependencies)
       return access
         .getState()
         .requireFeature(style.isUser ? 'myStyles' : 'proStyle', () => applyStyle(style));
+    },
+
+    addRecordedTrack(isDrumKit, options) {
+      const { song: openSong, editSong } = song.getState();
+      if (!openSong) return null;
+      const trackId = createId();
+      const name = createTrackName(openSong, isDrumKit ? 'Beat' : 'Melody');
+      const edit = addTrack(
+        trackId,
+        name,
+        { program: 0, isDrumKit },
+        get().style?.parts.length ?? 0,
+      );
+      return editSong(edit, options) ? trackId : null;
     },
   }));
 

@@ -34,7 +34,7 @@ export function createCoreStores(services: Services): CoreStores {
   const access = createAccessStore({ entitlement, songIndex, navigation });
   const song = createOpenSongStore(services, { notices, songIndex, access });
   const styles = createStyleStore(services, { notices, songIndex, song });
-  const band = createBandStore({ notices, access, song, styles });
+  const band = createBandStore(services, { notices, access, song, styles });
   const library = createLibraryStore(services, {
     notices,
     navigation,

@@ -5,6 +5,8 @@ import { createCoreStores, loadCoreStores, type CoreStores } from './createCoreS
 import { createPreferenceStore, type PreferenceStore } from './createPreferenceStore';
 import { createEditorStore } from './editor/createEditorStore';
 import type { EditorStore } from './editor/editorState';
+import { createExportStore, type ExportStore } from './exportStore';
+import { createImportStore, type ImportStore } from './importStore';
 import { LIBRARY_SORT_ORDER, type SortOrder } from './librarySortOrder';
 import { createMidiStores, loadMidiStores, type MidiStores } from './midi/createMidiStores';
 import { createPerformanceStore } from './performance/createPerformanceStore';
@@ -20,6 +22,8 @@ export interface Stores extends CoreStores, MidiStores {
   transport: TransportStore;
   editor: EditorStore;
   performance: PerformanceStore;
+  importer: ImportStore;
+  exporter: ExportStore;
   commands: Commands;
 }
 
@@ -34,7 +38,18 @@ export function createStores(services: Services): Stores {
   const songStores = { ...core, transport, editor, performance };
   const commands = createCommands(songStores);
   const midi = createMidiStores(services, { ...songStores, commands });
-  return { ...songStores, ...midi, theme, librarySortOrder, chordDisplay, commands };
+  const importer = createImportStore(services, songStores);
+  const exporter = createExportStore(services, core);
+  return {
+    ...songStores,
+    ...midi,
+    importer,
+    exporter,
+    theme,
+    librarySortOrder,
+    chordDisplay,
+    commands,
+  };
 }
 
 /** Reads everything that the first screen needs. Never rejects. */
@@ -46,4 +61,5 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.librarySortOrder.getState().load(),
     stores.chordDisplay.getState().load(),
   ]);
+  stores.importer.getState().receiveIncomingFiles();
 }
