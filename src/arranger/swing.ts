@@ -1,5 +1,5 @@
 import { getMeter } from '../music/timeSignature';
-import { clamp, modulo, type Ticks } from '../music/units';
+import { clamp, modulo, TICKS_PER_QUARTER, type Ticks } from '../music/units';
 import type { Song } from '../song/song';
 import type { Style } from '../song/style';
 
@@ -31,7 +31,7 @@ export function getSongSwing(song: Pick<Song, 'tempo' | 'timeSig'>, style: Style
   if (songMeter.isCompound || styleMeter.isCompound) {
     return { ratio: STRAIGHT_RATIO, pairTicks: songMeter.chordBeatTicks };
   }
-  const pairTicks = style.swingUnit === 8 ? styleMeter.beatTicks : styleMeter.beatTicks / 2;
+  const pairTicks = style.swingUnit === 8 ? TICKS_PER_QUARTER : styleMeter.beatTicks / 2;
   const pairsPerMinute = (song.tempo * songMeter.beatTicks) / pairTicks;
   const easing = (pairsPerMinute - EASING_START_BPM) / (EASING_END_BPM - EASING_START_BPM);
   const excess = Math.max(0, style.swingRatio - FAST_RATIO);

@@ -1,7 +1,7 @@
 import type { Meter } from '../../music/timeSignature';
 import { clamp, MAX_MIDI_VALUE, TICKS_PER_SIXTEENTH, type Ticks } from '../../music/units';
 import { MAX_PATTERN_BAR_COUNT, type Pattern, type PatternNote } from '../../song/style';
-import { parseSteps, splitBars, type Stroke } from './parseSteps';
+import { DEGREE_SYMBOL, parseSteps, PLAIN_SYMBOL, splitBars, type Stroke } from './parseSteps';
 import {
   withErrorLocation,
   type NotationSettings,
@@ -116,6 +116,7 @@ export function compilePattern(source: PatternSource, part: PartSource, meter: M
     throw new SyntaxError(`${barCount} bars, expected at most ${MAX_PATTERN_BAR_COUNT}`);
   }
   const isDrumPart = part.plays === 'drums';
+  const symbolSource = ['bass', 'line'].includes(part.plays) ? DEGREE_SYMBOL : PLAIN_SYMBOL;
 
   const compileLine = ({ name, bars }: Line): PatternNote[] => {
     if (!isDrumPart && name !== 'steps') throw new SyntaxError('unknown key, expected "steps"');
@@ -126,7 +127,7 @@ export function compilePattern(source: PatternSource, part: PartSource, meter: M
       ? createDrumSymbols(name)
       : createPitchedSymbols(part.plays, settings);
     const repeatedBars = new Array<string[]>(barCount / bars.length).fill(bars).flat();
-    return parseSteps(repeatedBars, meter).flatMap((stroke) =>
+    return parseSteps(repeatedBars, meter, symbolSource).flatMap((stroke) =>
       compileStroke(stroke, symbols, settings, meter),
     );
   };

@@ -14,11 +14,27 @@ export interface Stroke {
   variation: NoteVariation | undefined;
 }
 
+/** Matches one symbol. Only lines of degrees have accidentals: on guitar, `b3` is two symbols. */
+export const PLAIN_SYMBOL = '\\S';
+export const DEGREE_SYMBOL = '(?:[b#](?=\\d))?\\S';
+
 const MODIFIERS = "[!~*?^_',]*";
-const SYMBOL = '(?:[b#](?=\\d))?[^\\s]';
-const STEP_PATTERN = new RegExp(`\\([^)]*\\)|\\[[^\\]]*\\]${MODIFIERS}|${SYMBOL}${MODIFIERS}`, 'g');
 const STACK_PATTERN = /^\[(.*)\](.*)$/;
-const NOTE_PATTERN = new RegExp(`(${SYMBOL})(${MODIFIERS})`, 'g');
+
+interface Syntax {
+  meter: Meter;
+  stepPattern: RegExp;
+  notePattern: RegExp;
+}
+
+function createSyntax(meter: Meter, symbol: string): Syntax {
+  const stepSource = `\\([^)]*\\)|\\[[^\\]]*\\]${MODIFIERS}|${symbol}${MODIFIERS}`;
+  return {
+    meter,
+    stepPattern: new RegExp(stepSource, 'g'),
+    notePattern: new RegExp(`(${symbol})(${MODIFIERS})`, 'g'),
+  };
+}
 
 interface Step {
   text: string;
@@ -27,13 +43,13 @@ interface Step {
 }
 
 /** Divides the ticks equally among the steps of `text`. Parentheses subdivide one step. */
-function listSteps(text: string, tick: number, length: number): Step[] {
-  const stepTexts: string[] = text.match(STEP_PATTERN) ?? [];
+function listSteps(text: string, tick: number, length: number, syntax: Syntax): Step[] {
+  const stepTexts: string[] = text.match(syntax.stepPattern) ?? [];
   const stepLength = length / stepTexts.length;
   return stepTexts.flatMap((stepText, index) => {
     const stepTick = tick + index * stepLength;
     if (stepText.length > 1 && stepText.startsWith('(')) {
-      return listSteps(stepText.slice(1, -1), stepTick, stepLength);
+      return listSteps(stepText.slice(1, -1), stepTick, stepLength, syntax);
     }
     return {
       text: stepText,
@@ -43,10 +59,11 @@ function listSteps(text: string, tick: number, length: number): Step[] {
   });
 }
 
-function listBarSteps(text: string, barTick: Ticks, meter: Meter): Step[] {
+function listBarSteps(text: string, barTick: Ticks, syntax: Syntax): Step[] {
+  const { meter } = syntax;
   const beats = text.split(/\s+/).filter(Boolean);
   if (beats.length === 1 && (beats[0] === '.' || beats[0] === '-')) {
-    return listSteps(text, barTick, meter.barTicks);
+    return listSteps(text, barTick, meter.barTicks, syntax);
   }
   if (beats.length !== meter.chordBeatCount) {
     throw new SyntaxError(
@@ -54,7 +71,7 @@ function listBarSteps(text: string, barTick: Ticks, meter: Meter): Step[] {
     );
   }
   return beats.flatMap((beat, index) =>
-    listSteps(beat, barTick + index * meter.chordBeatTicks, meter.chordBeatTicks),
+    listSteps(beat, barTick + index * meter.chordBeatTicks, meter.chordBeatTicks, syntax),
   );
 }
 
@@ -69,9 +86,14 @@ function splitVariations(text: string): [string, NoteVariation | undefined][] {
   ];
 }
 
-function createStrokes(step: Step, barIndex: number, variation: Stroke['variation']): Stroke[] {
+function createStrokes(
+  step: Step,
+  barIndex: number,
+  variation: Stroke['variation'],
+  syntax: Syntax,
+): Stroke[] {
   const [, notesText = step.text, sharedModifiers = ''] = STACK_PATTERN.exec(step.text) ?? [];
-  return Array.from(notesText.matchAll(NOTE_PATTERN), ([, symbol = '', modifiers = '']) => ({
+  return Array.from(notesText.matchAll(syntax.notePattern), ([, symbol = '', modifiers = '']) => ({
     symbol,
     modifiers: modifiers + sharedModifiers,
     barIndex,
@@ -96,7 +118,8 @@ export function splitBars(line: string): string[] {
 }
 
 /** Parses one line. Holds at its start continue its last strokes, since a pattern repeats. */
-export function parseSteps(bars: readonly string[], meter: Meter): Stroke[] {
+export function parseSteps(bars: readonly string[], meter: Meter, symbolSource: string): Stroke[] {
+  const syntax = createSyntax(meter, symbolSource);
   const strokes: Stroke[] = [];
   const leadingHolds: Step[] = [];
   // `null` until the line's first symbol or rest.
@@ -106,9 +129,9 @@ export function parseSteps(bars: readonly string[], meter: Meter): Stroke[] {
     withErrorLocation(`bar ${barIndex + 1}`, () => {
       const heldByVariation = splitVariations(bar).map(([text, variation]) => {
         let held = heldAtBarLine;
-        for (const step of listBarSteps(text, barIndex * meter.barTicks, meter)) {
+        for (const step of listBarSteps(text, barIndex * meter.barTicks, syntax)) {
           if (step.text !== '-') {
-            held = step.text === '.' ? [] : createStrokes(step, barIndex, variation);
+            held = step.text === '.' ? [] : createStrokes(step, barIndex, variation, syntax);
             strokes.push(...held);
           } else if (held) holdStrokes(held, step, 0);
           else leadingHolds.push(step);
