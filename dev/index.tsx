@@ -2,13 +2,19 @@ import '../global.css';
 import './preview.css';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { AutomationBridge } from './AutomationBridge';
 import { createDevServices } from './createDevServices';
+import { holdScrollWhileDragging } from './holdScrollWhileDragging';
 import { DevPanel } from './panel/DevPanel';
+import { releaseButtonFocus } from './releaseButtonFocus';
+
+if (Platform.OS === 'web') releaseButtonFocus();
 
 const services = createDevServices();
+holdScrollWhileDragging();
 
 registerRootComponent(() => (
   <App services={services}>

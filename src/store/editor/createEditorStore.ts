@@ -4,6 +4,7 @@ import type { Services } from '../../services/Services';
 import type { Song } from '../../song/song';
 import { listBarIds } from '../../song/timeline';
 import { createEntryActions } from './createEntryActions';
+import { createSectionActions } from './createSectionActions';
 import { createSelectionActions } from './createSelectionActions';
 import type { EditorDependencies, EditorState, EditorStore, EntrySlot } from './editorState';
 
@@ -33,6 +34,7 @@ export function createEditorStore(
     isChartVisible: false,
     ...createEntryActions(editor, createId, stores),
     ...createSelectionActions(editor, createId, stores),
+    ...createSectionActions(editor, createId, stores),
 
     setChartVisible(isChartVisible) {
       set({ isChartVisible });

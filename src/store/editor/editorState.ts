@@ -1,7 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { Chord } from '../../music/chord';
 import type { BarClipboard } from '../../song/edits/barEdits';
-import type { ChordSlot } from '../../song/song';
+import type { SectionChanges } from '../../song/edits/sectionEdits';
+import type { ChordSlot, SectionType } from '../../song/song';
 import type { OpenSongStore } from '../OpenSongState';
 import type { NoticeStore } from '../noticeStore';
 import type { TransportStore } from '../transport/transportState';
@@ -52,6 +53,13 @@ export interface SelectionActions {
   shiftBar(barId: string, direction: -1 | 1): void;
 }
 
+export interface SectionActions {
+  /** An intro goes first, and other sections last but before the ending. Chord entry opens on it. */
+  addSection(type: SectionType): void;
+  duplicateSection(sectionId: string): void;
+  updateSection(sectionId: string, changes: SectionChanges): void;
+}
+
 export interface EditorValues {
   /** `null` while chord entry is closed. */
   entry: EntrySlot | null;
@@ -63,7 +71,7 @@ export interface EditorValues {
   isChartVisible: boolean;
 }
 
-export interface EditorState extends EditorValues, EntryActions, SelectionActions {
+export interface EditorState extends EditorValues, EntryActions, SelectionActions, SectionActions {
   /** Hiding the chart closes chord entry. */
   setChartVisible(isChartVisible: boolean): void;
 }

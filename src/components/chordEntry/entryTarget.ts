@@ -1,0 +1,39 @@
+import type { Chord } from '../../music/chord';
+import { getMeter, type TimeSignature } from '../../music/timeSignature';
+import { getRecord, getSectionName, type ChordSlot, type Song } from '../../song/song';
+import { findChordAtTick, getTimeline, locateBar } from '../../song/timeline';
+import type { EntrySlot } from '../../store/editor/editorState';
+
+/** What the sheet shows of the slot that it writes to. */
+export interface EntryTarget extends EntrySlot {
+  timeSig: TimeSignature;
+  /** The written number, one-based. */
+  barNumber: number;
+  barStartTick: number;
+  sectionName: string;
+  isLastInSection: boolean;
+  chords: ChordSlot[];
+  /** `undefined` while the slot is empty. */
+  slot: ChordSlot | undefined;
+  /** The slot's own chord, or the one that continues through it. */
+  soundingChord: Chord | null;
+}
+
+export function findEntryTarget(song: Song, entry: EntrySlot): EntryTarget | null {
+  const bar = locateBar(getTimeline(song), entry.barId);
+  if (!bar) return null;
+  const { barTicks, chordBeatTicks } = getMeter(song.timeSig);
+  const { chords } = getRecord(song.bars, entry.barId);
+  const barStartTick = bar.barIndex * barTicks;
+  return {
+    ...entry,
+    timeSig: song.timeSig,
+    barNumber: bar.writtenIndex + 1,
+    barStartTick,
+    sectionName: getSectionName(bar.span.section),
+    isLastInSection: bar.indexInSection === bar.span.section.barIds.length - 1,
+    chords,
+    slot: chords.find(({ beat }) => beat === entry.beat),
+    soundingChord: findChordAtTick(song, barStartTick + entry.beat * chordBeatTicks),
+  };
+}

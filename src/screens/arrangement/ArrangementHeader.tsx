@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { getDisplayNote } from '../../components/chart/ChordDisplaySheet';
+import { useChordSpeller } from '../../components/chart/useChordSpeller';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { usePane } from '../../hooks/usePane';
+import { useAppStore, useOpenSong } from '../../hooks/useStores';
+import { describeKey, formatKeyName } from '../../music/key';
+import { toAccidentalGlyphs } from '../../music/noteName';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { OpenOverlay } from './overlays/Overlay';
+
+const ONE_ROW_MIN_WIDTH = 760;
+const MIXER_LABEL_MIN_WIDTH = 380;
+
+function StyleButton({ className }: { className: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const { genreColors } = useTheme();
+  const style = useAppStore('band', (band) => band.style);
+  if (!style) return null;
+  return (
+    <Touchable
+      accessibilityLabel={`Style: ${style.name}`}
+      hitSlop={4}
+      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-control border border-outline bg-surfaceRaised pl-3 pr-2 ${className}`}
+      onPress={() => navigation.navigate('StylePicker')}
+    >
+      <View
+        className="h-2 w-2 rounded-full"
+        style={{ backgroundColor: genreColors[style.genre] }}
+      />
+      <Text variant="label" numberOfLines={1} className="shrink">
+        {style.name}
+      </Text>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
+  );
+}
+
+interface ArrangementHeaderProps {
+  openOverlay: OpenOverlay;
+  /** Leaves out the second row, to give its height to the chart. */
+  isCompact: boolean;
+}
+
+export function ArrangementHeader({
+  openOverlay,
+  isCompact,
+}: ArrangementHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const { width, isShort, hasLibraryPane } = usePane();
+  const speller = useChordSpeller(0);
+  const title = useOpenSong((song) => song.title);
+  const tempo = useOpenSong((song) => song.tempo);
+  const timeSig = useOpenSong((song) => song.timeSig);
+  const hasOneRow = isShort || width >= ONE_ROW_MIN_WIDTH;
+  const isCrowded = isShort && width < ONE_ROW_MIN_WIDTH;
+  const hasMixerLabel = !isCrowded && width >= MIXER_LABEL_MIN_WIDTH;
+  const { concertKey } = speller;
+
+  const songButtons = (
+    <>
+      <StyleButton className={hasOneRow ? 'max-w-[160px]' : 'flex-1'} />
+      <Button
+        size="small"
+        label={`${toAccidentalGlyphs(formatKeyName(concertKey))} · ${tempo} · ${timeSig}`}
+        accessibilityLabel={`Song details: ${describeKey(concertKey)}, ${tempo} bpm, ${timeSig}`}
+        onPress={() => openOverlay({ kind: 'details' })}
+      />
+      <Touchable
+        accessibilityLabel="Mixer"
+        hitSlop={4}
+        className="min-h-9 flex-row items-center gap-1.5 rounded-control border border-outline bg-surfaceRaised px-3"
+        onPress={() => navigation.navigate('Mixer')}
+      >
+        <Icon name="tune-vertical" size={16} />
+        {hasMixerLabel && <Text variant="label">Mixer</Text>}
+      </Touchable>
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader
+        title={title}
+        eyebrow={getDisplayNote(speller)}
+        leading={hasLibraryPane ? 'none' : 'back'}
+        actions={
+          <>
+            {hasOneRow && songButtons}
+            <View className="-mr-3 flex-row">
+              {!isCrowded && (
+                <>
+                  <IconButton
+                    icon="fullscreen"
+                    iconSize={24}
+                    accessibilityLabel="Reading view"
+                    onPress={() => navigation.navigate('ReadingView')}
+                  />
+                  <IconButton
+                    icon="export-variant"
+                    accessibilityLabel="Export"
+                    onPress={() => navigation.navigate('Export')}
+                  />
+                </>
+              )}
+              <IconButton
+                icon="dots-vertical"
+                accessibilityLabel="Song options"
+                onPress={() => openOverlay({ kind: 'songMenu' })}
+              />
+            </View>
+          </>
+        }
+      />
+      {!hasOneRow && !isCompact && <View className="flex-row gap-2 px-4 pb-2">{songButtons}</View>}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
+
+import { Button } from '../../../components/Button';
+import { BAR_GAP, getChartGrid } from '../../../components/chart/chartRows';
+import { useChordSpeller } from '../../../components/chart/useChordSpeller';
+import { usePane } from '../../../hooks/usePane';
+import { useAppStore, useOpenSong } from '../../../hooks/useStores';
+import { getTimeline } from '../../../song/timeline';
+import { DragOverlay } from '../drag/DragOverlay';
+import { useLongPressGesture } from '../drag/useDragGestures';
+import { useDragSession } from '../drag/useDragSession';
+import { BandHeading } from '../lanes/BandHeading';
+import { TrackLane } from '../lanes/TrackLane';
+import type { OpenOverlay } from '../overlays/Overlay';
+import { SongBanners } from '../SongBanners';
+import { BarCell } from './BarCell';
+import { ChartContext, useChartContext } from './ChartContext';
+import { GUTTER, listChartItems, listFormRows, type ChartItem } from './chartItems';
+import type { ChartListRef } from './listGeometry';
+import { SectionHeader } from './SectionHeader';
+import { useChartScrolling } from './useChartScrolling';
+
+const DRAW_DISTANCE = 130;
+const ROW_STYLE = {
+  flexDirection: 'row',
+  gap: BAR_GAP,
+  paddingHorizontal: GUTTER,
+  paddingBottom: BAR_GAP,
+} as const;
+const CONTENT_STYLE = { paddingBottom: 16 };
+/** Reordering must not move the viewport along with the row that happened to be first. */
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+function AddSectionButton(): ReactElement {
+  const { openOverlay } = useChartContext();
+  return (
+    <View className="px-4 pt-2">
+      <Button label="Add section" icon="plus" onPress={() => openOverlay({ kind: 'addSection' })} />
+    </View>
+  );
+}
+
+function renderItem({ item }: ListRenderItemInfo<ChartItem>): ReactElement {
+  switch (item.kind) {
+    case 'section':
+      return <SectionHeader span={item.span} />;
+    case 'bars':
+      return (
+        <View style={ROW_STYLE}>
+          {item.barIds.map((barId, column) => (
+            // Keyed by column, so that a recycled row reuses its cells.
+            <BarCell
+              key={column}
+              barId={barId}
+              span={item.span}
+              indexInSection={item.firstIndex + column}
+            />
+          ))}
+        </View>
+      );
+    case 'addSection':
+      return <AddSectionButton />;
+    case 'bandHeading':
+      return <BandHeading />;
+    case 'lane':
+      return <TrackLane trackId={item.key} />;
+  }
+}
+
+const getItemKey = (item: ChartItem): string => item.key;
+const getItemType = (item: ChartItem): string => item.kind;
+
+/** The sections, their bars and the track lanes, as one virtualised list. */
+export const ChartList = memo(function ChartList({
+  openOverlay,
+}: {
+  openOverlay: OpenOverlay;
+}): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const width = usePane().width - insets.left - insets.right - 2 * GUTTER;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const listRef = useRef<ChartListRef>(null);
+  const timeline = useOpenSong(getTimeline);
+  const timeSig = useOpenSong((song) => song.timeSig);
+  const trackIds = useAppStore(
+    'band',
+    useShallow(({ tracks }) => tracks.map(({ id }) => id)),
+  );
+  const speller = useChordSpeller();
+
+  const grid = useMemo(() => getChartGrid(width, fontScale), [width, fontScale]);
+  const rows = useMemo(() => listFormRows(timeline, grid.columnCount), [timeline, grid]);
+  const items = useMemo(() => listChartItems(rows, trackIds), [rows, trackIds]);
+  const drag = useDragSession({ listRef, rows, grid, viewportHeight, openOverlay });
+  const longPressGesture = useLongPressGesture(drag);
+  const handleUserScroll = useChartScrolling({ listRef, rows, viewportHeight, drag });
+  const context = useMemo(
+    () => ({ grid, speller, timeSig, drag, openOverlay }),
+    [grid, speller, timeSig, drag, openOverlay],
+  );
+
+  return (
+    <ChartContext value={context}>
+      <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+        <View
+          testID="chart"
+          collapsable={false}
+          className="flex-1 overflow-hidden"
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        >
+          <FlashList
+            ref={listRef}
+            data={items}
+            renderItem={renderItem}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            drawDistance={DRAW_DISTANCE}
+            ListHeaderComponent={SongBanners}
+            contentContainerStyle={CONTENT_STYLE}
+            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={handleUserScroll}
+          />
+          <DragOverlay />
+        </View>
+      </GestureDetector>
+    </ChartContext>
+  );
+});

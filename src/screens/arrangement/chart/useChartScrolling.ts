@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+
+import { getBarIndex } from '../../../components/chart/position';
+import { useStores } from '../../../hooks/useStores';
+import { getMeter } from '../../../music/timeSignature';
+import { clamp } from '../../../music/units';
+import { findPlayedBar, getTimeline } from '../../../song/timeline';
+import type { DragSession } from '../drag/useDragSession';
+import { findBarRowIndex, type FormRow } from './chartItems';
+import { getItemBounds, scrollListBy, type ChartListRef } from './listGeometry';
+
+/** Space kept above a revealed row for its section's header, and below it for the next row. */
+const MARGIN_ABOVE = 44;
+const MARGIN_BELOW = 110;
+/** After the user has scrolled, the chart stays where it is for this long. */
+const FOLLOW_PAUSE_MS = 4000;
+
+interface ChartScrollingOptions {
+  listRef: RefObject<ChartListRef | null>;
+  rows: readonly FormRow[];
+  viewportHeight: number;
+  drag: DragSession;
+}
+
+/** Keeps the edited bar in view, or else the playing one. Returns the list's scroll-start handler. */
+export function useChartScrolling({
+  listRef,
+  rows,
+  viewportHeight,
+  drag,
+}: ChartScrollingOptions): () => void {
+  const { editor, song, transport } = useStores();
+  const userScrollTimeRef = useRef(-Infinity);
+
+  const revealBar = useEffectEvent((barId: string | undefined, alignment: 'top' | 'nearest') => {
+    const list = listRef.current;
+    const index = findBarRowIndex(rows, barId);
+    const bounds = list && index >= 0 && getItemBounds(list, index);
+    if (!list || !bounds || viewportHeight === 0) return;
+    const spareHeight = Math.max(0, viewportHeight - (bounds.bottom - bounds.top));
+    const lowestTop = Math.max(0, spareHeight - MARGIN_BELOW);
+    const highestTop = Math.min(MARGIN_ABOVE, lowestTop);
+    if (bounds.top >= highestTop - 1 && bounds.top <= lowestTop + 1) return;
+    const top = alignment === 'top' ? highestTop : clamp(bounds.top, highestTop, lowestTop);
+    // An animated jump would mount every row on the way.
+    scrollListBy(list, bounds.top - top, Math.abs(bounds.top - top) < 2 * viewportHeight);
+  });
+
+  useEffect(() => {
+    revealBar(editor.getState().entry?.barId, 'nearest');
+    return editor.subscribe(({ entry }, previous) => {
+      if (entry?.barId !== previous.entry?.barId) revealBar(entry?.barId, 'nearest');
+    });
+  }, [editor, rows, viewportHeight]);
+
+  useEffect(
+    () =>
+      transport.subscribe(({ positionTick, status }, previous) => {
+        const openSong = song.getState().song;
+        if (!openSong || editor.getState().entry || drag.store.getState().item) return;
+        const { barTicks } = getMeter(openSong.timeSig);
+        const barIndex = getBarIndex(positionTick, barTicks);
+        const hasStarted = status === 'playing' && previous.status !== 'playing';
+        const hasMoved = barIndex !== getBarIndex(previous.positionTick, barTicks);
+        const isPaused =
+          status === 'playing' && Date.now() - userScrollTimeRef.current < FOLLOW_PAUSE_MS;
+        if (hasStarted || (hasMoved && !isPaused)) {
+          revealBar(findPlayedBar(getTimeline(openSong), barIndex)?.barId, 'top');
+        }
+      }),
+    [editor, song, transport, drag],
+  );
+
+  return () => {
+    userScrollTimeRef.current = Date.now();
+  };
+}

@@ -1,0 +1,181 @@
+import type { SharedValue } from 'react-native-reanimated';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { BAR_GAP, type ChartGrid } from '../../../components/chart/chartRows';
+import { playHaptic } from '../../../components/haptics';
+import { clamp } from '../../../music/units';
+import type { OpenSongStore } from '../../../store/OpenSongState';
+import { GUTTER, type FormRow } from '../chart/chartItems';
+import {
+  findItemIndex,
+  getItemBounds,
+  scrollListBy,
+  type ChartListRef,
+} from '../chart/listGeometry';
+import type { OpenOverlay } from '../overlays/Overlay';
+import {
+  findDraggedItem,
+  findDropTarget,
+  getColumnPosition,
+  type DraggedItem,
+  type DropTarget,
+} from './dropTargets';
+
+/** A finger that travels less than this has not dragged. */
+const MOVE_THRESHOLD = 10;
+const SCROLL_ZONE_HEIGHT = 56;
+const MAX_SCROLL_POINTS_PER_MS = 0.9;
+const MAX_FRAME_MS = 50;
+const MARKER_THICKNESS = 3;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Positions are measured from the top left corner of the list's viewport. */
+export interface DragState {
+  item: DraggedItem | null;
+  origin: Point;
+  marker: { left: number; top: number; width: number; height: number } | null;
+}
+
+export interface ChartLayout {
+  list: ChartListRef | null;
+  rows: readonly FormRow[];
+  grid: ChartGrid;
+  viewportHeight: number;
+  openOverlay: OpenOverlay;
+}
+
+export interface DragController {
+  store: StoreApi<DragState>;
+  /** Must be called after each render of the list. */
+  setLayout: (layout: ChartLayout) => void;
+  startAtPoint: (point: Point) => void;
+  startSection: (sectionId: string) => void;
+  /** Drops the item, or opens its menu if it never moved. A cancelled gesture does neither. */
+  finish: (isCompleted: boolean) => void;
+}
+
+function locateMarker(
+  { rowIndex, marker }: DropTarget,
+  list: ChartListRef,
+  grid: ChartGrid,
+): DragState['marker'] {
+  const bounds = getItemBounds(list, rowIndex);
+  if (!bounds) return null;
+  const columnPitch = grid.barSize.width + BAR_GAP;
+  if ('edge' in marker) {
+    const width = grid.columnCount * columnPitch - BAR_GAP;
+    return { left: GUTTER, top: bounds[marker.edge], width, height: MARKER_THICKNESS };
+  }
+  const left = GUTTER + marker.gapIndex * columnPitch - (BAR_GAP + MARKER_THICKNESS) / 2;
+  return { left, top: bounds.top, width: MARKER_THICKNESS, height: grid.barSize.height };
+}
+
+/** From -1 at the viewport's top edge to 1 at its bottom edge, and 0 between the two zones. */
+function getScrollPressure(y: number, viewportHeight: number): number {
+  const zoneHeight = Math.min(SCROLL_ZONE_HEIGHT, viewportHeight / 4);
+  const overshoot = y - clamp(y, zoneHeight, viewportHeight - zoneHeight);
+  return clamp(overshoot / zoneHeight, -1, 1);
+}
+
+/** The JS side of a drag. While one lasts, it reads `translation` once a frame. */
+export function createDragController(
+  translation: SharedValue<Point>,
+  song: OpenSongStore,
+): DragController {
+  const store = createStore<DragState>(() => ({
+    item: null,
+    origin: { x: 0, y: 0 },
+    marker: null,
+  }));
+  let layout: ChartLayout | null = null;
+  let hasMoved = false;
+  let frameId = 0;
+
+  function trackPointer(): { y: number; target: DropTarget | null } | null {
+    const { item, origin } = store.getState();
+    const { x: dx, y: dy } = translation.get();
+    hasMoved ||= Math.hypot(dx, dy) > MOVE_THRESHOLD;
+    if (!item || !layout?.list || !hasMoved) return null;
+    const { list, rows, grid } = layout;
+    const y = origin.y + dy;
+    const rowIndex = findItemIndex(list, y, rows.length - 1);
+    return {
+      y,
+      target: findDropTarget(item, rows, rowIndex, getColumnPosition(origin.x + dx, grid)),
+    };
+  }
+
+  function requestFrame(previousTimeMs: number | null): void {
+    frameId = requestAnimationFrame((timeMs) => {
+      requestFrame(timeMs);
+      const pointer = trackPointer();
+      if (!pointer || !layout?.list) return;
+      const { list, rows, grid, viewportHeight } = layout;
+      const marker = pointer.target && locateMarker(pointer.target, list, grid);
+      if (!shallow(marker, store.getState().marker)) store.setState({ marker });
+
+      const pressure = getScrollPressure(pointer.y, viewportHeight);
+      const formBottom = getItemBounds(list, rows.length - 1)?.bottom ?? 0;
+      const isPastForm = pressure > 0 && formBottom < viewportHeight - SCROLL_ZONE_HEIGHT;
+      if (pressure === 0 || isPastForm) return;
+      const elapsedMs = Math.min(MAX_FRAME_MS, timeMs - (previousTimeMs ?? timeMs));
+      scrollListBy(list, pressure * MAX_SCROLL_POINTS_PER_MS * elapsedMs, false);
+    });
+  }
+
+  function start(item: DraggedItem | null, origin: Point): void {
+    if (!item || store.getState().item) return;
+    hasMoved = false;
+    store.setState({ item, origin });
+    playHaptic();
+    requestFrame(null);
+  }
+
+  return {
+    store,
+
+    setLayout(newLayout) {
+      layout = newLayout;
+    },
+
+    startAtPoint(point) {
+      if (!layout?.list) return;
+      const { list, rows, grid } = layout;
+      const rowIndex = findItemIndex(list, point.y, rows.length - 1);
+      const bounds = getItemBounds(list, rowIndex);
+      if (!bounds || point.y < bounds.top || point.y > bounds.bottom) return;
+      start(findDraggedItem(rows[rowIndex], getColumnPosition(point.x, grid)), point);
+    },
+
+    startSection(sectionId) {
+      if (!layout?.list) return;
+      const bounds = getItemBounds(
+        layout.list,
+        layout.rows.findIndex(({ key }) => key === sectionId),
+      );
+      if (bounds)
+        start({ kind: 'section', id: sectionId }, { x: 0, y: (bounds.top + bounds.bottom) / 2 });
+    },
+
+    finish(isCompleted) {
+      const { item } = store.getState();
+      if (!item) return;
+      const target = trackPointer()?.target;
+      cancelAnimationFrame(frameId);
+      store.setState({ item: null, marker: null });
+      if (!isCompleted) return;
+      if (target) song.getState().editSong(target.edit);
+      if (hasMoved) return;
+      layout?.openOverlay(
+        item.kind === 'bar'
+          ? { kind: 'barMenu', barId: item.id }
+          : { kind: 'sectionMenu', sectionId: item.id },
+      );
+    },
+  };
+}

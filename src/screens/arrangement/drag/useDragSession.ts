@@ -1,0 +1,32 @@
+import { useEffect, useState, type RefObject } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+
+import { useStores } from '../../../hooks/useStores';
+import type { ChartListRef } from '../chart/listGeometry';
+import {
+  createDragController,
+  type ChartLayout,
+  type DragController,
+  type Point,
+} from './createDragController';
+
+export const LONG_PRESS_MS = 350;
+
+export interface DragSession extends DragController {
+  /** How far the finger has moved since the item was picked up. Gestures set it on the UI thread. */
+  translation: SharedValue<Point>;
+}
+
+interface DragSessionOptions extends Omit<ChartLayout, 'list'> {
+  listRef: RefObject<ChartListRef | null>;
+}
+
+/** The chart's drag state. The returned object keeps its identity. */
+export function useDragSession({ listRef, ...layout }: DragSessionOptions): DragSession {
+  const { song } = useStores();
+  const translation = useSharedValue({ x: 0, y: 0 });
+  const [session] = useState(() => ({ ...createDragController(translation, song), translation }));
+  useEffect(() => session.setLayout({ ...layout, list: listRef.current }));
+  useEffect(() => () => session.finish(false), [session]);
+  return session;
+}

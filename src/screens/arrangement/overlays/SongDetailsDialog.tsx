@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { ChipGroup } from '../../../components/ChipGroup';
+import { Dialog } from '../../../components/Dialog';
+import { FormTextField } from '../../../components/FormTextField';
+import { playHaptic } from '../../../components/haptics';
+import { KeyPicker } from '../../../components/KeyPicker';
+import { Text } from '../../../components/Text';
+import { useOpenSong, useStores } from '../../../hooks/useStores';
+import { TIME_SIGNATURES, type TimeSignature } from '../../../music/timeSignature';
+import { updateDetails, type SongDetails } from '../../../song/edits/detailEdits';
+import { countTimeSignatureLosses } from '../../../song/edits/timeSignatureEdits';
+import { MAX_TEMPO, MIN_TEMPO } from '../../../song/limits';
+import { getSongKey, type Song } from '../../../song/song';
+import { TITLE_RULES } from '../../library/titleRules';
+
+const TIME_SIGNATURE_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
+
+const TEMPO_RULES = {
+  validate(text: unknown): string | true {
+    const tempo = Number(text);
+    const isValid = Number.isInteger(tempo) && tempo >= MIN_TEMPO && tempo <= MAX_TEMPO;
+    return isValid || `Enter a whole number from ${MIN_TEMPO} to ${MAX_TEMPO}.`;
+  },
+};
+
+/** `2 chords and 1 recorded note`, or empty if everything fits `timeSig`. */
+function describeLosses(song: Song, timeSig: TimeSignature): string {
+  const { chordCount, noteCount } = countTimeSignatureLosses(song, timeSig);
+  const describeCount = (count: number, noun: string): string[] =>
+    count > 0 ? [`${count} ${noun}${count === 1 ? '' : 's'}`] : [];
+  return [...describeCount(chordCount, 'chord'), ...describeCount(noteCount, 'recorded note')].join(
+    ' and ',
+  );
+}
+
+export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const stores = useStores();
+  const song = useOpenSong();
+  const [question, setQuestion] = useState<{ details: SongDetails; losses: string } | null>(null);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      title: song.title,
+      key: getSongKey(song),
+      tempo: String(song.tempo),
+      timeSig: song.timeSig,
+    },
+  });
+  const { field: key } = useController({ control, name: 'key' });
+  const { field: timeSig } = useController({ control, name: 'timeSig' });
+
+  function saveDetails(details: SongDetails): void {
+    onClose();
+    stores.song.getState().editSong(updateDetails(details));
+  }
+
+  const submit = handleSubmit((values) => {
+    const details = { ...values, tempo: Number(values.tempo) };
+    const losses = values.timeSig === song.timeSig ? '' : describeLosses(song, values.timeSig);
+    if (losses) setQuestion({ details, losses });
+    else saveDetails(details);
+  });
+
+  // Both steps are one `Dialog`, because iOS cannot present a modal while another is closing.
+  if (question) {
+    const confirm = (): void => {
+      playHaptic();
+      saveDetails(question.details);
+    };
+    return (
+      <Dialog
+        isOpen
+        title={`Change to ${timeSig.value}?`}
+        message={`${question.losses} would not fit in bars of ${timeSig.value}. You can undo the change.`}
+        onClose={() => setQuestion(null)}
+        actions={[
+          { label: 'Go back', onPress: () => setQuestion(null) },
+          { label: 'Remove and change', variant: 'danger', onPress: confirm },
+        ]}
+      />
+    );
+  }
+  return (
+    <Dialog
+      isOpen
+      title="Song details"
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+      actions={[
+        { label: 'Cancel', onPress: onClose },
+        { label: 'Save', variant: 'primary', onPress: submit },
+      ]}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        rules={TITLE_RULES}
+        label="Title"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="tempo"
+        rules={TEMPO_RULES}
+        label="Tempo in bpm"
+        inputMode="numeric"
+      />
+      <Text variant="eyebrow">Time signature</Text>
+      <ChipGroup
+        isSegmented
+        accessibilityLabel="Time signature"
+        options={TIME_SIGNATURE_OPTIONS}
+        value={timeSig.value}
+        onChange={timeSig.onChange}
+      />
+      <Text variant="eyebrow">Key</Text>
+      <KeyPicker value={key.value} onChange={key.onChange} />
+      <Text variant="meta">
+        Correcting the key keeps every chord. To transpose, use Key beside Play.
+      </Text>
+    </Dialog>
+  );
+}
