@@ -40,11 +40,12 @@ const SCAN_BANNERS: Partial<Record<ScanStatus, BannerProps>> = {
 
 export function BluetoothSection(): ReactElement {
   const { colors } = useTheme();
-  const { startScan, stopScan, connectPeripheral } = useStores().midiDevices.getState();
+  const { midiDevices } = useStores();
+  const { startScan, stopScan, connectPeripheral } = midiDevices.getState();
   const scanStatus = useAppStore('midiDevices', (state) => state.scanStatus);
   const peripherals = useAppStore('midiDevices', (state) => state.peripherals);
   const connectingAddress = useAppStore('midiDevices', (state) => state.connectingAddress);
-  useFocusEffect(useCallback(() => stopScan, [stopScan]));
+  useFocusEffect(useCallback(() => midiDevices.getState().stopScan, [midiDevices]));
 
   const isScanning = scanStatus === 'scanning';
   const banner = SCAN_BANNERS[scanStatus];
