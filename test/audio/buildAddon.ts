@@ -1,0 +1,3 @@
+import { compileAddon } from './compileAddon';
+
+compileAddon();
