@@ -38,8 +38,10 @@ async function writeCollection(
   savedRecords: Collection = {},
 ): Promise<void> {
   if (records === savedRecords) return;
-  const removedIds = Object.keys(savedRecords).filter((id) => records[id] === undefined);
-  const changedIds = Object.keys(records).filter((id) => records[id] !== savedRecords[id]);
+  const removedIds: string[] = [];
+  const changedIds: string[] = [];
+  for (const id in savedRecords) if (records[id] === undefined) removedIds.push(id);
+  for (const id in records) if (records[id] !== savedRecords[id]) changedIds.push(id);
   if (removedIds.length > 0) {
     await database.runAsync(
       'DELETE FROM song_records WHERE song_id = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))',
@@ -53,28 +55,28 @@ async function writeCollection(
       'INSERT OR REPLACE INTO song_records SELECT ?, ?, key, value FROM json_each(?)',
       [songId, name, JSON.stringify(changedRecords)],
     );
-    const newEntries = entries.filter((entry) => !savedEntries.includes(entry));
-    for (const { seq, patch, inversePatch } of newEntries) {
-      await database.runAsync('INSERT OR REPLACE INTO undo_entries VALUES (?, ?, ?, ?)', [
-        songId,
-        seq,
-        patch,
-        inversePatch,
-      ]);
-    }
   }
+}
 
-  async function writeUndoEntries(
-    database: SqlDatabase,
-    songId: string,
-    entries: readonly UndoEntry[],
-    savedEntries: readonly UndoEntry[],
-  ): Promise<void> {
-    if (entries === savedEntries) return;
-    await database.runAsync(
-      'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT IN (SELECT value FROM json_each(?))',
-      [songId, JSON.stringify(entries.map(({ seq }) => seq))],
-    );
+async function writeUndoEntries(
+  database: SqlDatabase,
+  songId: string,
+  entries: readonly UndoEntry[],
+  savedEntries: readonly UndoEntry[],
+): Promise<void> {
+  if (entries === savedEntries) return;
+  await database.runAsync(
+    'DELETE FROM undo_entries WHERE song_id = ? AND seq NOT IN (SELECT value FROM json_each(?))',
+    [songId, JSON.stringify(entries.map(({ seq }) => seq))],
+  );
+  const newEntries = entries.filter((entry) => !savedEntries.includes(entry));
+  for (const { seq, patch, inversePatch } of newEntries) {
+    await database.runAsync('INSERT OR REPLACE INTO undo_entries VALUES (?, ?, ?, ?)', [
+      songId,
+      seq,
+      patch,
+      inversePatch,
+    ]);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { CoreStores } from './createCoreStores';
+import type { EditorStore } from './editor/editorState';
 import type { PerformanceStore } from './performance/performanceState';
 import type { TransportStore } from './transport/transportState';
 
@@ -29,18 +30,33 @@ export type Commands = Record<CommandName, () => void>;
 
 interface Dependencies extends Pick<CoreStores, 'song' | 'settings'> {
   transport: TransportStore;
+  editor: EditorStore;
   performance: PerformanceStore;
 }
 
-export function createCommands({ song, settings, transport, performance }: Dependencies): Commands {
+export function createCommands({
+  song,
+  settings,
+  transport,
+  editor,
+  performance,
+}: Dependencies): Commands {
+  /** While chord entry is open, the cursor is its bar, so a pedal steps through the chart. */
+  function moveCursor(direction: -1 | 1): void {
+    const { entry, moveToPreviousBar, moveToNextBar } = editor.getState();
+    if (!entry) transport.getState().moveCursorByBars(direction);
+    else if (direction < 0) moveToPreviousBar();
+    else moveToNextBar();
+  }
+
   return {
     play: () => transport.getState().togglePlayback(),
     record: () => performance.getState().toggleRecord(),
     loop: () => transport.getState().toggleLoop(),
     undo: () => song.getState().undo(),
     redo: () => song.getState().redo(),
-    cursorLeft: () => transport.getState().moveCursorByBars(-1),
-    cursorRight: () => transport.getState().moveCursorByBars(1),
+    cursorLeft: () => moveCursor(-1),
+    cursorRight: () => moveCursor(1),
     beatLeft: () => transport.getState().moveCursorByBeats(-1),
     beatRight: () => transport.getState().moveCursorByBeats(1),
     goToStart: () => transport.getState().seek(0),

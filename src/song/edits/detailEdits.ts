@@ -1,3 +1,4 @@
+import { current } from 'immer';
 import { rebaseChord } from '../../music/chord';
 import { transposeKey, type Key } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
@@ -25,13 +26,16 @@ function correctKey(draft: Song, song: Song, key: Key): void {
   const oldKey = getSongKey(song);
   writeKey(draft, key);
   if (key.pitchClass === oldKey.pitchClass && key.letter === oldKey.letter) return;
-  for (const bar of Object.values(draft.bars)) {
-    if (bar.chords.length === 0) continue;
-    bar.chords = bar.chords.map(({ beat, chord }) => ({
+  // Replacing the whole collection is much faster than drafting every bar.
+  const bars: Song['bars'] = {};
+  for (const { id, chords } of Object.values(current(draft.bars))) {
+    const rebasedChords = chords.map(({ beat, chord }) => ({
       beat,
       chord: chord && rebaseChord(chord, oldKey, key),
     }));
+    bars[id] = { id, chords: rebasedChords };
   }
+  draft.bars = bars;
 }
 
 export function setTempo(tempo: number): SongEdit {
