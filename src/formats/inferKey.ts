@@ -9,19 +9,21 @@ const TONIC_WEIGHT = 0.3;
 const FIRST_CHORD_WEIGHT = 0.12;
 const LAST_CHORD_WEIGHT = 0.1;
 
-function getChordMode(chord: Chord): Mode {
+/** `null` for a chord without a third, such as a power chord. */
+function findChordMode(chord: Chord): Mode | null {
   const third = getQualityTones(chord.quality).find((tone) => tone.degree === 3);
-  return third?.semitones === 3 ? 'minor' : 'major';
+  if (!third) return null;
+  return third.semitones === 3 ? 'minor' : 'major';
 }
 
 function isTonicChord(chord: Chord | undefined, key: Key): boolean {
-  return chord?.root === key.pitchClass && getChordMode(chord) === key.mode;
+  return chord?.root === key.pitchClass && (findChordMode(chord) ?? key.mode) === key.mode;
 }
 
 /** Only the triad counts, so that a blues of dominant sevenths fits its major key. */
 function isDiatonicChord(chord: Chord, key: Key): boolean {
   const isDominant = toPitchClass(chord.root - key.pitchClass) === DOMINANT_INTERVAL;
-  if (isDominant && getChordMode(chord) === 'major') return true;
+  if (isDominant && findChordMode(chord) === 'major') return true;
   return getChordPitchClasses(chord, C_MAJOR)
     .slice(0, 3)
     .every((pitchClass) =>

@@ -3,6 +3,7 @@ import { normalizeSymbol } from '../music/noteName';
 import { TIME_SIGNATURES, type TimeSignature } from '../music/timeSignature';
 import { SECTION_TYPES, type SectionType } from '../song/song';
 import type { StyleSummary } from '../song/style';
+import { quoteText } from './importProblems';
 import { listBuiltInStyles } from './style/builtInStyles';
 
 /* Values that song JSON and chord text spell the same way. */
@@ -53,4 +54,11 @@ export function findStyleByName(name: string): StyleSummary | undefined {
   return listBuiltInStyles().find((style) =>
     [style.id, style.name].some((styleName) => normalizeKeyword(styleName) === keyword),
   );
+}
+
+/** `error` comes from `parseBarText`, and starts with the symbol at fault when there is one. */
+export function describeBarError(barName: string, barText: string, error: string): string {
+  return error.startsWith('"')
+    ? `in ${barName}, ${error}.`
+    : `${barName} is ${quoteText(barText)}: ${error}.`;
 }

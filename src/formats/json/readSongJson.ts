@@ -20,6 +20,7 @@ import {
 } from '../assembleSong';
 import { formatCount, type ProblemLog } from '../importProblems';
 import {
+  describeBarError,
   KEY_REQUIREMENT,
   parseKey,
   parseSectionName,
@@ -85,9 +86,11 @@ function readKey({
 }
 
 function readBar(field: JsonField, timeSig: TimeSignature): ChordSlot[] {
-  const text = readText(field, 0, MAX_BAR_TEXT_LENGTH);
-  const result = parseBarText(text ?? '', C_MAJOR, timeSig);
-  return ('error' in result ? rejectField(field, result.error) : result.chords) ?? [];
+  const text = readText(field, 0, MAX_BAR_TEXT_LENGTH) ?? '';
+  const result = parseBarText(text, C_MAJOR, timeSig);
+  if ('chords' in result) return result.chords;
+  field.problems.addError(field.line, describeBarError(field.name, text, result.error));
+  return [];
 }
 
 function readBarFields(section: JsonField, field: JsonField | undefined): JsonField[] {

@@ -30,6 +30,11 @@ const TIME_SIGNATURE_PATTERN = /^\(?(\d{1,2}\/\d{1,2})\)?(?: |$)/;
 
 const COUNT_PATTERN = /^\(?(?:x ?\d+|\d+ ?x)\)?(?= |$)/i;
 
+/** True for a line that holds nothing but an ending's number. */
+export function isEndingMark(text: string): boolean {
+  return ENDING_PATTERN.exec(text)?.[0] === text;
+}
+
 /** In a ChordPro line, only the bracketed chords and the bar lines count. */
 function removeLyrics(text: string): string {
   const hasInlineChord = Array.from(text.matchAll(BRACKET_PATTERN)).some(([, content = '']) =>
@@ -44,7 +49,7 @@ function removeLyrics(text: string): string {
 function isLyricLine(text: string): boolean {
   const words = text.split(/[ |:]+/).filter((word) => word && !isBeatMark(word));
   const proseWords = words.filter(
-    (word) => !isChordToken(word) && !isChordLikeToken(word) && /[a-z]{2}|[^ -~]/.test(word),
+    (word) => !isChordToken(word) && !isChordLikeToken(word) && /[A-Za-z][a-z]|[^ -~]/.test(word),
   );
   return proseWords.length > words.length / 2;
 }
@@ -94,7 +99,8 @@ function parseChords(cell: string, isBounded: boolean, beatCount: number): Chart
 
 /** Parses a line with bar lines, or returns `null` for lyrics. `beatCount` is the beats in a bar. */
 export function parseBarLine(text: string, beatCount: number): ChartItem[] | null {
-  const chart = removeLyrics(text);
+  // The colon of `2nd ending: |` is no repeat sign.
+  const chart = removeLyrics(text.replace(/^(\d[a-z ]*):/i, '$1.'));
   if (isLyricLine(chart.replace(/\([^()]*\)|\d(st|nd|rd|th)( ending| time)?/g, ''))) return null;
 
   const items: ChartItem[] = [];

@@ -46,7 +46,8 @@ export function parseChordLine(text: string, beatCount: number): ChordLine {
   const { tokens, remarks } = splitChordTokens(text);
   const words = tokens.filter((token) => !isBeatMark(token));
   const chords = words.filter(isChordToken);
-  const otherWords = words.filter((word) => !chords.includes(word));
+  const chordSet = new Set(chords);
+  const otherWords = words.filter((word) => !chordSet.has(word));
   const clearChords = chords.filter((chord) => !AMBIGUOUS_PATTERN.test(chord));
   const proseCount = otherWords.filter((word) => !isChordLikeToken(word)).length;
 

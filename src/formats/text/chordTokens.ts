@@ -37,7 +37,7 @@ export function splitRepeatCount(text: string): { text: string; repeatCount: num
 
 /** Undoes the ways in which people join chords: `C///`, `Am-G-F`, `C,G` and `G*`. */
 function splitToken(token: string): string[] {
-  if (isChordToken(token)) return [token];
+  if (!token.endsWith(',') && isChordToken(token)) return [token];
   const pieces = token.split(/([/.](?=[/.]*$))|->|[-,;*>→]/).filter(Boolean);
   const isJoined =
     pieces.length > 0 && pieces.every((piece) => isBeatMark(piece) || isChordToken(piece));

@@ -33,8 +33,9 @@ const INFORMAL_HEADERS: readonly (readonly [RegExp, HeaderName])[] = [
   [/^\(?capo (?:on |at |- )?(?:the |fret )?((?:\d|[ivx]+\b)[^)]*)\)?$/i, 'capo'],
 ];
 
+/** The separator before a further header: `Tempo:` and the like, or `, 96 bpm`. */
 const NEXT_HEADER_PATTERN =
-  /[ |,;•·-]{1,5}(?=(?:key|tempo|bpm|time|time signature|meter|style|capo) ?[:=]|\d{2,3} ?bpm$)/i;
+  /[ |,;•·-]{1,5}(?=(?:key|tempo|bpm|time|time signature|meter|style|capo) ?[:=])| ?[|,;•·] ?(?=\d{2,3} ?bpm$)/i;
 
 export function findHeaderName(text: string): HeaderName | undefined {
   return HEADER_NAMES.get(normalizeKeyword(text));
@@ -42,12 +43,7 @@ export function findHeaderName(text: string): HeaderName | undefined {
 
 /** Splits a line such as `Key: G | Tempo: 120`. Any other line is returned whole. */
 export function splitHeaders(text: string): string[] {
-  if (
-    /^(?:title ?[:=]|(?:tempo|bpm) ?[:=]?[^:=|,]*(?:= ?\d+)?(?: ?bpm)?$|[♩q]\.? ?=|original |(?:[^:]*) (?:in|on|of|the) time ?:)/i.test(
-      text,
-    )
-  )
-    return [text];
+  if (/^(?:title ?[:=]|original )/i.test(text)) return [text];
   return text.split(NEXT_HEADER_PATTERN);
 }
 
@@ -85,7 +81,7 @@ function applyTitle(value: string, { draft, line, problems }: HeaderContext): vo
 
 function applyKey(value: string, context: HeaderContext): void {
   const { draft, line, problems } = context;
-  const key = parseKey(value.replace(/\(.*/, ''));
+  const key = parseKey(value.replace(/\(.*|[[\]]/g, ''));
   if (!key) {
     problems.addWarning(
       line,

@@ -6,7 +6,7 @@ import { MAX_BARS_PER_SECTION, MAX_LABEL_LENGTH, MAX_REPEAT_COUNT } from '../../
 import type { ChordSlot } from '../../song/song';
 import { checkSongSize } from '../assembleSong';
 import { quoteText, truncateText, type ProblemLog } from '../importProblems';
-import { parseSectionName } from '../songValues';
+import { describeBarError, parseSectionName } from '../songValues';
 import type { ChartBar, ChartBuilder, ChartSection } from './createChartBuilder';
 
 /** Consecutive bars under one heading. */
@@ -28,6 +28,12 @@ function groupBars(bars: readonly ChartBar[]): BarRun[] {
 /** A heading without chords, such as a second `[Chorus]`, stands for the earlier section. */
 function fillEmptySections(chart: ChartBuilder, problems: ProblemLog): BarRun[] {
   const runs = groupBars(chart.bars);
+  const headingCount = chart.sections.filter(({ name }) => name !== null).length;
+  checkSongSize(
+    { sectionCount: Math.max(runs.length, headingCount), playedBarCount: 0 },
+    null,
+    problems,
+  );
   const filledSections = new Set(runs.map((run) => run.section));
   const getFullName = (name: string | null): string => name?.toLowerCase() ?? '';
   const getBaseName = (name: string | null): string => getFullName(name).replace(/ ?[\d(:].*/, '');
@@ -45,7 +51,6 @@ function fillEmptySections(chart: ChartBuilder, problems: ProblemLog): BarRun[] 
         section: { ...section, passBarCount: source.section.passBarCount },
         bars: source.bars,
       });
-      checkSongSize({ sectionCount: runs.length, playedBarCount: 0 }, line, problems);
     }
     const outcome = source
       ? `it plays those of ${quoteText(source.section.name ?? '')}`
@@ -87,10 +92,10 @@ export function outlineSections(
 ): SectionOutline[] {
   // A bar that a repeat writes out is parsed, and its error reported, only once.
   const slotsByBar = new Map<ChartBar, ChordSlot[]>();
-  for (const bar of new Set(chart.bars)) {
+  for (const [index, bar] of Array.from(new Set(chart.bars)).entries()) {
     const result = parseBarText(bar.text, C_MAJOR, timeSig);
     if ('error' in result)
-      problems.addError(bar.line, `a bar is ${quoteText(bar.text)}, but ${result.error}.`);
+      problems.addError(bar.line, describeBarError(`bar ${index + 1}`, bar.text, result.error));
     else slotsByBar.set(bar, result.chords);
   }
 

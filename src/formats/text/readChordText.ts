@@ -1,7 +1,8 @@
 import { assembleSong, DEFAULT_TIME_SIGNATURE, type ImportedSong } from '../assembleSong';
 import { formatCount, quoteText, type ProblemLog } from '../importProblems';
+import { isEndingMark } from './barLine';
 import { splitRepeatCount } from './chordTokens';
-import { createChartBuilder } from './createChartBuilder';
+import { createChartBuilder, type ChartSection } from './createChartBuilder';
 import { findHeaderName, parseHeader, splitHeaders } from './headerLine';
 import { outlineSections } from './outlineSections';
 import { applySheetHeader, readChartLine, removeJumpSigns, type SheetState } from './readChartLine';
@@ -13,10 +14,11 @@ const MAX_LINE_COUNT = 20_000;
 const DIRECTIVE_PATTERN = /^\{ ?([a-z_]+)(?:-[a-z]+)?(?: ?: ?| |(?=\}))([^{}]*)\}/i;
 
 /** `e|--3--0--|`, with or without the string's name. */
-const TABLATURE_PATTERN = /^(?:[a-h][b#]?\d? ?[|:]{0,2}|[|:]{0,2})[-\dhpbrsvx/\\~^*().<>|: ]*$/i;
+const TABLATURE_PATTERN = /^(?:[A-Ha-h][b#]?\d? ?(?=[|:-]))?[-\dhpbrsvxX/\\~^*().<>|: ]*$/;
 
-/** A fingering such as `Am x02210` or `G: 3-2-0-0-0-3`. */
-const FINGERING_PATTERN = /(?:^|[ :=([])(?:[x\d]{4,6}|(?:[x\d]{1,2}-){5}[x\d]{1,2})[)\]]?$/i;
+/** Fingerings such as `Am x02210` or `G: 3-2-0-0-0-3`. */
+const FINGERING_PATTERN =
+  /^(?:[A-H][^ :=|]{0,15}[ :=([-]{1,3}(?:[xX\d]{6}|\d{4}|(?:[xX\d]{1,2}[- ]){5}[xX\d]{1,2})[)\],]{0,2} ?)+$/;
 
 const SECTION_ABBREVIATIONS = new Map([['soc', 'chorus'], ['sov', 'verse'], ['sob', 'bridge'], ['sog', 'grid'], ['sot', 'tab']]); // prettier-ignore
 
@@ -27,6 +29,8 @@ interface TextState extends SheetState {
   isSkipping: boolean;
   /** After `{end_of_chorus}`, further chords begin a new section. */
   isSectionClosed: boolean;
+  /** The directive that started a section, until the next line of chords or lyrics. */
+  headingDirective: { isComment: boolean; name: string } | null;
   hasTablature: boolean;
 }
 
@@ -56,11 +60,47 @@ function normalizeLine(text: string): string {
 
 function startSection(
   state: TextState,
-  { name, repeatCount }: Pick<Heading, 'name' | 'repeatCount'>,
+  { name, repeatCount }: Pick<ChartSection, 'name' | 'repeatCount'>,
 ): void {
   state.chart.startSection({ name, line: state.line, repeatCount });
   state.lastChartLine = null;
   state.isSectionClosed = false;
+}
+
+/** `{comment: Chorus}` next to `{start_of_chorus}` is one section, not two. */
+function startDirectiveSection(
+  state: TextState,
+  heading: Pick<Heading, 'name' | 'repeatCount'>,
+  isComment: boolean,
+): void {
+  const name = heading.name.toLowerCase().replace(/[^a-z].*/, '');
+  const isDuplicate =
+    state.headingDirective?.name === name && state.headingDirective.isComment !== isComment;
+  state.headingDirective = isDuplicate ? null : { isComment, name };
+  const section = state.chart.sections[state.chart.sections.length - 1];
+  if (!isDuplicate || !section) startSection(state, heading);
+  else if (isComment)
+    Object.assign(section, { name: heading.name, repeatCount: heading.repeatCount });
+}
+
+function startBlockSection(state: TextState, blockName: string, value: string): void {
+  const defaultName = blockName.replace(/^./, (letter) => letter.toUpperCase());
+  const { text: label, repeatCount } = splitRepeatCount(
+    value.replace(/^label ?= ?"([^"]*)".*/, '$1'),
+  );
+  // A section's type follows from the first word of its name.
+  const needsType = blockName === 'chorus' && label !== '' && !/^chorus/i.test(label);
+  const name = needsType ? `Chorus: ${label}` : label || defaultName;
+  startDirectiveSection(state, { name, repeatCount: repeatCount ?? 1 }, false);
+}
+
+/** A ChordPro comment often holds a heading, a header, a repeat count or a few bars. */
+function readComment(state: TextState, value: string): void {
+  const comment = removeJumpSigns(state, normalizeLine(value));
+  const heading = parseSectionWords(comment);
+  const isChart = splitRepeatCount(comment).repeatCount !== null || /[[|]/.test(comment);
+  if (heading) startDirectiveSection(state, heading, true);
+  else if (isChart || parseHeader(comment)) readLine(state, comment, '');
 }
 
 function readDirective(state: TextState, name: string, value: string): void {
@@ -77,28 +117,32 @@ function readDirective(state: TextState, name: string, value: string): void {
     state.isSkipping = true;
     state.problems.addWarning(state.line, `the ${blockName} block is not read.`);
   } else if (name === 'chorus' || (blockName && blockName !== 'grid')) {
-    const defaultName = (blockName ?? name).replace(/^./, (letter) => letter.toUpperCase());
-    const label = splitRepeatCount(value.replace(/^label ?= ?"([^"]*)".*/, '$1'));
-    const keepsType = blockName === 'chorus' && label.text !== '' && !/^chorus/i.test(label.text);
-    startSection(state, {
-      name: keepsType ? `Chorus: ${label.text}` : label.text || defaultName,
-      repeatCount: label.repeatCount ?? 1,
-    });
+    startBlockSection(state, blockName ?? name, value);
   } else if (/^(?:c|ci|cb|comment|comment_italic|comment_box|highlight)$/.test(name)) {
-    const comment = removeJumpSigns(state, normalizeLine(value));
-    const heading = parseSectionWords(comment);
-    const header = parseHeader(comment);
-    if (heading) startSection(state, heading);
-    else if (header) applySheetHeader(state, header);
-    else if (splitRepeatCount(comment).repeatCount !== null || /[[|]/.test(comment))
-      readLine(state, comment, '');
+    readComment(state, value);
   } else if (name === 'new_song' || name === 'ns') {
     state.problems.abortImport(state.line, 'a second song starts here. Import one song at a time.');
   }
 }
 
-function readLine(state: TextState, writtenText: string, nextText: string): void {
+/** Returns true for a line that is not read: other headers, tablature and fingerings. */
+function skipLine(state: TextState, text: string): boolean {
+  if (isMetadataLine(text)) {
+    if (state.chart.bars.length > 0)
+      state.problems.addWarning(state.line, `${quoteText(text)} is not read.`);
+    return true;
+  }
+  if (!text.includes('--') || !TABLATURE_PATTERN.test(text)) return FINGERING_PATTERN.test(text);
+  if (!state.hasTablature && /\d/.test(text)) {
+    state.problems.addWarning(state.line, 'tablature is not read.');
+    state.hasTablature = true;
+  }
+  return true;
+}
+
+function readLine(state: TextState, writtenText: string, writtenNextText: string): void {
   const text = removeJumpSigns(state, normalizeLine(writtenText));
+  const nextText = normalizeLine(writtenNextText);
   if (/^[-=_*~+`.#> ]*$/.test(text)) return;
   const header = parseHeader(text);
   if (header) {
@@ -106,33 +150,23 @@ function readLine(state: TextState, writtenText: string, nextText: string): void
       header.name === 'title' ? writtenText.replace(/^[^:=：]*[:=：]/, '') : header.value;
     return applySheetHeader(state, { ...header, value });
   }
-  if (isMetadataLine(text)) return;
-  if (text.includes('--') && TABLATURE_PATTERN.test(text)) {
-    if (!state.hasTablature && /\d/.test(text)) {
-      state.problems.addWarning(state.line, 'tablature is not read.');
-      state.hasTablature = true;
-    }
+  if (skipLine(state, text)) return;
+  state.headingDirective = null;
+  if (nextText.includes('|') && isEndingMark(text)) {
+    readChartLine(state, `${text} |`, false);
     return;
   }
 
-  const heading = parseHeading(text, normalizeLine(nextText));
+  const heading = parseHeading(text, nextText);
   if (heading) startSection(state, heading);
   const chartText = heading ? heading.remainder : text;
+  if (chartText === '') return;
+  if (state.isSectionClosed) startSection(state, { name: null, repeatCount: 1 });
   const isPreamble = state.chart.bars.length === 0 && state.chart.sections.length === 1;
-  if (
-    chartText === '' ||
-    ((!isPreamble || state.titleLine) &&
-      FINGERING_PATTERN.test(chartText) &&
-      !chartText.includes('|'))
-  )
-    return;
-  if (state.isSectionClosed) {
-    state.chart.startSection({ name: null, line: state.line, repeatCount: 1 });
-    state.isSectionClosed = false;
-  }
   const mayBeTitle = isPreamble && !state.titleLine && !state.draft.title;
-  if (!readChartLine(state, chartText, mayBeTitle))
+  if (!readChartLine(state, chartText, mayBeTitle)) {
     state.titleLine = { text: writtenText.replace(/^\*\*|\*\*$/g, ''), line: state.line };
+  }
 }
 
 function readSourceLine(state: TextState, sourceText: string, nextText: string): void {
@@ -185,7 +219,7 @@ export function readChordText(
   const chart = createChartBuilder(problems);
   const state: TextState = {
     problems, chart, draft: {}, line: 1, lastChartLine: null, hasUnbarredChords: false,
-    titleLine: null, isSkipping: false, isSectionClosed: false, hasTablature: false,
+    titleLine: null, isSkipping: false, isSectionClosed: false, headingDirective: null, hasTablature: false,
   }; // prettier-ignore
   listLines(text, problems).forEach((sourceLine, index, lines) => {
     state.line = sourceLine.line;

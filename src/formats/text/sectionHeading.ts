@@ -24,7 +24,9 @@ const METADATA_LABEL_PATTERN =
   /\b(?:tuning|tuned|chords?|artist|album|author|composer|by|key|copyright|ccli|year|difficulty|strum|strumming|pattern|notes?|scale|flow|order|form|structure|genre|source|subtitle|duration|keywords)\b/i;
 
 export function isMetadataLine(text: string): boolean {
-  return METADATA_LABEL_PATTERN.test(/^([^:|[\]]{1,30}):/.exec(text)?.[1] ?? '');
+  return (
+    !text.includes('|') && METADATA_LABEL_PATTERN.test(/^([^:|[\]]{1,30}):/.exec(text)?.[1] ?? '')
+  );
 }
 
 function hasOnlyChords(text: string, minChordCount: number): boolean {

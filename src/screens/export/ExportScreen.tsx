@@ -1,3 +1,90 @@
-export function ExportScreen(): null {
-  return null;
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/ChipGroup';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { listExportableTracks } from '../../formats/midi/encodeMidiFile';
+import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
+import type { Track } from '../../song/tracks';
+import type { ExportFormat } from '../../store/exportStore';
+import { JsonContents } from './JsonContents';
+import { MidiOptions } from './MidiOptions';
+
+const FORMAT_OPTIONS: { value: ExportFormat; label: string }[] = [
+  { value: 'midi', label: 'MIDI file' },
+  { value: 'json', label: 'Song file' },
+];
+
+export function ExportScreen(): ReactElement {
+  const { exporter } = useStores();
+  const song = useOpenSong();
+  const style = useAppStore('band', (band) => band.style);
+  const isMidiAllowed = useAppStore('access', (state) => state.allowed.midiExport);
+  const isWriting = useAppStore('exporter', (state) => state.writingFormat !== null);
+  const hasMidiFailed = useAppStore('exporter', (state) => state.hasMidiFailed);
+  const [format, setFormat] = useState<ExportFormat>('midi');
+  // A track that the user has not touched is chosen unless it is muted.
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const tracks = style ? listExportableTracks(song, style) : [];
+  const chosenTracks = tracks.filter((track) => choices[track.id] ?? !track.mute);
+  const isMidi = format === 'midi';
+
+  useEffect(() => exporter.getState().dismissFailure, [exporter]);
+
+  function chooseTracks(changedTracks: readonly Track[], isChosen: boolean): void {
+    setChoices({
+      ...choices,
+      ...Object.fromEntries(changedTracks.map(({ id }) => [id, isChosen])),
+    });
+  }
+
+  function shareFile(): void {
+    if (isMidi) exporter.getState().shareMidiFile(chosenTracks.map(({ id }) => id));
+    else void exporter.getState().shareSongJson(song.id);
+  }
+
+  const actionLabel = isMidi ? 'Export MIDI' : 'Share as JSON';
+  const footer = (
+    <>
+      {isMidi && hasMidiFailed && (
+        <Banner
+          tone="error"
+          title="The file could not be written"
+          message="Your song is safe. Free up some storage and try again."
+        />
+      )}
+      <Button
+        label={isWriting ? 'Writing the file…' : actionLabel}
+        icon={isMidi && !isMidiAllowed ? 'lock' : 'export-variant'}
+        variant="primary"
+        size="large"
+        isBusy={isWriting}
+        isDisabled={isMidi && chosenTracks.length === 0}
+        onPress={shareFile}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={<ScreenHeader eyebrow={song.title} title="Export" />}
+      footer={footer}
+    >
+      <ChipGroup
+        accessibilityLabel="File format"
+        isSegmented
+        options={FORMAT_OPTIONS}
+        value={format}
+        onChange={setFormat}
+      />
+      {isMidi ? (
+        <MidiOptions tracks={tracks} chosenTracks={chosenTracks} onChoose={chooseTracks} />
+      ) : (
+        <JsonContents />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,83 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeading } from '../../components/SectionHeading';
+import { MAX_PROBLEM_COUNT } from '../../formats/importProblems';
+import { FILE_TOO_LARGE_MESSAGE } from '../../formats/readSong';
+import { useStores } from '../../hooks/useStores';
+import type { ImportStep } from '../../store/importStore';
+import { ProblemList } from './ProblemList';
+
+type EmptyStateProps = ComponentProps<typeof EmptyState>;
+
+const TOO_LARGE: EmptyStateProps = {
+  icon: 'file-alert-outline',
+  title: 'This file is too large',
+  message: `${FILE_TOO_LARGE_MESSAGE} Check that it is a song, not a recording or a PDF.`,
+};
+
+const UNREADABLE: EmptyStateProps = {
+  icon: 'file-question-outline',
+  title: 'This file could not be opened',
+  message: 'Save it to this device, then choose it from here.',
+};
+
+function describeErrorCount(errorCount: number): string {
+  if (errorCount >= MAX_PROBLEM_COUNT) return `The first ${MAX_PROBLEM_COUNT} errors`;
+  return errorCount === 1 ? '1 error' : `${errorCount} errors`;
+}
+
+/** Why a file or a text gives no song, and the way to try again. */
+export function ImportFailure({ step }: { step: ImportStep }): ReactElement {
+  const { pickFile, discardImport } = useStores().importer.getState();
+  const isText = step.status === 'read' && step.source === 'text';
+  const footer = isText ? (
+    <Button
+      label="Edit the text"
+      icon="pencil-outline"
+      variant="primary"
+      size="large"
+      onPress={discardImport}
+    />
+  ) : (
+    <Button
+      label="Choose another file"
+      icon="folder-open-outline"
+      variant="primary"
+      size="large"
+      onPress={() => void pickFile()}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable
+      header={<ScreenHeader eyebrow="Import" title="Not imported" />}
+      footer={footer}
+    >
+      {step.status === 'read' ? (
+        <>
+          <Banner
+            tone="error"
+            title="Nothing was saved"
+            message={`Correct the ${isText ? 'text' : 'file'}, then import it again.`}
+          />
+          <SectionHeading title={describeErrorCount(step.errors.length)} className="mt-2" />
+          <ProblemList problems={step.errors} tone="error" />
+          {step.warnings.length > 0 && (
+            <>
+              <SectionHeading title="Also worth checking" className="mt-2" />
+              <ProblemList problems={step.warnings} tone="warning" collapsedCount={3} />
+            </>
+          )}
+        </>
+      ) : (
+        <EmptyState className="grow" {...(step.status === 'tooLarge' ? TOO_LARGE : UNREADABLE)} />
+      )}
+    </Screen>
+  );
+}
