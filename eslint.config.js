@@ -28,8 +28,8 @@ const UI_IMPORTS = {
 function createLayerConfig(directory, layerIndex) {
   const upperDirectories = LAYERS.slice(0, layerIndex).flat();
   const upwardImports = {
-    // Route names and theme presets are plain data that any layer may use.
-    regex: `^(\\.\\./)+(?!navigation/routes$|theme/presets$)(${upperDirectories.join('|')})/`,
+    // Any component may name a route.
+    regex: `^(\\.\\./)+(?!navigation/routes$)(${upperDirectories.join('|')})/`,
     message: `src/${directory} must not import from a layer above it.`,
   };
   const patterns = [

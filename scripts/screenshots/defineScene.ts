@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { ThemeId } from '../../src/theme/presets';
+import type { ThemeId } from '../../src/store/themePreference';
 import type { AppPage } from '../../test/e2e/support/AppPage';
 import { test } from '../../test/e2e/support/fixtures';
 

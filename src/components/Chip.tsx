@@ -15,6 +15,8 @@ interface ChipProps extends Omit<TouchableProps, 'accessibilityLabel' | 'childre
   isSelected?: boolean;
   icon?: IconName;
   isPill?: boolean;
+  /** Drops the side padding, for a chip whose width its parent sets. */
+  isDense?: boolean;
 }
 
 /** A 36 pt choice or toggle whose touch target is 44 pt. */
@@ -25,6 +27,7 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'switch',
   icon,
   isPill = false,
+  isDense = false,
   className,
   ...props
 }: ChipProps): ReactElement {
@@ -37,7 +40,8 @@ export function Chip({
       hitSlop={4}
       className={joinClasses(
         'min-h-9 min-w-9 flex-row items-center justify-center gap-1.5 border',
-        isPill ? 'rounded-full px-4' : 'rounded-chip px-3',
+        isPill ? 'rounded-full' : 'rounded-chip',
+        !isDense && (isPill ? 'px-4' : 'px-3'),
         variant.className,
         className,
       )}

@@ -15,11 +15,29 @@ interface SliderProps {
   step?: number;
   /** The colour of the filled track. Defaults to the theme's primary colour. */
   tint?: string;
+  /** Fills the track from its middle, as for pan. */
+  isCentered?: boolean;
   formatValue?: (value: number) => string;
   isDisabled?: boolean;
   onChange: (value: number) => void;
   onSlidingStart?: () => void;
   onSlidingComplete?: (value: number) => void;
+}
+
+/** The platform's slider fills only from the left, so this is drawn under a transparent track. */
+function CenteredTrack({ fraction, color }: { fraction: number; color: string }): ReactElement {
+  return (
+    <View className="absolute inset-x-0 h-1 rounded-full bg-outlineStrong px-2.5">
+      <View
+        className="h-1"
+        style={{
+          left: `${Math.min(fraction, 0.5) * 100}%`,
+          width: `${Math.abs(fraction - 0.5) * 100}%`,
+          backgroundColor: color,
+        }}
+      />
+    </View>
+  );
 }
 
 /** A row with a label, a horizontal slider and its value. */
@@ -31,6 +49,7 @@ export function Slider({
   max,
   step = 1,
   tint,
+  isCentered = false,
   formatValue = String,
   isDisabled,
   onChange,
@@ -38,6 +57,7 @@ export function Slider({
   onSlidingComplete,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
+  const fillColor = tint ?? colors.primary;
   return (
     <View className="flex-row items-center gap-2">
       {label && (
@@ -45,26 +65,29 @@ export function Slider({
           {label}
         </Text>
       )}
-      <NativeSlider
-        accessibilityLabel={accessibilityLabel}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={value}
-        aria-valuetext={formatValue(value)}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={step}
-        disabled={isDisabled}
-        tapToSeek
-        minimumTrackTintColor={tint ?? colors.primary}
-        maximumTrackTintColor={colors.outlineStrong}
-        thumbTintColor={colors.primary}
-        onValueChange={onChange}
-        onSlidingStart={onSlidingStart}
-        onSlidingComplete={onSlidingComplete}
-        style={{ flex: 1, height: 44 }}
-      />
+      <View className="flex-1 justify-center">
+        {isCentered && <CenteredTrack fraction={(value - min) / (max - min)} color={fillColor} />}
+        <NativeSlider
+          accessibilityLabel={accessibilityLabel}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={formatValue(value)}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          disabled={isDisabled}
+          tapToSeek
+          minimumTrackTintColor={isCentered ? 'transparent' : fillColor}
+          maximumTrackTintColor={isCentered ? 'transparent' : colors.outlineStrong}
+          thumbTintColor={colors.primary}
+          onValueChange={onChange}
+          onSlidingStart={onSlidingStart}
+          onSlidingComplete={onSlidingComplete}
+          style={{ height: 44 }}
+        />
+      </View>
       <Text variant="label" isTabular aria-hidden className="min-w-9 text-right text-[13px]">
         {formatValue(value)}
       </Text>

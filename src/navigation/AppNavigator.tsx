@@ -5,20 +5,42 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { LibraryPane } from '../screens/library/LibraryPane';
+import { LibraryProvider } from '../screens/library/LibraryProvider';
 import { useTheme } from '../theme/ThemeProvider';
+import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { RootStack } from './RootStack';
-import type { RouteParameters } from './routes';
+import type { RouteName, RouteParameters } from './routes';
 import { SplitView } from './SplitView';
 import { useNavigationRequests } from './useNavigationRequests';
+
+/** The screens that show the transport, and so the effect of a shortcut. */
+const SHORTCUT_ROUTES: readonly RouteName[] = [
+  'Arrangement',
+  'StylePicker',
+  'Mixer',
+  'PianoRoll',
+  'ReadingView',
+];
+
+const NOTE_GRID_PANE_MIN_WINDOW_WIDTH = 1000;
+
+function needsWholeWindow(routeName: RouteName, windowWidth: number): boolean {
+  const hasNoteGrid = routeName === 'PianoRoll' || routeName === 'StyleEditor';
+  return (
+    routeName === 'ReadingView' || (hasNoteGrid && windowWidth < NOTE_GRID_PANE_MIN_WINDOW_WIDTH)
+  );
+}
 
 /** The screens, with the Library pane and the host of all sheets. `children` are drawn over them. */
 export function AppNavigator({ children }: { children?: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
+  const { width } = useWindowDimensions();
   const navigation = useNavigationContainerRef<RouteParameters>();
   const [isReady, setIsReady] = useState(false);
-  const [isReading, setIsReading] = useState(false);
+  const [routeName, setRouteName] = useState<RouteName>('Library');
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -35,12 +57,15 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
-      onStateChange={() => setIsReading(navigation.getCurrentRoute()?.name === 'ReadingView')}
+      onStateChange={() => setRouteName(navigation.getCurrentRoute()?.name ?? 'Library')}
     >
       <BottomSheetModalProvider>
-        <SplitView sidebar={<LibraryPane />} isSidebarHidden={isReading}>
-          <RootStack />
-        </SplitView>
+        <LibraryProvider>
+          <SplitView sidebar={<LibraryPane />} isSidebarHidden={needsWholeWindow(routeName, width)}>
+            <RootStack />
+          </SplitView>
+        </LibraryProvider>
+        {SHORTCUT_ROUTES.includes(routeName) && <KeyboardShortcuts key={routeName} />}
         {isReady && children}
       </BottomSheetModalProvider>
     </NavigationContainer>

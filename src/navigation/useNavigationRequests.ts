@@ -9,7 +9,7 @@ type Navigation = NavigationContainerRef<RouteParameters>;
 
 /** Makes the stack exactly `names`. A screen that is already in it stays mounted. */
 function resetStack(navigation: Navigation, names: RouteName[]): void {
-  const currentRoutes = navigation.getRootState().routes;
+  const currentRoutes = navigation.getRootState()?.routes ?? [];
   navigation.reset({
     index: names.length - 1,
     routes: names.map((name) => ({

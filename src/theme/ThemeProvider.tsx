@@ -2,9 +2,10 @@ import { vars } from 'nativewind';
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { ThemeId } from '../store/themePreference';
 import { createAccentColors, type AccentColors } from './accents';
 import { parseChannels } from './color';
-import { THEME_PRESETS, type ThemeColors, type ThemeId } from './presets';
+import { THEME_PRESETS, type ThemeColors } from './presets';
 
 export interface Theme extends AccentColors {
   id: ThemeId;

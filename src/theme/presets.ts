@@ -1,3 +1,5 @@
+import type { ThemeId } from '../store/themePreference';
+
 /** The semantic colours of one theme. Each is also a Tailwind colour of the same name. */
 export interface ThemeColors {
   background: string;
@@ -55,18 +57,6 @@ const GRAPHITE: ThemeColors = {
 function createDarkPreset(name: string, overrides: Partial<ThemeColors>): ThemePreset {
   return { name, isDark: true, colors: { ...GRAPHITE, ...overrides } };
 }
-
-export const THEME_IDS = [
-  'graphite',
-  'black',
-  'navy',
-  'plum',
-  'forest',
-  'ember',
-  'daylight',
-] as const;
-
-export type ThemeId = (typeof THEME_IDS)[number];
 
 export const THEME_PRESETS: Record<ThemeId, ThemePreset> = {
   graphite: createDarkPreset('Graphite', {}),

@@ -1,0 +1,57 @@
+import { useState, type ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { TimeSignatureLossDialog } from '../../components/TimeSignatureLossDialog';
+import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
+import { updateDetails } from '../../song/edits/detailEdits';
+import { countTimeSignatureLosses } from '../../song/edits/timeSignatureEdits';
+
+/** Offers the tempo and time signature that the song's style is written for, if they differ. */
+export function StyleTimingOffer({ isCompact }: { isCompact: boolean }): ReactElement | null {
+  const stores = useStores();
+  const song = useOpenSong();
+  const style = useAppStore('band', (state) => state.style);
+  const [isConfirming, setIsConfirming] = useState(false);
+  if (!style || (style.tempo === song.tempo && style.timeSig === song.timeSig)) return null;
+
+  const { tempo, timeSig } = style;
+
+  function applyTiming(): void {
+    setIsConfirming(false);
+    stores.song.getState().editSong(updateDetails({ tempo, timeSig }));
+  }
+
+  function requestTiming(): void {
+    const { chordCount, noteCount } = countTimeSignatureLosses(song, timeSig);
+    if (chordCount + noteCount > 0) setIsConfirming(true);
+    else applyTiming();
+  }
+
+  const action = {
+    label: timeSig === song.timeSig ? `Use ${tempo} bpm` : `Use ${timeSig} at ${tempo}`,
+    onPress: requestTiming,
+  };
+  return (
+    <>
+      {isCompact ? (
+        <Button icon="metronome" {...action} />
+      ) : (
+        <Banner
+          icon="metronome"
+          message={`Your song is in ${song.timeSig} at ${song.tempo}\u00a0bpm.`}
+          action={action}
+          className="mx-4 my-2"
+        />
+      )}
+      {isConfirming && (
+        <TimeSignatureLossDialog
+          song={song}
+          timeSig={timeSig}
+          onConfirm={applyTiming}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
