@@ -8,6 +8,12 @@ import { findZoneIndex, type KeyZone } from './keyZones';
 
 const SOURCE_PREFIX = 'touch:';
 
+/** Touch events carry no time of their own. */
+function getTimestampMs(): number {
+  'worklet';
+  return Date.now();
+}
+
 interface KeyTouchOptions {
   /** Whether a finger that moves to another zone plays that one. */
   canSlide: boolean;
@@ -32,7 +38,7 @@ export function useKeyTouches(
   return useMemo(() => {
     function pressKeys({ changedTouches }: GestureTouchEvent): void {
       'worklet';
-      const timestampMs = Date.now();
+      const timestampMs = getTimestampMs();
       for (const { id, x, y } of changedTouches) {
         const zoneIndex = findZoneIndex(zones, x, y);
         const zone = zones[zoneIndex];
@@ -45,7 +51,7 @@ export function useKeyTouches(
 
     function releaseKeys({ changedTouches }: GestureTouchEvent): void {
       'worklet';
-      const timestampMs = Date.now();
+      const timestampMs = getTimestampMs();
       for (const { id } of changedTouches) {
         scheduleOnRN(stopNote, `${SOURCE_PREFIX}${id}`, timestampMs);
         zoneIndexByTouchId.set({ ...zoneIndexByTouchId.get(), [id]: -1 });

@@ -152,6 +152,7 @@ export function createPerformanceStore(
     },
 
     setOptions: (options) => set(options),
+    createNoteId: services.createId,
     enterRest: () => recorder?.enterRest?.(),
     enterTie: () => recorder?.enterTie?.(),
     stepBack: () => recorder?.stepBack?.(),

@@ -44,6 +44,7 @@ export interface PerformanceState extends PerformanceOptions {
   toggleRecord(): void;
   setRecordMode(recordMode: RecordMode): void;
   setOptions(options: Partial<PerformanceOptions>): void;
+  createNoteId(): string;
 
   /** These do nothing outside step recording. */
   enterRest(): void;

@@ -1,0 +1,175 @@
+import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { getMeter } from '../../music/timeSignature';
+import { applyOpacity } from '../../theme/color';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../Text';
+import { BarColumn } from './BarColumn';
+import { LANE_PADDING } from './hitTesting';
+import { listNotesInArea } from './noteOperations';
+import { NoteView, type NoteLook } from './NoteViews';
+import { PitchRows } from './PitchRows';
+import { getInitialView } from './rollLayout';
+import { MarqueeView, Playhead } from './RollOverlays';
+import type { PianoRollProps } from './PianoRollProps';
+import type { RollNote } from './rollTypes';
+import { ScrollLayer } from './ScrollLayer';
+import type { NoteEditor } from './useNoteEditor';
+import { useRollGestures } from './useRollGestures';
+import { useViewport } from './useViewport';
+import { toPercent, type RollFrame, type Viewport } from './viewport';
+
+interface RollCanvasProps {
+  roll: PianoRollProps;
+  frame: RollFrame;
+  laneHeight: number;
+  editor: NoteEditor;
+  isSelecting: boolean;
+  viewportRef: Ref<Viewport>;
+  describeNote: NoteLook['describeNote'];
+  onActivateNote: NoteLook['onActivate'];
+}
+
+/** The key column, ruler, notes and velocity lane, under one set of gestures. */
+export function RollCanvas(props: RollCanvasProps): ReactElement {
+  const {
+    roll,
+    frame,
+    laneHeight,
+    editor,
+    isSelecting,
+    viewportRef,
+    describeNote,
+    onActivateNote,
+  } = props;
+  const { notes, grid, color, isDrumKit, cursorTick, cursorTicks } = roll;
+  const { colors } = useTheme();
+  const { viewport, area } = useViewport(frame, grid.stepTicks, () => getInitialView(roll));
+  useImperativeHandle(viewportRef, () => viewport, [viewport]);
+
+  const { startBar, endBar } = area;
+  const notesInBars = useMemo(
+    () =>
+      listNotesInArea(notes, {
+        ...frame,
+        startTick: startBar * frame.barTicks,
+        endTick: endBar * frame.barTicks,
+      }),
+    [notes, frame, startBar, endBar],
+  );
+  const { gesture, panAction, delta } = useRollGestures({
+    viewport,
+    grid,
+    laneHeight,
+    notes,
+    mountedNotes: notesInBars,
+    editor,
+    isSelecting,
+    onAudition: roll.onAudition,
+    onSeek: roll.onSeek,
+  });
+  const look = useMemo(
+    () => ({ frame, color, delta, describeNote, onActivate: onActivateNote }),
+    [frame, color, delta, describeNote, onActivateNote],
+  );
+
+  const renderNote = (note: RollNote, shape: 'block' | 'stem'): ReactElement => (
+    <NoteView
+      key={note.id}
+      note={note}
+      look={look}
+      shape={shape}
+      isSelected={editor.selectedIds.has(note.id)}
+    />
+  );
+  const isInMountedRow = ({ id, pitch }: RollNote): boolean =>
+    (pitch >= area.lowestPitch && pitch <= area.highestPitch) || editor.selectedIds.has(id);
+  const barCount = Math.min(endBar, roll.barCount) - startBar;
+  const laneTop = frame.top + frame.height;
+  const rowsStyle = { top: frame.top, height: frame.height };
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        testID="piano-roll"
+        className="flex-1"
+        style={{ pointerEvents: 'box-only' }}
+      >
+        <View aria-hidden className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
+          <PitchRows
+            viewport={viewport}
+            isDrumKit={isDrumKit}
+            lowestPitch={area.lowestPitch}
+            highestPitch={area.highestPitch}
+          />
+        </View>
+        <View
+          aria-hidden
+          className="absolute inset-x-0 justify-center overflow-hidden border-t border-outline"
+          style={{ top: laneTop, height: laneHeight }}
+        >
+          <Text
+            variant="caption"
+            maxFontSizeMultiplier={1.15}
+            className="text-center"
+            style={{ width: frame.left }}
+          >
+            VEL
+          </Text>
+        </View>
+        <View className="absolute inset-y-0 right-0 overflow-hidden" style={{ left: frame.left }}>
+          <ScrollLayer viewport={viewport} axes="time">
+            {Array.from({ length: barCount }, (_, index) => (
+              <BarColumn
+                key={startBar + index}
+                barIndex={startBar + index}
+                frame={frame}
+                beatTicks={getMeter(roll.timeSig).chordBeatTicks}
+                grid={area.hasSubdivisions ? grid : null}
+                getBarLabel={roll.getBarLabel}
+              />
+            ))}
+            {cursorTicks !== undefined && (
+              <View
+                testID="step-cursor"
+                className="absolute inset-y-0"
+                style={{
+                  left: toPercent(cursorTick, frame.endTick),
+                  width: toPercent(cursorTicks, frame.endTick),
+                  backgroundColor: applyOpacity(
+                    roll.isRecording ? colors.recording : colors.textPrimary,
+                    roll.isRecording ? 0.22 : 0.08,
+                  ),
+                }}
+              />
+            )}
+            {laneHeight > 0 && (
+              <View
+                className="absolute inset-x-0"
+                style={{ top: laneTop + LANE_PADDING, bottom: LANE_PADDING }}
+              >
+                {notesInBars.map((note) => renderNote(note, 'stem'))}
+              </View>
+            )}
+          </ScrollLayer>
+          <View className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
+            <ScrollLayer viewport={viewport} axes="both">
+              {notesInBars.filter(isInMountedRow).map((note) => renderNote(note, 'block'))}
+              <MarqueeView viewport={viewport} panAction={panAction} />
+            </ScrollLayer>
+          </View>
+          {roll.playheadTick && (
+            <Playhead
+              viewport={viewport}
+              panAction={panAction}
+              tick={roll.playheadTick}
+              isFollowed={roll.followsPlayhead}
+            />
+          )}
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
