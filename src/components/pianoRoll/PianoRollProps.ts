@@ -36,7 +36,7 @@ export interface PianoRollProps extends NoteEditorOptions {
   toolbarStart: ReactNode;
   toolbarEnd?: ReactNode;
   /** Further entries for the menu. */
-  listMenuActions(editor: NoteEditor): MenuAction[];
+  listMenuActions?(editor: NoteEditor): MenuAction[];
   /** Further controls for the selected notes. */
   renderNoteFields?(editor: NoteEditor): ReactNode;
 }

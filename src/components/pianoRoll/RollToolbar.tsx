@@ -71,7 +71,7 @@ export function RollToolbar({
       isDisabled: isEmpty,
       onPress: editor.quantize,
     },
-    ...roll.listMenuActions(editor),
+    ...(roll.listMenuActions?.(editor) ?? []),
     { label: 'Add a note at the cursor', icon: 'music-note-plus', onPress: onAddNote },
     { label: 'Scroll and zoom', icon: 'magnify-plus-outline', onPress: onAdjustView },
   ];

@@ -1,9 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { PIANO } from '../../music/instruments';
 import { MIDDLE_C } from '../../music/units';
 import { createSongGrid } from '../../playback/recording/songGrid';
 import type { Services } from '../../services/Services';
-import { addTrack, createTrackName } from '../../song/edits/trackEdits';
 import type { Grid } from '../../song/grid';
 import { isActiveStatus } from '../transport/transportState';
 import { createLiveNotes } from './createLiveNotes';
@@ -124,19 +122,14 @@ export function createPerformanceStore(
     },
 
     armTrackOfKind(isDrumKit) {
-      const openSong = song.getState().song;
-      const { style, tracks } = band.getState();
-      if (!openSong || !style) return;
+      const { tracks, addRecordedTrack } = band.getState();
       const track = tracks.find(
         (other) => other.kind === 'recorded' && other.isDrumKit === isDrumKit,
       );
       if (track) return get().armTrack(track.id);
-
-      const trackId = services.createId();
-      const name = createTrackName(openSong, isDrumKit ? 'My Drums' : 'Melody');
-      const edit = addTrack(trackId, name, { ...PIANO, isDrumKit }, style.parts.length);
       song.getState().requireEditableSong(() => {
-        if (song.getState().editSong(edit)) get().armTrack(trackId);
+        const trackId = addRecordedTrack(isDrumKit);
+        if (trackId) get().armTrack(trackId);
       });
     },
 
