@@ -1,6 +1,7 @@
 import type { CoreStores } from './createCoreStores';
 import type { EditorStore } from './editor/editorState';
 import type { PerformanceStore } from './performance/performanceState';
+import type { StyleEditorStore } from './styleEditor/styleEditorState';
 import type { TransportStore } from './transport/transportState';
 
 export const COMMAND_LABELS = {
@@ -32,9 +33,10 @@ interface Dependencies extends Pick<CoreStores, 'song' | 'settings'> {
   transport: TransportStore;
   editor: EditorStore;
   performance: PerformanceStore;
+  styleEditor: StyleEditorStore;
 }
 
-export function createCommands({
+function createSongCommands({
   song,
   settings,
   transport,
@@ -69,4 +71,20 @@ export function createCommands({
     nextSection: () => transport.getState().jumpToNextSection(),
     finishAfterPass: () => transport.getState().finishAfterPass(),
   };
+}
+
+/** While the Style Editor is open, it takes the commands, so that none changes the unseen song. */
+export function createCommands(stores: Dependencies): Commands {
+  const { styleEditor } = stores;
+  const styleCommands: Partial<Commands> = {
+    play: () => styleEditor.getState().togglePlayback(),
+    undo: () => styleEditor.getState().undo(),
+    redo: () => styleEditor.getState().redo(),
+  };
+  const songCommands = createSongCommands(stores);
+  const commands = { ...songCommands };
+  for (const name of Object.keys(commands) as CommandName[]) {
+    commands[name] = () => (styleEditor.getState().style ? styleCommands : songCommands)[name]?.();
+  }
+  return commands;
 }

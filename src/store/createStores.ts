@@ -11,6 +11,9 @@ import { LIBRARY_SORT_ORDER, type SortOrder } from './librarySortOrder';
 import { createMidiStores, loadMidiStores, type MidiStores } from './midi/createMidiStores';
 import { createPerformanceStore } from './performance/createPerformanceStore';
 import type { PerformanceStore } from './performance/performanceState';
+import { createStyleEditorStore } from './styleEditor/createStyleEditorStore';
+import { createMyStylesStore, type MyStylesStore } from './styleEditor/myStylesStore';
+import type { StyleEditorStore } from './styleEditor/styleEditorState';
 import { THEME_PREFERENCE, type ThemeId } from './themePreference';
 import { createTransportStore } from './transport/createTransportStore';
 import type { TransportStore } from './transport/transportState';
@@ -24,6 +27,8 @@ export interface Stores extends CoreStores, MidiStores {
   performance: PerformanceStore;
   importer: ImportStore;
   exporter: ExportStore;
+  myStyles: MyStylesStore;
+  styleEditor: StyleEditorStore;
   commands: Commands;
 }
 
@@ -36,7 +41,9 @@ export function createStores(services: Services): Stores {
   const editor = createEditorStore(services, { ...core, transport });
   const performance = createPerformanceStore(services, { ...core, transport });
   const songStores = { ...core, transport, editor, performance };
-  const commands = createCommands(songStores);
+  const myStyles = createMyStylesStore(services, core);
+  const styleEditor = createStyleEditorStore(services, songStores);
+  const commands = createCommands({ ...songStores, styleEditor });
   const midi = createMidiStores(services, { ...songStores, commands });
   const importer = createImportStore(services, songStores);
   const exporter = createExportStore(services, core);
@@ -45,6 +52,8 @@ export function createStores(services: Services): Stores {
     ...midi,
     importer,
     exporter,
+    myStyles,
+    styleEditor,
     theme,
     librarySortOrder,
     chordDisplay,
