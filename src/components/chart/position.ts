@@ -1,9 +1,9 @@
 import type { Ticks } from '../../music/units';
 import type { SectionSpan } from '../../song/timeline';
 
-/** The played bar at `tick`. A count-in, whose ticks can be negative, counts as the first bar. */
+/** The played bar at `tick`. */
 export function getBarIndex(tick: Ticks, barTicks: Ticks): number {
-  return Math.max(0, Math.floor(tick / barTicks));
+  return Math.floor(tick / barTicks);
 }
 
 /** True when the played bar `barIndex` is any repeat of the section's bar `indexInSection`. */
