@@ -73,18 +73,19 @@ export function Slider({
           aria-valuemax={max}
           aria-valuenow={value}
           aria-valuetext={formatValue(value)}
-          value={value}
-          minimumValue={min}
-          maximumValue={max}
+          // The library reads a value of 0 as none, so its scale starts at 0 whatever `min` is.
+          value={value - min}
+          minimumValue={0}
+          maximumValue={max - min}
           step={step}
           disabled={isDisabled}
           tapToSeek
           minimumTrackTintColor={isCentered ? 'transparent' : fillColor}
           maximumTrackTintColor={isCentered ? 'transparent' : colors.outlineStrong}
           thumbTintColor={colors.primary}
-          onValueChange={onChange}
+          onValueChange={(offset) => onChange(min + offset)}
           onSlidingStart={onSlidingStart}
-          onSlidingComplete={onSlidingComplete}
+          onSlidingComplete={(offset) => onSlidingComplete?.(min + offset)}
           style={{ height: 44 }}
         />
       </View>

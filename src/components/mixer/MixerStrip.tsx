@@ -29,7 +29,7 @@ interface MixerStripProps {
 
 function describeTrack(track: Track, isAudible: boolean): string {
   if (track.mute) return track.kind === 'style' ? 'Muted · you play this part' : 'Muted';
-  return isAudible ? getInstrumentName(getTrackInstrument(track)) : 'Silent during the solo';
+  return isAudible ? getInstrumentName(getTrackInstrument(track)) : 'Not soloed';
 }
 
 /** A track's card: its volume, mute and solo, and when expanded everything else. */

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useAppStore, useOpenSong } from '../../hooks/useStores';
+import { useFocusedTransport } from '../../hooks/useFocusedTransport';
+import { useOpenSong } from '../../hooks/useStores';
 import { findChordAtTick } from '../../song/timeline';
 import { ChordSymbol } from '../chart/ChordSymbol';
 import { useChordSpeller } from '../chart/useChordSpeller';
@@ -14,13 +15,10 @@ const MIN_NEXT_WIDTH = 40;
 /** The chord at the position and the next one, in whatever width is left. */
 export function ChordReadout(): ReactElement {
   const song = useOpenSong();
-  const chord = useAppStore('transport', ({ positionTick }) => findChordAtTick(song, positionTick));
-  const next = useAppStore(
-    'transport',
-    useShallow(({ nextChord }) => nextChord),
-  );
-  const isCountingIn = useAppStore('transport', ({ status }) => status === 'countIn');
-  const isLoading = useAppStore('transport', ({ status }) => status === 'loading');
+  const chord = useFocusedTransport(({ positionTick }) => findChordAtTick(song, positionTick));
+  const next = useFocusedTransport(useShallow(({ nextChord }) => nextChord));
+  const isCountingIn = useFocusedTransport(({ status }) => status === 'countIn');
+  const isLoading = useFocusedTransport(({ status }) => status === 'loading');
   const { spell } = useChordSpeller();
   const nextSpeller = useChordSpeller(next?.keyShift);
   const [width, setWidth] = useState(110);

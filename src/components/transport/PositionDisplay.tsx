@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useFocusedTransport } from '../../hooks/useFocusedTransport';
 import { useAppStore, useOpenSong } from '../../hooks/useStores';
 import { getMeter } from '../../music/timeSignature';
 import { modulo } from '../../music/units';
@@ -12,8 +13,8 @@ import { Text } from '../Text';
 export function PositionDisplay(): ReactElement {
   const timeline = useOpenSong(getTimeline);
   const { barTicks, beatTicks, beatCount } = getMeter(useOpenSong((song) => song.timeSig));
-  const tick = useAppStore('transport', ({ positionTick }) => positionTick);
-  const countInBeatsLeft = useAppStore('transport', (state) => state.countInBeatsLeft);
+  const tick = useFocusedTransport(({ positionTick }) => positionTick);
+  const countInBeatsLeft = useFocusedTransport((state) => state.countInBeatsLeft);
   const isRecording = useAppStore('performance', (state) => state.isRecording);
 
   const bar = findPlayedBar(timeline, Math.floor(tick / barTicks));

@@ -39,7 +39,6 @@ function LoopCard(): ReactElement {
       <View className="flex-row flex-wrap gap-2 p-3">
         <Chip
           label={COMMAND_LABELS.finishAfterPass}
-          icon="flag-checkered"
           isSelected={pendingCommand === 'finish'}
           isDisabled={!isPlaying || !isLooping || hasLeftLoop}
           className="grow"
@@ -47,7 +46,6 @@ function LoopCard(): ReactElement {
         />
         <Chip
           label={COMMAND_LABELS.nextSection}
-          icon="skip-next"
           isSelected={pendingCommand === 'nextSection'}
           isDisabled={!isPlaying}
           className="grow"
@@ -65,7 +63,7 @@ function KeyCycleCard(): ReactElement {
     <Card isList>
       <SwitchRow
         title="Key cycle"
-        description="A new key on each pass, through all twelve"
+        description="A new key on each pass"
         value={keyCycle !== null}
         onChange={(isOn) => setKeyCycle(isOn ? 'fourth' : null)}
       />

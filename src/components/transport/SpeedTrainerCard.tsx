@@ -14,7 +14,7 @@ const FIELDS = [
   { name: 'startTempo', label: 'Start tempo', range: TEMPO_RANGE },
   { name: 'targetTempo', label: 'Target tempo', range: TEMPO_RANGE },
   { name: 'step', label: 'Tempo step', range: { min: 1, max: 20 } },
-  { name: 'passesPerStep', label: 'Passes at each tempo', range: { min: 1, max: 16 } },
+  { name: 'passesPerStep', label: 'Passes per step', range: { min: 1, max: 16 } },
 ] as const;
 
 /** Works up to the song's tempo from about three quarters of it. */
@@ -31,7 +31,7 @@ export function SpeedTrainerCard(): ReactElement {
     <Card isList>
       <SwitchRow
         title="Speed trainer"
-        description="Steps the tempo as the loop comes round"
+        description="Steps the tempo as you repeat"
         value={trainer !== null}
         onChange={(isOn) => setSpeedTrainer(isOn ? createDefaultTrainer(songTempo) : null)}
       />

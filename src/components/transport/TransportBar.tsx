@@ -36,6 +36,11 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
   const closeSheet = (): void => setSheetName(null);
   const openPractice = (): void => setSheetName('practice');
   const tools = <TransportTools onOpenPractice={openPractice} />;
+  const edgeProgressLine = (
+    <View className="-mb-1.5 -mt-1">
+      <ProgressLine />
+    </View>
+  );
 
   function renderRows(): ReactElement {
     if (isCompact) {
@@ -44,7 +49,7 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
     if (isShort && safeWidth >= MIN_SINGLE_ROW_WIDTH) {
       return (
         <>
-          <ProgressLine />
+          {edgeProgressLine}
           <View className="flex-row items-center gap-2">
             <ChordReadout />
             <PositionDisplay />
@@ -56,13 +61,9 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
     }
     return (
       <>
+        {isShort && edgeProgressLine}
         <View className="flex-row items-center gap-1 pl-1">
           <ChordReadout />
-          {isShort && (
-            <View className="mr-2 flex-1">
-              <ProgressLine />
-            </View>
-          )}
           <PositionDisplay />
           {tools}
         </View>

@@ -8,9 +8,9 @@ import { findPlayedBar, getTimeline, type BarRange } from '../../song/timeline';
 import type { IconName } from '../Icon';
 
 export const KEY_CYCLE_LABELS: Record<KeyCycle, string> = {
-  semitone: 'Semitones',
-  fourth: 'Fourths',
-  fifth: 'Fifths',
+  semitone: 'Semitone',
+  fourth: '4ths',
+  fifth: '5ths',
   random: 'Random',
 };
 

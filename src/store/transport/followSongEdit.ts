@@ -27,7 +27,8 @@ export function followSongEdit(
   const hasSameForm = getTimeline(oldSong) === getTimeline(newSong);
   if (hasSameForm && oldSong.timeSig === newSong.timeSig) return {};
   return {
-    cursorTick: moveTick(cursorTick, oldSong, newSong),
+    // A cursor at the start stays there, so that Play does not skip a new intro.
+    cursorTick: cursorTick === 0 ? 0 : moveTick(cursorTick, oldSong, newSong),
     positionTick: moveTick(positionTick, oldSong, newSong),
     selection: selection && moveRange(selection, oldSong, newSong),
     loopRange: isLoopingForm

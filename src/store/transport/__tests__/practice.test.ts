@@ -74,6 +74,13 @@ describe('loop', () => {
     });
   });
 
+  it('leaves a cursor at the start when bars are inserted there', async () => {
+    const { stores, getTransport, getSong } = await startTestTransport();
+    const position = { sectionId: getSong().sectionOrder[0], index: 0 };
+    stores.song.getState().editSong(insertBars(position, 2, createTestId));
+    expect(getTransport()).toMatchObject({ cursorTick: 0, positionTick: 0 });
+  });
+
   it('finishes after this pass through the command table, and stays on for the next run', async () => {
     const { stores, engine, getTransport } = await startTestTransport();
     getTransport().setLoop(chorus);
