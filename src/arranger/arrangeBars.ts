@@ -22,10 +22,11 @@ const SORT_KEY_RADIX = 2 ** 20;
 /** A stable sort on numeric keys: Hermes's sort is not stable, and its callbacks are slow. */
 function appendInTickOrder(output: TrackNoteEvent[], notes: readonly TrackNoteEvent[]): void {
   const keys = new Float64Array(notes.length);
-  notes.forEach((note, index) => (keys[index] = note.tick * SORT_KEY_RADIX + index));
+  for (let index = 0; index < notes.length; index++)
+    keys[index] = (notes[index]?.tick ?? 0) * SORT_KEY_RADIX + index;
   keys.sort();
-  for (const key of keys) {
-    const note = notes[key % SORT_KEY_RADIX];
+  for (let index = 0; index < keys.length; index++) {
+    const note = notes[(keys[index] ?? 0) & (SORT_KEY_RADIX - 1)];
     if (note) output.push(note);
   }
 }

@@ -63,7 +63,9 @@ function hasSameChart(first: Song, second: Song): boolean {
 /** Arranges the block `range`, or returns a recent result for the same inputs. */
 export function getArrangedBlock(context: ArrangeContext, range: BarRange): ArrangedBlock {
   const { song, style, loop, loopIteration, jump } = context;
-  const key = JSON.stringify([range, loop, loopIteration, jump]);
+  const loopKey = loop && `${loop.startBar} ${loop.endBar}`;
+  const jumpKey = jump && `${jump.fromBar} ${jump.toBar} ${jump.keyShift} ${jump.hasFill}`;
+  const key = `${range.startBar} ${range.endBar} ${loopKey} ${loopIteration} ${jumpKey}`;
   const entries = cache.get(style) ?? [];
   const cached = entries.find((entry) => entry.key === key && hasSameChart(entry.song, song));
   if (cached) return cached.notesByBar;

@@ -1,7 +1,14 @@
 import type { Ticks } from '../music/units';
 import type { StylePart } from '../song/style';
 import type { BarPlan } from './block';
-import { fitPattern, REST_BAR, type FittedBar, type FittedChord, type Timing } from './fitPattern';
+import {
+  copyChord,
+  fitPattern,
+  REST_BAR,
+  type FittedBar,
+  type FittedChord,
+  type Timing,
+} from './fitPattern';
 
 const HI_HAT_AND_RIDE_PITCHES = [42, 46, 51];
 const CRASH_LEVEL = 0.9;
@@ -16,12 +23,13 @@ function spliceBars(before: FittedBar, after: FittedBar, tick: Ticks): FittedBar
   const chords: FittedChord[] = [];
   for (const chord of before.chords) {
     if (chord.tick >= tick) break;
-    chords.push(chord.endTick > tick ? { ...chord, endTick: tick, isTiedToNext: false } : chord);
+    const shortenedChord = copyChord(chord, chord.tick, Math.min(chord.endTick, tick));
+    shortenedChord.isTiedFromPrevious = chord.isTiedFromPrevious;
+    chords.push(shortenedChord);
   }
   for (const chord of after.chords) {
     if (chord.tick >= tick) chords.push(chord);
-    else if (!hasOnset && chord.endTick > tick)
-      chords.push({ ...chord, tick, isTiedFromPrevious: false });
+    else if (!hasOnset && chord.endTick > tick) chords.push(copyChord(chord, tick, chord.endTick));
   }
   return { chords, isRest: before.isRest };
 }
@@ -29,11 +37,9 @@ function spliceBars(before: FittedBar, after: FittedBar, tick: Ticks): FittedBar
 function delayBar({ chords, isRest }: FittedBar, delay: Ticks, barTicks: Ticks): FittedBar {
   const delayedChords = chords
     .filter((chord) => chord.tick + delay < barTicks)
-    .map((chord) => ({
-      ...chord,
-      tick: chord.tick + delay,
-      endTick: Math.min(barTicks, chord.endTick + delay),
-    }));
+    .map((chord) =>
+      copyChord(chord, chord.tick + delay, Math.min(barTicks, chord.endTick + delay)),
+    );
   return { chords: delayedChords, isRest };
 }
 
@@ -79,10 +85,7 @@ function addCrash(bar: FittedBar, part: StylePart, timing: Timing): FittedBar {
   const ending = fitPattern(part, 'ending', timing);
   const crash = (ending[ending.length - 1] ?? REST_BAR).chords
     .filter((chord) => chord.tick === 0)
-    .map((chord) => ({
-      ...chord,
-      velocities: chord.velocities.map((velocity) => velocity * CRASH_LEVEL),
-    }));
+    .map((chord) => copyChord(chord, 0, chord.endTick, CRASH_LEVEL));
   if (crash.length === 0) return bar;
   const remainingChords = bar.chords.filter(
     ({ tick, pitches }) => tick > 0 || !HI_HAT_AND_RIDE_PITCHES.includes(pitches[0] ?? 0),

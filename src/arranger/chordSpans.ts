@@ -6,11 +6,14 @@ import { findNextBar } from './form';
 import { getHarmony, isSameHarmony, type Harmony } from './harmony';
 import type { ArrangeContext } from './types';
 
+/** Later than any tick of a song. Unlike `Infinity`, it keeps tick arithmetic in small integers. */
+export const NEVER: Ticks = 2 ** 29;
+
 /** The time during which one chord sounds. `harmony` is `null` for N.C. */
 export interface ChordSpan {
   harmony: Harmony | null;
   startTick: Ticks;
-  /** `Infinity` for the last span. */
+  /** `NEVER` for the last span. */
   endTick: Ticks;
   /** Where the band takes the chord: `startTick`, or earlier when a part pushes it. */
   pushTick: Ticks;
@@ -39,7 +42,7 @@ export function listChordSpans(context: ArrangeContext, range: BarRange): ChordS
       if (previous && isSameHarmony(previous.harmony, harmony)) continue;
       const startTick = position * barTicks + beat * chordBeatTicks;
       if (previous) previous.endTick = startTick;
-      spans.push({ harmony, startTick, endTick: Infinity, pushTick: startTick });
+      spans.push({ harmony, startTick, endTick: NEVER, pushTick: startTick });
     }
     hasJumped = jump?.fromBar === bar.barIndex;
     if (jump && hasJumped) tonic = toPitchClass(tonic + jump.keyShift);

@@ -12,7 +12,7 @@ export interface CloseVoicing {
   toneCount: number;
 }
 
-const SOURCE_DISTANCE_WEIGHT = 0.35;
+const SOURCE_DISTANCE_WEIGHT = 0.5;
 const CLASH_COST = 8;
 /** A second below this pitch sounds muddy. */
 const LOWEST_SECOND_PITCH = 52;

@@ -32,6 +32,33 @@ export const REST_BAR: FittedBar = { chords: [], isRest: true };
 
 const SHUFFLE: Swing = { ratio: 2 / 3, pairTicks: TICKS_PER_QUARTER };
 
+/** An untied copy at another time. A spread would give the arranger's hot loops many object shapes. */
+export function copyChord(
+  chord: PatternChord,
+  tick: Ticks,
+  endTick: Ticks,
+  level = 1,
+): FittedChord {
+  return {
+    tick,
+    endTick,
+    pitches: chord.pitches,
+    velocities:
+      level === 1
+        ? chord.velocities
+        : chord.velocities.map((velocity) => Math.round(velocity * level)),
+    role: chord.role,
+    variation: chord.variation,
+    isOptional: chord.isOptional,
+    isLate: chord.isLate,
+    onsetNoteCount: chord.onsetNoteCount,
+    lowerNoteCount: chord.lowerNoteCount,
+    profile: chord.profile,
+    isTiedFromPrevious: false,
+    isTiedToNext: false,
+  };
+}
+
 function isTriplet(offset: Ticks): boolean {
   return offset % 20 === 0 && offset % 60 !== 0;
 }
@@ -110,13 +137,14 @@ function fitBeats(chords: PatternChord[], beats: number[], timing: Timing): Fitt
         const bar = bars[(barTick / barTicks) % bars.length];
         if (!bar) continue;
         bar.isRest = false;
-        bar.chords.push({
-          ...chord,
-          tick: Math.max(0, tick - barTick),
-          endTick: Math.min(barTicks, endTick - barTick),
-          isTiedFromPrevious: tick < barTick,
-          isTiedToNext: endTick > barTick + barTicks,
-        });
+        const segment = copyChord(
+          chord,
+          Math.max(0, tick - barTick),
+          Math.min(barTicks, endTick - barTick),
+        );
+        segment.isTiedFromPrevious = tick < barTick;
+        segment.isTiedToNext = endTick > barTick + barTicks;
+        bar.chords.push(segment);
       }
     }
   });

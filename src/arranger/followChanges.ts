@@ -1,7 +1,7 @@
 import { TICKS_PER_SIXTEENTH, type Ticks } from '../music/units';
 import { createHit, insertHit, type Block, type Hit } from './block';
-import type { ChordSpan } from './chordSpans';
-import { REST_BAR, type FittedBar, type FittedChord } from './fitPattern';
+import { NEVER, type ChordSpan } from './chordSpans';
+import { copyChord, REST_BAR, type FittedBar, type FittedChord } from './fitPattern';
 import { mixHash } from './hash';
 import type { PartLayout } from './layOutPart';
 
@@ -47,7 +47,7 @@ function splitAtChanges(layout: PartLayout, { spans, timing }: Block): Hit[] {
   const splitHits: Hit[] = [];
   let spanIndex = 0;
   for (const writtenHit of layout.hits) {
-    while ((spans[spanIndex]?.endTick ?? Infinity) <= writtenHit.tick) spanIndex++;
+    while ((spans[spanIndex]?.endTick ?? NEVER) <= writtenHit.tick) spanIndex++;
     const nextSpan = spans[spanIndex + 1];
     const isPushed =
       nextSpan !== undefined && writtenHit.tick >= getChangeTick(writtenHit, nextSpan);
@@ -83,16 +83,21 @@ function createChangeHit(
 ): Hit {
   const { barTicks } = block.timing.songMeter;
   const barTick = tick - (tick % barTicks);
-  const lastTick = Math.min(
-    endTick,
-    block.spans[spanIndex]?.endTick ?? Infinity,
-    barTick + barTicks,
-  );
+  const lastTick = Math.min(endTick, block.spans[spanIndex]?.endTick ?? NEVER, barTick + barTicks);
   const barSeed = block.bars.find((plan) => plan.tick === barTick)?.seed ?? 0;
+  source.role = undefined;
   const hit = createHit(source, tick, lastTick, mixHash(barSeed, tick - barTick));
   hit.spanIndex = spanIndex;
   hit.isRoot = true;
   return hit;
+}
+
+function findLoudestChord(chords: readonly FittedChord[]): FittedChord | undefined {
+  let loudest = chords[0];
+  for (const chord of chords) {
+    if ((chord.velocities[0] ?? 0) > (loudest?.velocities[0] ?? 0)) loudest = chord;
+  }
+  return loudest;
 }
 
 function soundBassRoot(
@@ -106,15 +111,12 @@ function soundBassRoot(
   const spanHits = hits.filter((hit) => hit.spanIndex === spanIndex);
   const isSounded = spanHits.some((hit) => hit.isRoot && hit.endTick > span.startTick);
   if (part.restsOnChanges && spanHits[0]) spanHits[0].isRoot = true;
-  const model = bar.chords[0] ?? hits[0]?.source;
-  if (isSounded || part.restsOnChanges || bar.isRest || !model) return;
+  if (isSounded || part.restsOnChanges || bar.isRest) return;
+  const model = findLoudestChord(bar.chords) ?? hits[0]?.source;
+  if (!model) return;
 
-  const velocity = Math.max(
-    ...model.velocities,
-    ...bar.chords.flatMap((chord) => chord.velocities),
-  );
-  const source = { ...model, velocities: [velocity], role: undefined };
-  const nextTick = hits.find((hit) => hit.tick > span.startTick)?.tick ?? Infinity;
+  const source = copyChord(model, model.tick, model.endTick);
+  const nextTick = hits.find((hit) => hit.tick > span.startTick)?.tick ?? NEVER;
   insertHit(hits, createChangeHit(source, spanIndex, span.startTick, nextTick, block));
 }
 
@@ -132,9 +134,9 @@ function addSoftChord(
   const model = bar.chords.reduce((best, chord) =>
     chord.pitches.length > best.pitches.length ? chord : best,
   );
-  const velocities = model.velocities.map((velocity) => velocity * SOFT_CHORD_LEVEL);
+
   const endTick = span.startTick + model.endTick - model.tick;
-  const source = { ...model, velocities, role: undefined };
+  const source = copyChord(model, model.tick, model.endTick, SOFT_CHORD_LEVEL);
   insertHit(hits, createChangeHit(source, spanIndex, span.startTick, endTick, block));
 }
 

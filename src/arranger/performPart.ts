@@ -3,6 +3,7 @@ import { getSecondsPerTick } from '../music/timeSignature';
 import { MAX_MIDI_VALUE, type Ticks } from '../music/units';
 import { getStyleTrackId } from '../song/tracks';
 import type { Block, Hit } from './block';
+import { NEVER } from './chordSpans';
 import { getChangeTick } from './followChanges';
 import { hasPitchClass } from './harmony';
 import { mixHash, toNormal, toUnitInterval } from './hash';
@@ -33,9 +34,9 @@ function isUpstroke({ source }: Hit): boolean {
 function getLatestEndTick(hit: Hit, hits: readonly Hit[], block: Block): Ticks {
   if (hit.endTick > block.endTick) {
     // The next block's pitches are unknown here, so the hit ends before any of them.
-    return Math.min(hit.endTick, hits.find(({ tick }) => tick >= block.endTick)?.tick ?? Infinity);
+    return Math.min(hit.endTick, hits.find(({ tick }) => tick >= block.endTick)?.tick ?? NEVER);
   }
-  return Math.min(block.endTick, block.spans[hit.spanIndex]?.endTick ?? Infinity);
+  return Math.min(block.endTick, block.spans[hit.spanIndex]?.endTick ?? NEVER);
 }
 
 /** Holds each chord tone of the part's last stroke past the end of the song. */
@@ -94,7 +95,7 @@ export function performPart(
     const maxDelay = (latestTick - hit.tick) >> 1;
     const noise = deviation * toNormal(mixHash(seed, VELOCITY_SALT));
     const nextSpan = isDrumPart ? undefined : block.spans[hit.spanIndex + 1];
-    const changeTick = nextSpan ? getChangeTick(hit, nextSpan) : Infinity;
+    const changeTick = nextSpan ? getChangeTick(hit, nextSpan) : NEVER;
 
     for (let index = 0; index < pitches.length; index++) {
       const pitch = pitches[index] ?? 0;
