@@ -1,11 +1,17 @@
-import type { Pitch } from '../music/units';
+import { TICKS_PER_QUARTER, type Pitch } from '../music/units';
 import type { StylePart } from '../song/style';
 import type { Block, Hit } from './block';
 import { chooseCloseVoicing, getVoicePitch, type CloseVoicing } from './closeVoicing';
 import { listGuitarPitches } from './guitarShapes';
 import type { Harmony } from './harmony';
 import type { PartLayout } from './layOutPart';
-import { chooseBassRoot, getBassPitch, getLeftHandPitch, getLinePitch } from './linePitches';
+import {
+  chooseBassRoot,
+  getBassPitch,
+  getLeftHandPitch,
+  getLinePitch,
+  resolveHeldPitch,
+} from './linePitches';
 import type { PatternProfile } from './patternChords';
 import { getPitchRange, KEYS_RANGE } from './pitchRange';
 import { SOURCE_BASS_ROOT } from './sourcePitches';
@@ -15,6 +21,7 @@ import { walkLine } from './walkingLine';
 type PitchRule = (hit: Hit, harmony: Harmony, restarts: boolean) => readonly Pitch[];
 
 const MIN_CLOSE_VOICE_COUNT = 3;
+const LONGEST_PASSING_TICKS = TICKS_PER_QUARTER;
 
 function createBassRule(): PitchRule {
   let root = SOURCE_BASS_ROOT;
@@ -30,8 +37,13 @@ function createBassRule(): PitchRule {
 
 function createLineRule(part: StylePart): PitchRule {
   const range = getPitchRange(part);
-  return ({ source }, harmony) =>
-    source.pitches.map((pitch) => getLinePitch(pitch, harmony, source.profile, range));
+  return ({ source, tick, endTick }, harmony) =>
+    source.pitches.map((sourcePitch) => {
+      const pitch = getLinePitch(sourcePitch, harmony, source.profile, range);
+      return endTick - tick > LONGEST_PASSING_TICKS
+        ? resolveHeldPitch(pitch, harmony, range)
+        : pitch;
+    });
 }
 
 function createCloseRule(part: StylePart): PitchRule {

@@ -1,5 +1,5 @@
 import { moveIntoRange, toPitchClass, type Pitch, type PitchClass } from '../music/units';
-import type { Harmony } from './harmony';
+import { hasPitchClass, type Harmony } from './harmony';
 import type { PatternProfile } from './patternChords';
 import { BASS_RANGE, GUITAR_RANGE, KEYS_RANGE, type PitchRange } from './pitchRange';
 import { SOURCE_BASS_ROOT } from './sourcePitches';
@@ -37,6 +37,13 @@ export function getLinePitch(
   if (lowMargin < 0 && highMargin >= 12) shift += 12;
   else if (highMargin < 0 && lowMargin >= 12) shift -= 12;
   return moveIntoRange(mapDegree(sourcePitch, harmony) + shift, lowest, highest);
+}
+
+/** A scale note a semitone above a chord tone can pass, but clashes when held: it drops to that tone. */
+export function resolveHeldPitch(pitch: Pitch, harmony: Harmony, range: PitchRange): Pitch {
+  const clashes =
+    !hasPitchClass(harmony.toneSet, pitch) && hasPitchClass(harmony.toneSet, pitch - 1);
+  return clashes ? moveIntoRange(pitch - 1, range.lowest, range.highest) : pitch;
 }
 
 /** The pitch of the root or slash note, near the previous one and near the bass's centre. */
