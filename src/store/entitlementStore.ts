@@ -71,6 +71,8 @@ export function createEntitlementStore({
     }
 
     function handleStoreAnswer(entitlement: Entitlement): void {
+      // A change of plan supersedes a result such as `pending` or `offline`.
+      if (entitlement.kind !== (get().entitlement?.kind ?? null)) set({ checkoutResult: null });
       applyEntitlement(entitlement);
       // The store holds the purchase, so a failed write only shortens the offline period.
       preferences.setItem(CACHE_KEY, JSON.stringify(entitlement)).catch(() => undefined);
@@ -79,6 +81,14 @@ export function createEntitlementStore({
     /** The answer arrives through `billing.subscribe`. Without one, the cache stays in force. */
     function verifyEntitlement(): void {
       billing.currentEntitlement().catch(() => applyEntitlement(get().entitlement));
+    }
+
+    async function fetchCatalog(): Promise<ProductCatalog> {
+      try {
+        return { status: 'ready', products: await billing.getProducts() };
+      } catch (error) {
+        return { status: getBillingFailure(error) === 'offline' ? 'offline' : 'unavailable' };
+      }
     }
 
     async function runCheckout(
@@ -109,13 +119,11 @@ export function createEntitlementStore({
       },
 
       async loadProducts() {
-        set({ catalog: { status: 'loading' }, checkoutResult: null });
-        try {
-          set({ catalog: { status: 'ready', products: await billing.getProducts() } });
-        } catch (error) {
-          const isOffline = getBillingFailure(error) === 'offline';
-          set({ catalog: { status: isOffline ? 'offline' : 'unavailable' } });
-        }
+        const loadingCatalog: ProductCatalog = { status: 'loading' };
+        set({ catalog: loadingCatalog, checkoutResult: null });
+        const catalog = await fetchCatalog();
+        // An earlier request's timeout must not replace the result of a later one.
+        if (get().catalog === loadingCatalog) set({ catalog });
       },
 
       purchase: (productId) =>

@@ -16,8 +16,8 @@ const SCAN_BANNERS: Partial<Record<ScanStatus, BannerProps>> = {
   permissionDenied: {
     icon: 'bluetooth-off',
     title: 'Bluetooth is not allowed',
-    message: 'Barline needs your permission to find wireless MIDI devices. USB works without it.',
-    action: { label: 'Open Settings', onPress: () => void Linking.openSettings() },
+    message: 'Allow it in Settings to find wireless controllers. USB works without it.',
+    action: { label: 'Settings', onPress: () => void Linking.openSettings() },
   },
   bluetoothOff: {
     icon: 'bluetooth-off',

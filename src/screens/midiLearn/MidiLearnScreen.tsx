@@ -87,7 +87,7 @@ export function MidiLearnScreen({ navigation }: ScreenProps<'MidiLearn'>): React
       {status === 'ready' && (
         <>
           {hasDevice ? (
-            <Text color="textSecondary">Tap Learn, then press or move the control to use.</Text>
+            <Text color="textSecondary">Tap Learn, then press or move a control.</Text>
           ) : (
             <Banner
               icon="midi-port"

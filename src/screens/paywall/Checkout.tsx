@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
@@ -9,8 +9,15 @@ import { useAppStore } from '../../hooks/useStores';
 import type { Product } from '../../services/billing/Billing';
 import { CHECKOUT_BANNERS, describeTerms, getPurchaseLabel } from './paywallText';
 
-/** The last result, the purchase button for `product` with its terms, Restore and the legal links. */
-export function Checkout({ product }: { product: Product | undefined }): ReactElement {
+interface CheckoutProps {
+  /** What the purchase button buys. Without it, there is no button. */
+  product: Product | undefined;
+  /** The plans to choose from. */
+  children: ReactNode;
+}
+
+/** The last result, the purchase button with its terms, Restore and the legal links. */
+export function Checkout({ product, children }: CheckoutProps): ReactElement {
   const navigation = useNavigation();
   const { isPro, storefront, activeRequest, checkoutResult, purchase, restore } = useAppStore(
     'entitlement',
@@ -20,7 +27,12 @@ export function Checkout({ product }: { product: Product | undefined }): ReactEl
 
   return (
     <View className="gap-2">
-      <View aria-live="polite">{banner && <Banner {...banner} />}</View>
+      {banner && (
+        <View aria-live="polite">
+          <Banner {...banner} />
+        </View>
+      )}
+      {children}
       {product && (
         <>
           <Button

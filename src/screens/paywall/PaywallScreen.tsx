@@ -1,10 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { usePane } from '../../hooks/usePane';
 import { useAppStore, useStores } from '../../hooks/useStores';
@@ -14,6 +12,9 @@ import { Checkout } from './Checkout';
 import { CurrentPlan } from './CurrentPlan';
 import { getIntroduction } from './paywallText';
 import { PlanList } from './PlanList';
+import { StyleStrip } from './StyleStrip';
+
+const ARTWORK_MIN_WINDOW_HEIGHT = 800;
 
 /** Loads the prices, and returns to the action that led here as soon as the user has Pro. */
 function usePaywallLifecycle(shouldClose: boolean): void {
@@ -34,7 +35,7 @@ function usePaywallLifecycle(shouldClose: boolean): void {
 }
 
 export function PaywallScreen(): ReactElement {
-  const { isShort } = usePane();
+  const { height, isShort, hasLibraryPane } = usePane();
   const reason = useAppStore('access', (state) => state.paywallReason);
   const catalog = useAppStore('entitlement', (state) => state.catalog);
   const plan = useAppStore('entitlement', (state) => (state.isPro ? state.entitlement : null));
@@ -47,28 +48,20 @@ export function PaywallScreen(): ReactElement {
   const offeredProducts = products.filter(({ kind }) => kind !== plan?.kind);
   const product = offeredProducts.find(({ kind }) => kind === selectedKind) ?? offeredProducts[0];
   const { title, message } = getIntroduction(reason);
+  // On an upright phone, the prices and the button stay in view while the rest scrolls.
+  const isCheckoutPinned = !plan && !isShort && !hasLibraryPane;
 
-  const summary = (
-    <>
-      {plan ? (
-        <CurrentPlan entitlement={plan} wasSubscribed={wasSubscribed} />
-      ) : (
-        <Text color="textSecondary">{message}</Text>
+  const checkout = (
+    <Checkout product={product}>
+      {hasOffer && (
+        <PlanList
+          products={offeredProducts}
+          selectedKind={product?.kind}
+          onSelect={setSelectedKind}
+        />
       )}
-      <BenefitList reason={reason} />
-    </>
+    </Checkout>
   );
-  const offer = hasOffer && (
-    <>
-      {plan && <SectionHeading title="Or pay once" />}
-      <PlanList
-        products={offeredProducts}
-        selectedKind={product?.kind}
-        onSelect={setSelectedKind}
-      />
-    </>
-  );
-  const checkout = <Checkout product={product} />;
 
   return (
     <Screen
@@ -76,22 +69,14 @@ export function PaywallScreen(): ReactElement {
       header={
         <ScreenHeader leading="close" eyebrow="Barline Pro" title={plan ? 'You have Pro' : title} />
       }
-      footer={!isShort && checkout}
+      footer={isCheckoutPinned && checkout}
     >
-      {isShort ? (
-        <View className="flex-row gap-4">
-          <View className="flex-1 gap-3">{summary}</View>
-          <View className="flex-1 gap-1">
-            {offer}
-            {checkout}
-          </View>
-        </View>
-      ) : (
-        <>
-          {summary}
-          {offer}
-        </>
-      )}
+      {plan && <CurrentPlan entitlement={plan} wasSubscribed={wasSubscribed} />}
+      {!plan && height >= ARTWORK_MIN_WINDOW_HEIGHT && <StyleStrip />}
+      {!plan && <Text color="textSecondary">{message}</Text>}
+      {isShort && checkout}
+      <BenefitList reason={reason} />
+      {!isShort && !isCheckoutPinned && checkout}
     </Screen>
   );
 }

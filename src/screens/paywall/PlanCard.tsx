@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { joinClasses } from '../../components/joinClasses';
 import { Text } from '../../components/Text';
@@ -9,9 +8,9 @@ import { Touchable } from '../../components/Touchable';
 import type { PlanKind, Product } from '../../services/billing/Billing';
 import { formatTrial } from './paywallText';
 
-const PLAN_LABELS: Record<PlanKind, { name: string; period: string }> = {
-  yearly: { name: 'Yearly', period: 'a year' },
-  lifetime: { name: 'Lifetime', period: 'once' },
+const PLAN_LABELS: Record<PlanKind, { name: string; period: string; note: string }> = {
+  yearly: { name: 'Yearly', period: 'a year', note: 'Cancel any time' },
+  lifetime: { name: 'Lifetime', period: 'once', note: 'Yours for good' },
 };
 
 interface PlanCardProps {
@@ -27,7 +26,7 @@ export function PlanCard({
   isDisabled,
   onSelect,
 }: PlanCardProps): ReactElement {
-  const { name, period } = PLAN_LABELS[product.kind];
+  const { name, period, note } = PLAN_LABELS[product.kind];
   const trial = product.trial && formatTrial(product.trial);
   return (
     <Touchable
@@ -39,23 +38,24 @@ export function PlanCard({
       isDisabled={isDisabled}
       onPress={onSelect}
       className={joinClasses(
-        'min-h-16 flex-row items-center gap-3 rounded-card border px-4 py-2',
+        'flex-1 gap-1 rounded-card border p-3',
         isSelected ? 'border-primary bg-surfaceActive' : 'border-outline bg-surface',
       )}
     >
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        size={22}
-        color={isSelected ? 'textPrimary' : 'textSecondary'}
-      />
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <Text variant="rowTitle">{name}</Text>
-        {trial && <Badge label={trial} color="success" />}
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="label">{name}</Text>
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'textPrimary' : 'textSecondary'}
+        />
       </View>
-      <View className="max-w-[50%] items-end">
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="heading">{product.displayPrice}</Text>
         <Text variant="meta">{period}</Text>
       </View>
+      <Text variant="meta" color={trial ? 'success' : 'textSecondary'}>
+        {trial ?? note}
+      </Text>
     </Touchable>
   );
 }

@@ -36,7 +36,7 @@ export function PlanList({ products, selectedKind, onSelect }: PlanListProps): R
     );
   }
   return (
-    <View role="radiogroup" aria-label="Plan" className="gap-2">
+    <View role="radiogroup" aria-label="Plan" className="flex-row gap-2">
       {products.map((product) => (
         <PlanCard
           key={product.id}

@@ -85,7 +85,7 @@ export function describeTerms(product: Product, storeName: string, isSubscribed:
       : 'One payment, with no subscription and no renewal.';
   }
   const trial = product.trial ? `${formatTrial(product.trial)}, then ` : '';
-  return `${trial}${product.displayPrice} a year. Renews automatically unless you cancel in your ${storeName} account at least 24 hours before.`;
+  return `${trial}${product.displayPrice} a year. Renews automatically unless you cancel in your ${storeName} account 24 hours before.`;
 }
 
 function formatDate(timestamp: string): string {

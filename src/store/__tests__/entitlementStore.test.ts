@@ -104,6 +104,16 @@ describe('changes in the store', () => {
   });
 });
 
+test("an earlier price request's timeout does not replace loaded prices", async () => {
+  const { billing, getState } = await launchApp();
+  billing.setOutcome('timeout');
+  void getState().loadProducts();
+  billing.setOutcome('succeed');
+  await getState().loadProducts();
+  await advanceTime(15_000);
+  expect(getState().catalog.status).toBe('ready');
+});
+
 describe('purchase', () => {
   test.each([
     ['cancel', 'cancelled'],
@@ -126,7 +136,7 @@ describe('purchase', () => {
 
     billing.approvePendingPurchase();
     await advanceTime();
-    expect(getState().isPro).toBe(true);
+    expect(getState()).toMatchObject({ isPro: true, checkoutResult: null });
   });
 
   test('a result that arrives after the 15 s timeout is honoured', async () => {

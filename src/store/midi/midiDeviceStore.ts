@@ -111,7 +111,7 @@ export function createMidiDeviceStore(
 
   midiPort.onDisconnect((device) => {
     putDevice(device, false);
-    const message = 'Its controls will work again when you reconnect it.';
+    const message = 'Reconnect it to carry on.';
     showNotice({ kind: 'info', title: `${device.name} disconnected`, message });
   });
 

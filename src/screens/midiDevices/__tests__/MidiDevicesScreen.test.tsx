@@ -47,7 +47,7 @@ test('a refused permission is explained, with a link to Settings', async () => {
   (await showDevices()).midiPort.setScanResult('permissionDenied');
   await press('Scan for Bluetooth devices');
   expect(screen.getByText('Bluetooth is not allowed')).toBeOnTheScreen();
-  await press('Open Settings');
+  await press('Settings');
   expect(openSettings).toHaveBeenCalled();
 });
 
