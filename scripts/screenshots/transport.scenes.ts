@@ -1,19 +1,7 @@
-import { createTestSong } from '../../test/createTestSong';
+import { createChartSong } from '../../test/createChartSong';
 import type { AppPage } from '../../test/e2e/support/AppPage';
 import { addTestTrack } from '../../test/editTestSong';
 import { defineScene } from './defineScene';
-
-function createSceneSong() {
-  return createTestSong(
-    [
-      { type: 'intro', bars: 'Cmaj7 | % | Fmaj7 | Gsus4 G' },
-      { type: 'verse', repeatCount: 2, bars: 'C | G/B | Am7 | Em7 | F | C/E | Dm7 | G7' },
-      { type: 'chorus', bars: 'Fmaj7 | G7 | Em7 | Am7 | Dm7 | Bb9 | C A7 | Dm G7' },
-      { type: 'ending', bars: 'Fm6 | Cmaj7' },
-    ],
-    { title: 'Late Train Home', tempo: 84 },
-  );
-}
 
 async function waitForStatus(app: AppPage, status: string): Promise<void> {
   await app.page.waitForFunction(
@@ -23,7 +11,7 @@ async function waitForStatus(app: AppPage, status: string): Promise<void> {
 }
 
 defineScene('transport', async (app, capture) => {
-  await app.openSong(createSceneSong());
+  await app.openSong(createChartSong());
   await capture('stopped');
 
   await app.page.evaluate(() => barline.stores.transport.setState({ status: 'loading' }));
@@ -62,7 +50,7 @@ defineScene('transport', async (app, capture) => {
 });
 
 defineScene('mixer', async (app, capture) => {
-  await app.openSong(addTestTrack(createSceneSong(), 'Melody', [[0, 72]]));
+  await app.openSong(addTestTrack(createChartSong(), 'Melody', [[0, 72]]));
   await app.navigate('Mixer');
   await app.tap('Mute Bass');
   await app.tap('Guitar settings');

@@ -63,7 +63,7 @@ test('acceptance 5: a muted bass is silent, and soloed drums play alone', async 
 });
 
 test('acceptance 6: Loop repeats the selected chorus until it is stopped', async () => {
-  const { engine, stores, playFor } = await renderSong(
+  const { engine, playFor } = await renderSong(
     createTestSong([
       { bars: 'C | Am' },
       { type: 'chorus', bars: 'F | G' },
@@ -71,7 +71,8 @@ test('acceptance 6: Loop repeats the selected chorus until it is stopped', async
     ]),
   );
   await turnOffCountIn();
-  await runAndSettle(() => stores.transport.getState().setSelection({ startBar: 2, endBar: 4 }));
+  await press('Chorus options');
+  await press('Select section');
   await press('Loop');
   await press('Play');
   await playFor(15);
