@@ -16,6 +16,7 @@ const USAGE =
 type Encoder = (song: Song, style: Style) => Promise<Uint8Array | string>;
 
 const ENCODERS = new Map<string, Encoder>([
+  ['wav', async (song, style) => (await import('../test/audio/renderWav')).renderWav(song, style)],
   [
     'mid',
     async (song, style) => {

@@ -1,5 +1,5 @@
 import { rebaseChord } from '../music/chord';
-import { C_MAJOR, type Mode } from '../music/key';
+import { C_MAJOR, type Key, type Mode } from '../music/key';
 import type { TimeSignature } from '../music/timeSignature';
 import type { PitchClass } from '../music/units';
 import { createSong, type SectionOutline } from '../song/createSong';
@@ -60,6 +60,15 @@ function chooseStyle(draft: SongDraft, timeSig: TimeSignature, problems: Problem
   return style;
 }
 
+function chooseKey({ tonic, mode, sections }: SongDraft): Key {
+  if (tonic?.letter !== undefined && mode)
+    return { pitchClass: tonic.pitchClass, letter: tonic.letter, mode };
+  const chords = sections
+    .flatMap((section) => section.bars.flat())
+    .flatMap(({ chord }) => chord ?? []);
+  return inferKey(chords, { pitchClass: tonic?.pitchClass, mode });
+}
+
 function getFileTitle(fileName: string | null): string {
   const stem = fileName?.replace(/\.[a-z0-9]{1,8}$/i, '').trim() ?? '';
   return truncateText(stem, MAX_TITLE_LENGTH) || DEFAULT_TITLE;
@@ -94,11 +103,7 @@ export function assembleSong(
 ): Song {
   const timeSig = draft.timeSig ?? DEFAULT_TIME_SIGNATURE;
   const style = chooseStyle(draft, timeSig, problems);
-  const chords = draft.sections
-    .flatMap((section) => section.bars.flat())
-    .flatMap(({ chord }) => (chord ? [chord] : []));
-  const inferredKey = inferKey(chords, { pitchClass: draft.tonic?.pitchClass, mode: draft.mode });
-  const key = { ...inferredKey, letter: draft.tonic?.letter ?? inferredKey.letter };
+  const key = chooseKey(draft);
   const sections = draft.sections.map((section) => ({
     ...section,
     bars: section.bars.map((slots) =>

@@ -28,6 +28,11 @@ function sortByLine(problems: readonly ImportProblem[]): ImportProblem[] {
   return [...problems].sort((first, second) => (first.line ?? 0) - (second.line ?? 0));
 }
 
+/** Text copied from a chat or a forum often comes in a Markdown fence. Line numbers are kept. */
+function removeCodeFence(text: string): string {
+  return text.trimStart().startsWith('```') ? text.replace(/```[a-z]*/gi, '') : text;
+}
+
 /** Reads song JSON or chord text, whichever `text` is. `fileName` gives the default title. */
 export function readSongText(text: string, fileName: string | null): ImportResult {
   if (text.length > MAX_FILE_BYTES) return refuseFile(FILE_TOO_LARGE_MESSAGE);
@@ -35,7 +40,7 @@ export function readSongText(text: string, fileName: string | null): ImportResul
   if (text.includes('\0')) return refuseFile(NOT_UTF8_MESSAGE);
 
   const problems = createProblemLog();
-  const source = text.replace(/^\uFEFF/, '');
+  const source = removeCodeFence(text.replace(/^\uFEFF/, ''));
   let content: ImportedSong | null = null;
   try {
     content = (isJsonText(source) ? readSongJson : readChordText)(source, fileName, problems);

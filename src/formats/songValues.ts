@@ -3,7 +3,6 @@ import { normalizeSymbol } from '../music/noteName';
 import { TIME_SIGNATURES, type TimeSignature } from '../music/timeSignature';
 import { SECTION_TYPES, type SectionType } from '../song/song';
 import type { StyleSummary } from '../song/style';
-import { quoteText } from './importProblems';
 import { listBuiltInStyles } from './style/builtInStyles';
 
 /* Values that song JSON and chord text spell the same way. */
@@ -50,15 +49,12 @@ export function parseSectionName(name: string): { type: SectionType; label: stri
 
 /** Finds a built-in style by its id or its name. */
 export function findStyleByName(name: string): StyleSummary | undefined {
+  const styles = listBuiltInStyles();
   const keyword = normalizeKeyword(name);
-  return listBuiltInStyles().find((style) =>
-    [style.id, style.name].some((styleName) => normalizeKeyword(styleName) === keyword),
+  return (
+    styles.find((style) => style.id === name) ??
+    styles.find((style) =>
+      [style.id, style.name].some((styleName) => normalizeKeyword(styleName) === keyword),
+    )
   );
-}
-
-/** `error` comes from `parseBarText`, and starts with the symbol at fault when there is one. */
-export function describeBarError(barName: string, barText: string, error: string): string {
-  return error.startsWith('"')
-    ? `in ${barName}, ${error}.`
-    : `${barName} is ${quoteText(barText)}: ${error}.`;
 }

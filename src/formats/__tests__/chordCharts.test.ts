@@ -26,6 +26,7 @@ describe('a chart with bar lines', () => {
     ['| c | am | f♯m7♭5 | N.C. |', 'C | Am | F#m7b5 | N.C.'],
     ['｜Ｃ｜Ａｍ｜', 'C | Am'],
     ['| [C]Row me | [G]home [D]now |', 'C | G D'],
+    ['| C G | x | F | ./. |', 'C G | C G | F | F'],
     ['| C | G | %% | | F |', 'C | G | C | G | F'],
     ['| C | G |\n|---|---|\n| F | C |', 'C | G | F | C'],
   ])('reads %j', (text, chart) => {
@@ -43,6 +44,7 @@ describe('a chart with bar lines', () => {
     ['|: C | Am |1. F | G :|2. G | C |', 'C | Am | F | G | C | Am | G | C'],
     ['|: C |[1 F :|[2 G |', 'C | F | C | G'],
     ['|: C |1 F :|2 G |', 'C | F | C | G'],
+    ['{ C7 | G }\n[ F | D ]', 'C7 | G | C7 | G | F | D'],
     ['|: C |N1 F :|N2 G |', 'C | F | C | G'],
     ['|: C |1,2. F :|3. G |', 'C | F | C | F | C | G'],
     ['|: C |1. F :|2. G :|3. A |', 'C | F | C | G | C | A'],
@@ -67,6 +69,7 @@ describe('a chart with bar lines', () => {
       'Intro x2, Verse, Chorus, Solo',
     ],
     ['[Verse] (x3)\n| C |\n[Chorus x2]\n| F |\nEnding: | C |', 'Verse x3, Chorus x2, Ending'],
+    ['Verse 1 - softly\n| C |\nOutro - | G |', 'Verse 1, Ending'],
     ['[イントロ]\n| C |\n【サビ】\n| F |', 'イントロ, サビ'],
   ])('finds the sections of %j', (text, form) => {
     expect(readTestSong(text)).toMatchObject({ form, warnings: [] });
@@ -131,6 +134,7 @@ describe('a chart with bar lines', () => {
     ['| C |\n|: F | G |', 'Line 2: the repeat |: has no :|'],
     ['| C (let ring) |', 'Line 1: "(let ring)" is not a chord'],
     ['| C | G |\n| Row me | home now |', 'Line 2: "| Row me | home now |" is read as lyrics'],
+    ['| F G | % |', 'Line 1: % holds the last chord of "F G"'],
     ['Tempo: slowly\n| C |', 'Line 1: the tempo "slowly" is not a single number'],
     ['Style: Polka\n| C |', 'Line 1: "Polka" is not one of Barline\'s styles'],
     ['Style: Country Waltz\n| C |', 'Line 1: Country Waltz is written in 3/4'],

@@ -1,4 +1,4 @@
-import { listImportErrors, readTestSong } from '../../../test/readTestSong';
+import { listImportErrors, readFixture, readTestSong } from '../../../test/readTestSong';
 import { listSections } from '../../song/song';
 
 const ONE_BAR_WARNING =
@@ -171,6 +171,26 @@ A B C
     expect(listImportErrors('[C]One\n{new_song}\n[G]Two')).toEqual([
       'Line 2: a second song starts here. Import one song at a time.',
     ]);
+  });
+});
+
+describe('every chord spelling', () => {
+  const symbols = readFixture('chord-spellings.tsv')
+    .trim()
+    .split('\n')
+    .slice(1)
+    .map((row) => row.split('\t')[0]);
+
+  it.each([
+    ['between bar lines', (symbol) => `|${symbol}|G|`],
+    ['above lyrics', (symbol) => `${symbol} G`],
+    ['in brackets', (symbol) => `[${symbol}]Row [G]home`],
+  ])('reads %s as it does in JSON', (_, formatLine) => {
+    for (const symbol of symbols) {
+      expect(readTestSong(formatLine(symbol)).chart).toBe(
+        readTestSong({ sections: [{ bars: [symbol, 'G'] }] }).chart,
+      );
+    }
   });
 });
 

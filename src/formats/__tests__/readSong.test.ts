@@ -31,6 +31,7 @@ describe.each([
         ),
     ],
     ['♭ and ♯', (text) => text.replace(/#/g, '♯').replace(/b9/g, '♭9')],
+    ['a Markdown fence', (text) => `\`\`\`json\n${text}\`\`\`\n`],
     ['a comment', (text) => `// From Sam\n${text}`],
   ])('gives the same song with %s', (_, vary) => {
     const { content, warnings } = readSongFile(new TextEncoder().encode(vary(sample)), null);

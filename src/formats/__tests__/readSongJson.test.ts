@@ -129,8 +129,9 @@ describe('song JSON', () => {
       { sections, tracks: new Array(33).fill({ kind: 'recorded' }) },
       '33 recorded tracks, but a song holds at most 32',
     ],
+    [{ sections, tracks: [{ notes: new Array(50_001).fill('bad') }] }, 'at most 50,000 notes'],
     [
-      { sections, tracks: [{ notes: new Array(50_001).fill('bad') }] },
+      { sections, tracks: [{ notes: new Array(50_000).fill('bad') }, { notes: ['bad'] }] },
       '50,001 notes, but a song holds at most 50,000',
     ],
     [
@@ -148,6 +149,7 @@ describe('song JSON', () => {
       'Line 2: tempo is already given on line 1',
     ],
     ['{"tempo": 90\n"sections": []}', 'Line 2: "sections" needs a comma before it'],
+    ['Your song:\n{"sections": [{"bars": ["C"]}]}', 'Line 1: "Your" is not valid JSON'],
     ['{“tempo”: 90}', 'straight double quotes'],
     ['{"sections": [{"bars": ["C"', 'the file ends before the song does'],
   ])('refuses case %#, naming the cause', (source, message) => {

@@ -1,5 +1,7 @@
 import { printParseErrorCode, visit } from 'jsonc-parser/lib/esm/main.js';
+import { MAX_NOTE_COUNT } from '../../song/limits';
 import {
+  formatCount,
   ImportAbortedError,
   MAX_PROBLEM_COUNT,
   quoteText,
@@ -38,14 +40,16 @@ const SYNTAX_MESSAGES: Record<ReturnType<typeof printParseErrorCode>, string> = 
   '<unknown ParseErrorCode>': 'is not valid JSON.',
 };
 
-/** Tells JSON from chord text, which can also start with a bracket: `{title: …}` or `[Verse]`. */
+/** Tells JSON from chord text, which can also start with a bracket: `{title: …}`, `[Verse]`. */
 export function isJsonText(text: string): boolean {
+  // JSON with other text around it must give a syntax error, and never be searched for chords.
+  if (text.includes('"sections"')) return true;
   const start = text
     .trimStart()
     .slice(0, 10_000)
     .replace(/\/\/[^\r\n]*|\/\*[\s\S]*?(?:\*\/|$)/g, '')
     .trimStart();
-  return /^(?:\{(?![ \t]*[a-z_-]+[ \t]*[:} ])|\[\s*(?:[[\]{"]|$))/i.test(start);
+  return /^(?:\{(?![ \t]*[a-z_-]+[ \t]*[:} ]|[^"\r\n]*\|)|\[\s*(?:[[\]{"]|$))/i.test(start);
 }
 
 function describeSyntaxError(code: keyof typeof SYNTAX_MESSAGES, token: string): string {
@@ -65,6 +69,13 @@ export function parseJsonTree(text: string, problems: ProblemLog): JsonNode {
   let syntaxErrorCount = 0;
 
   const addNode = (value: JsonNode['value'], lineIndex: number): void => {
+    if (siblings.length === MAX_NOTE_COUNT) {
+      const limit = formatCount(MAX_NOTE_COUNT);
+      problems.abortImport(
+        lineIndex + 1,
+        `a list has more than ${limit} items. A song holds at most ${limit} notes.`,
+      );
+    }
     siblings.push({ line: lineIndex + 1, name, value });
     name = null;
   };

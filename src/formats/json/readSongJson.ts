@@ -1,6 +1,4 @@
-import { C_MAJOR } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
-import { parseBarText } from '../../song/barText';
 import type { SectionOutline } from '../../song/createSong';
 import {
   MAX_BARS_PER_SECTION,
@@ -10,7 +8,6 @@ import {
   MAX_TITLE_LENGTH,
   MIN_TEMPO,
 } from '../../song/limits';
-import type { ChordSlot } from '../../song/song';
 import {
   assembleSong,
   checkSongSize,
@@ -18,9 +15,9 @@ import {
   type ImportedSong,
   type SongDraft,
 } from '../assembleSong';
+import { createBarReader } from '../createBarReader';
 import { formatCount, type ProblemLog } from '../importProblems';
 import {
-  describeBarError,
   KEY_REQUIREMENT,
   parseKey,
   parseSectionName,
@@ -85,14 +82,6 @@ function readKey({
   return { tonic: key, mode: mode ?? key?.mode };
 }
 
-function readBar(field: JsonField, timeSig: TimeSignature): ChordSlot[] {
-  const text = readText(field, 0, MAX_BAR_TEXT_LENGTH) ?? '';
-  const result = parseBarText(text, C_MAJOR, timeSig);
-  if ('chords' in result) return result.chords;
-  field.problems.addError(field.line, describeBarError(field.name, text, result.error));
-  return [];
-}
-
 function readBarFields(section: JsonField, field: JsonField | undefined): JsonField[] {
   const nodes = readList(field);
   if (!field || !nodes) return [];
@@ -111,6 +100,7 @@ function readSections(field: JsonField | undefined, timeSig: TimeSignature): Sec
   const nodes = readList(field);
   if (!field || !nodes) return [];
   if (nodes.length === 0) rejectField(field, 'a song needs at least one section');
+  const readBar = createBarReader(timeSig, field.problems);
   const size = { sectionCount: nodes.length, playedBarCount: 0 };
   checkSongSize(size, field.line, field.problems);
 
@@ -128,7 +118,7 @@ function readSections(field: JsonField | undefined, timeSig: TimeSignature): Sec
       type,
       label: readText(fields.label, 0, MAX_LABEL_LENGTH) || label,
       repeatCount,
-      bars: barFields.map((bar) => readBar(bar, timeSig)),
+      bars: barFields.map((bar) => readBar(readText(bar, 0, MAX_BAR_TEXT_LENGTH) ?? '', bar)),
     };
   });
 }

@@ -37,7 +37,7 @@ const THIRTY_SECONDS_PER_QUARTER = 8;
 const MICROSECONDS_PER_MINUTE = 60_000_000;
 
 /** Bars arranged between two yields. */
-const STEP_BAR_COUNT = 4;
+const STEP_BAR_COUNT = 2;
 
 /*
  * An event is packed into one number, `tick | isOn | pitch | velocity` with the tick highest, so

@@ -10,7 +10,7 @@ import {
 
 export type ChartItem =
   | { kind: 'bar'; text: string }
-  | { kind: 'previousTwoBars' }
+  | { kind: 'previousBars'; barCount: number }
   | { kind: 'repeatStart' }
   /** `playCount` is `null` when no count is written. */
   | { kind: 'repeatEnd'; playCount: number | null }
@@ -28,6 +28,9 @@ const ENDING_PATTERN =
 
 const TIME_SIGNATURE_PATTERN = /^\(?(\d{1,2}\/\d{1,2})\)?(?: |$)/;
 
+/** The one-bar repeat sign, and the ways in which people type it. */
+const BAR_REPEAT_PATTERN = /^(?:x|÷|\.\/\.|\uD834\uDD0E)$/;
+
 const COUNT_PATTERN = /^\(?(?:x ?\d+|\d+ ?x)\)?(?= |$)/i;
 
 /** True for a line that holds nothing but an ending's number. */
@@ -43,6 +46,18 @@ function removeLyrics(text: string): string {
   if (!hasInlineChord) return text;
   const pieces = text.match(/\[[^[\]]*\]|:?\|+:?|(?:^| )[/.%](?= |$)/g) ?? [];
   return pieces.join(' ').replace(BRACKET_PATTERN, '$1').replace(/ +/g, ' ');
+}
+
+/** iReal Pro writes repeats as braces, and double bar lines as brackets. */
+function normalizeBarLines(text: string): string {
+  return (
+    text
+      // The colon of `2nd ending: |` is no repeat sign.
+      .replace(/^(\d[a-z ]*):/i, '$1.')
+      .replace(/\{/g, '|:')
+      .replace(/\}/g, ':|')
+      .replace(/^\[ | \]$/g, '|')
+  );
 }
 
 /** Lyrics that are written with bar lines, under the chords. */
@@ -84,7 +99,8 @@ function parseCell(cell: string, isBounded: boolean, beatCount: number): ChartIt
 }
 
 function parseChords(cell: string, isBounded: boolean, beatCount: number): ChartItem[] {
-  if (cell === '%%') return [{ kind: 'previousTwoBars' }];
+  if (cell === '%%') return [{ kind: 'previousBars', barCount: 2 }];
+  if (BAR_REPEAT_PATTERN.test(cell)) return [{ kind: 'previousBars', barCount: 1 }];
   const { tokens, remarks } = splitChordTokens(cell);
   const items: ChartItem[] = remarks.map((remark) => ({
     kind: 'warning',
@@ -99,8 +115,7 @@ function parseChords(cell: string, isBounded: boolean, beatCount: number): Chart
 
 /** Parses a line with bar lines, or returns `null` for lyrics. `beatCount` is the beats in a bar. */
 export function parseBarLine(text: string, beatCount: number): ChartItem[] | null {
-  // The colon of `2nd ending: |` is no repeat sign.
-  const chart = removeLyrics(text.replace(/^(\d[a-z ]*):/i, '$1.'));
+  const chart = normalizeBarLines(removeLyrics(text));
   if (isLyricLine(chart.replace(/\([^()]*\)|\d(st|nd|rd|th)( ending| time)?/g, ''))) return null;
 
   const items: ChartItem[] = [];
@@ -117,10 +132,7 @@ export function parseBarLine(text: string, beatCount: number): ChartItem[] | nul
     if (opening?.endsWith(':')) items.push({ kind: 'repeatStart' });
     const isBetweenRepeats = opening?.startsWith(':') || closing?.endsWith(':');
     const isBounded = opening !== undefined && closing !== undefined && !isBetweenRepeats;
-    const isTwoBarRemainder =
-      cell === '' &&
-      items[items.length - 1]?.kind === 'previousTwoBars' &&
-      pieces[index - 2] === '%%';
+    const isTwoBarRemainder = cell === '' && pieces[index - 2] === '%%';
     if (!isTwoBarRemainder) items.push(...parseCell(cell, isBounded, beatCount));
   }
   return items;

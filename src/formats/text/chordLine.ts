@@ -15,6 +15,12 @@ const WORD_PATTERN = /^[a-g][oh]$/i;
 /** Chords that are also words, and prove nothing among other words. */
 const AMBIGUOUS_PATTERN = /^(?:[a-z]+|A|Am|AM|E|Em|[A-G][oh]|[A-G]m[ai]|%)$/;
 
+/** Every chord outside `AMBIGUOUS_PATTERN` matches this, and few lyric lines do. */
+const CLEAR_CHORD_PATTERN = /[\d#/+^]|N\.?C|[A-G]b?(?:[^a-z]|$|m\b|m[ai][jn]|dim|aug|sus|alt)/;
+
+/** A word that starts as no chord does. */
+const PROSE_PATTERN = /(?:^| )(?:[i-mo-z]|[a-h][eilrtuwy])/i;
+
 function describeOmission(text: string): string {
   return `${quoteText(text)} is not a chord that Barline knows, so it is left out.`;
 }
@@ -43,6 +49,9 @@ export function parseInlineChords(text: string): ChordLine {
 
 /** A line of chords above lyrics, or a lyric line. `beatCount` is the beats in a bar. */
 export function parseChordLine(text: string, beatCount: number): ChordLine {
+  // Most lines are plain lyrics, which are not worth splitting into words.
+  if (PROSE_PATTERN.test(text.replace(/\(.*/, '')) && !CLEAR_CHORD_PATTERN.test(text))
+    return { barTexts: [], warnings: [] };
   const { tokens, remarks } = splitChordTokens(text);
   const words = tokens.filter((token) => !isBeatMark(token));
   const chords = words.filter(isChordToken);

@@ -2,9 +2,12 @@ import { parseChord } from '../../music/chord';
 import { C_MAJOR } from '../../music/key';
 import { isNoChordSymbol, REPEAT_SYMBOL } from '../../song/barText';
 
+const MAX_KNOWN_TOKEN_COUNT = 1000;
+const MAX_REPEAT_MARK_LENGTH = 24;
+
 /** Rejects nearly every lyric word before the much slower `parseChord`. */
 const CHORD_START_PATTERN =
-  /^[a-g][b#]?(?:$|[^a-z]|m[^b-hj-z]|m(?:$|maj|sus|no|omit)|dim|o(?:$|[^a-z]|m)|h(?:$|[^a-z])|aug|sus|add|alt|no\d)/i;
+  /^[a-g][b#]?(?:$|[^a-z]|m|dim|o(?:$|[^a-z]|m)|h(?:$|[^a-z])|aug|sus|add|alt|no\d)/i;
 
 /** A misspelt or foreign chord, such as `H7` or `Cx9`, as opposed to a lyric word. */
 const CHORD_LIKE_PATTERN = /^(?:[A-H][a-z]{0,4}[\d#/]\S*|Hm?|[A-G][b#]?m?\*+)$/;
@@ -12,9 +15,14 @@ const CHORD_LIKE_PATTERN = /^(?:[A-H][a-z]{0,4}[\d#/]\S*|Hm?|[A-G][b#]?m?\*+)$/;
 const REPEAT_COUNT_PATTERN =
   /(?:^|[\s|\]])([([]?(?:(?:repeat|play) )?(?:x ?(\d+)|(\d+) ?(?:x|times)|(twice))[)\]]?|[([]repeat[)\]])$/i;
 
+/** A sheet repeats a few chords many times, and each is tested more than once. */
+const knownChordTokens = new Set<string>([REPEAT_SYMBOL]);
+
 export function isChordToken(token: string): boolean {
-  if (token === REPEAT_SYMBOL || isNoChordSymbol(token)) return true;
-  return CHORD_START_PATTERN.test(token) && parseChord(token, C_MAJOR) !== null;
+  if (knownChordTokens.has(token) || isNoChordSymbol(token)) return true;
+  const isChord = CHORD_START_PATTERN.test(token) && parseChord(token, C_MAJOR) !== null;
+  if (isChord && knownChordTokens.size < MAX_KNOWN_TOKEN_COUNT) knownChordTokens.add(token);
+  return isChord;
 }
 
 export function isChordLikeToken(token: string): boolean {
@@ -27,7 +35,8 @@ export function isBeatMark(token: string): boolean {
 
 /** Splits a trailing `x2`, `(3x)` or `4 times` off `text`. */
 export function splitRepeatCount(text: string): { text: string; repeatCount: number | null } {
-  const [, mark, countAfter, countBefore] = REPEAT_COUNT_PATTERN.exec(text) ?? [];
+  const [, mark, countAfter, countBefore] =
+    REPEAT_COUNT_PATTERN.exec(text.slice(-MAX_REPEAT_MARK_LENGTH)) ?? [];
   if (!mark) return { text, repeatCount: null };
   return {
     text: text.slice(0, -mark.length).trim(),

@@ -43,7 +43,8 @@ export function findHeaderName(text: string): HeaderName | undefined {
 
 /** Splits a line such as `Key: G | Tempo: 120`. Any other line is returned whole. */
 export function splitHeaders(text: string): string[] {
-  if (/^(?:title ?[:=]|original )/i.test(text)) return [text];
+  const hasHeader = text.includes(':') || text.includes('=') || /bpm/i.test(text.slice(-3));
+  if (!hasHeader || /^(?:title ?[:=]|original )/i.test(text)) return [text];
   return text.split(NEXT_HEADER_PATTERN);
 }
 

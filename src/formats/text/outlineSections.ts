@@ -1,12 +1,10 @@
-import { C_MAJOR } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
-import { parseBarText } from '../../song/barText';
 import type { SectionOutline } from '../../song/createSong';
 import { MAX_BARS_PER_SECTION, MAX_LABEL_LENGTH, MAX_REPEAT_COUNT } from '../../song/limits';
-import type { ChordSlot } from '../../song/song';
 import { checkSongSize } from '../assembleSong';
+import { createBarReader } from '../createBarReader';
 import { quoteText, truncateText, type ProblemLog } from '../importProblems';
-import { describeBarError, parseSectionName } from '../songValues';
+import { parseSectionName } from '../songValues';
 import type { ChartBar, ChartBuilder, ChartSection } from './createChartBuilder';
 
 /** Consecutive bars under one heading. */
@@ -91,13 +89,13 @@ export function outlineSections(
   problems: ProblemLog,
 ): SectionOutline[] {
   // A bar that a repeat writes out is parsed, and its error reported, only once.
-  const slotsByBar = new Map<ChartBar, ChordSlot[]>();
-  for (const [index, bar] of Array.from(new Set(chart.bars)).entries()) {
-    const result = parseBarText(bar.text, C_MAJOR, timeSig);
-    if ('error' in result)
-      problems.addError(bar.line, describeBarError(`bar ${index + 1}`, bar.text, result.error));
-    else slotsByBar.set(bar, result.chords);
-  }
+  const readBar = createBarReader(timeSig, problems);
+  const slotsByBar = new Map(
+    Array.from(new Set(chart.bars), (bar, index) => [
+      bar,
+      readBar(bar.text, { name: `bar ${index + 1}`, line: bar.line }),
+    ]),
+  );
 
   const size = { sectionCount: 0, playedBarCount: 0 };
   return fillEmptySections(chart, problems).flatMap((run) => {

@@ -1,9 +1,10 @@
 import { getMeter } from '../../music/timeSignature';
+import { REPEAT_SYMBOL } from '../../song/barText';
 import { DEFAULT_TIME_SIGNATURE } from '../assembleSong';
 import { quoteText, type ProblemLog } from '../importProblems';
 import { parseBarLine, type ChartItem } from './barLine';
 import { parseChordLine, parseInlineChords } from './chordLine';
-import { splitRepeatCount } from './chordTokens';
+import { isChordToken, splitRepeatCount } from './chordTokens';
 import type { ChartBuilder } from './createChartBuilder';
 import { applyHeader, type Header, type HeaderDraft } from './headerLine';
 
@@ -22,12 +23,17 @@ export interface SheetState {
 const JUMP_PATTERN =
   /\(?(?:\bD\. ?[CS]\.?(?: al (?:coda|fine|\w+ end(?:ing)?))?|\bD[CS] al (?:coda|fine)|\b(?:da capo|dal segno)(?: al (?:coda|fine))?|\b(?:to|al) coda\b|\bsegno\b|\uD834[\uDD0B\uDD0C]|[⊕§]|^fine$)\)?/gi;
 
+/** Every sign holds one of these, and searching for them is far faster than the pattern. */
+const JUMP_FRAGMENTS = ['d.', 'coda', 'fine', 'capo', 'segno', '\uD834', '⊕', '§'];
+
 export function applySheetHeader(state: SheetState, header: Header): void {
   applyHeader(header, { ...state, hasBars: state.chart.bars.length > 0 });
 }
 
 /** Warns of each D.C., D.S. and coda sign in `text`, and returns `text` without them. */
 export function removeJumpSigns(state: SheetState, text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (!JUMP_FRAGMENTS.some((fragment) => lowerCaseText.includes(fragment))) return text;
   const warnOfSign = (sign: string): string => {
     state.problems.addWarning(
       state.line,
@@ -47,13 +53,25 @@ export function removeJumpSigns(state: SheetState, text: string): string {
         .trim();
 }
 
+function addBar({ chart, line, problems }: SheetState, text: string): void {
+  const previousText = chart.bars[chart.bars.length - 1]?.text ?? '';
+  // On paper, the sign repeats a whole bar.
+  if (text === REPEAT_SYMBOL && previousText.split(' ').filter(isChordToken).length > 1) {
+    problems.addWarning(
+      line,
+      `% holds the last chord of ${quoteText(previousText)}. To repeat that whole bar, write it again.`,
+    );
+  }
+  chart.addBar(text, line);
+}
+
 function applyItem(state: SheetState, item: ChartItem): void {
   const { chart, line } = state;
   switch (item.kind) {
     case 'bar':
-      return chart.addBar(item.text, line);
-    case 'previousTwoBars':
-      return chart.bars.slice(-2).forEach((bar) => chart.addBar(bar.text, line));
+      return addBar(state, item.text);
+    case 'previousBars':
+      return chart.bars.slice(-item.barCount).forEach((bar) => chart.addBar(bar.text, line));
     case 'repeatStart':
       return chart.startRepeat(line);
     case 'repeatEnd':
@@ -73,9 +91,10 @@ function parseItems(state: SheetState, text: string): ChartItem[] {
     const message = `${quoteText(text)} is read as lyrics, so it adds no bars.`;
     return parseBarLine(text, chordBeatCount) ?? [{ kind: 'warning', message }];
   }
-  const { barTexts, warnings } = /\[[^[\]]*\]/.test(text)
-    ? parseInlineChords(text)
-    : parseChordLine(text, chordBeatCount);
+  const { barTexts, warnings } =
+    text.includes('[') && text.includes(']')
+      ? parseInlineChords(text)
+      : parseChordLine(text, chordBeatCount);
   state.hasUnbarredChords ||=
     barTexts.length > 0 && !barTexts.some((barText) => barText.includes(' '));
   return [

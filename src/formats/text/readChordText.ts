@@ -1,15 +1,13 @@
 import { assembleSong, DEFAULT_TIME_SIGNATURE, type ImportedSong } from '../assembleSong';
-import { formatCount, quoteText, type ProblemLog } from '../importProblems';
+import { quoteText, type ProblemLog } from '../importProblems';
 import { isEndingMark } from './barLine';
 import { splitRepeatCount } from './chordTokens';
 import { createChartBuilder, type ChartSection } from './createChartBuilder';
 import { findHeaderName, parseHeader, splitHeaders } from './headerLine';
+import { listLines, normalizeLine } from './listLines';
 import { outlineSections } from './outlineSections';
 import { applySheetHeader, readChartLine, removeJumpSigns, type SheetState } from './readChartLine';
 import { isMetadataLine, parseHeading, parseSectionWords, type Heading } from './sectionHeading';
-
-const MAX_LINE_LENGTH = 10_000;
-const MAX_LINE_COUNT = 20_000;
 
 const DIRECTIVE_PATTERN = /^\{ ?([a-z_]+)(?:-[a-z]+)?(?: ?: ?| |(?=\}))([^{}]*)\}/i;
 
@@ -32,30 +30,6 @@ interface TextState extends SheetState {
   /** The directive that started a section, until the next line of chords or lyrics. */
   headingDirective: { isComment: boolean; name: string } | null;
   hasTablature: boolean;
-}
-
-function collapseSpaces(text: string): string {
-  return text
-    .replace(/[\u200B\u2060\uFEFF\u00AD]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-}
-
-/** Full-width forms, accidentals and other bar line glyphs as ASCII, without markup. */
-function normalizeLine(text: string): string {
-  const asciiText = /^[ -~]*$/.test(text)
-    ? text
-    : text
-        .normalize('NFKC')
-        .replace(/♭/g, 'b')
-        .replace(/♯/g, '#')
-        .replace(/[│¦‖]/g, '|')
-        .replace(/[×✕]/g, 'x')
-        .replace(/[–—−]/g, '-')
-        .replace(/\uD834\uDD06/g, '|:')
-        .replace(/\uD834\uDD07/g, ':|')
-        .replace(/【(.{1,30}?)】/g, '[$1]');
-  return asciiText.replace(/\[\/?(?:ch|tab)\]|\*\*/g, '').trim();
 }
 
 function startSection(
@@ -140,9 +114,8 @@ function skipLine(state: TextState, text: string): boolean {
   return true;
 }
 
-function readLine(state: TextState, writtenText: string, writtenNextText: string): void {
+function readLine(state: TextState, writtenText: string, nextText: string): void {
   const text = removeJumpSigns(state, normalizeLine(writtenText));
-  const nextText = normalizeLine(writtenNextText);
   if (/^[-=_*~+`.#> ]*$/.test(text)) return;
   const header = parseHeader(text);
   if (header) {
@@ -190,26 +163,6 @@ function readSourceLine(state: TextState, sourceText: string, nextText: string):
   }
 }
 
-function listLines(text: string, problems: ProblemLog): { text: string; line: number }[] {
-  const lines = text.split(/\r\n|[\r\n\u0085\u2028\u2029]/, MAX_LINE_COUNT + 1);
-  if (lines.length > MAX_LINE_COUNT) {
-    problems.abortImport(
-      null,
-      `The text has more than ${formatCount(MAX_LINE_COUNT)} lines, the most that Barline reads.`,
-    );
-  }
-  return lines.flatMap((lineText, index) => {
-    if (lineText.length > MAX_LINE_LENGTH) {
-      problems.abortImport(
-        index + 1,
-        `the line has ${formatCount(lineText.length)} characters, but a line holds at most ${formatCount(MAX_LINE_LENGTH)}.`,
-      );
-    }
-    const collapsedText = collapseSpaces(lineText);
-    return collapsedText ? { text: collapsedText, line: index + 1 } : [];
-  });
-}
-
 /** Reads a chart with bar lines, chords above lyrics, or ChordPro. */
 export function readChordText(
   text: string,
@@ -223,7 +176,7 @@ export function readChordText(
   }; // prettier-ignore
   listLines(text, problems).forEach((sourceLine, index, lines) => {
     state.line = sourceLine.line;
-    readSourceLine(state, sourceLine.text, lines[index + 1]?.text ?? '');
+    readSourceLine(state, sourceLine.text, normalizeLine(lines[index + 1]?.text ?? ''));
   });
   chart.closeChart();
 

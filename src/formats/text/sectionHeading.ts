@@ -15,8 +15,9 @@ const SECTION_WORDS =
   '(?: ?\\d{1,2}[ab]?| [iv]{1,3}\\b)?';
 
 const SECTION_NAME_PATTERN = new RegExp(`^(?:repeat )?(${SECTION_WORDS})(?: \\([^()]*\\))?$`, 'i');
-const SECTION_PREFIX_PATTERN = new RegExp(`^(${SECTION_WORDS})(?: -| ?(?=\\|)|(?= ))(.+)$`, 'i');
+const SECTION_PREFIX_PATTERN = new RegExp(`^(${SECTION_WORDS})(?:( - )|(?=[ |]))(.+)$`, 'i');
 
+const ENDING_LABEL_PATTERN = /^\d(?:st|nd|rd|th)?(?: ending| time)?$/i;
 const REHEARSAL_MARK_PATTERN = /^[A-H][1-3]?'{0,2}$/;
 
 /** Header lines whose values can look like chords, as in `Tuning: E A D G B E`. */
@@ -59,45 +60,57 @@ export function parseSectionWords(text: string): Heading | null {
   return SECTION_NAME_PATTERN.test(heading.name) ? heading : null;
 }
 
-/** `nextText` is the next line that is not blank, which tells the mark `[A]` from the chord. */
+/** `[Chorus]`, or `[A]` above a line of chords. Among lyrics, `[A]` is a chord. */
+function parseBracketedHeading(text: string, nextText: string): Heading | null {
+  const [, name, remainder = ''] = /^\[([^[\]|]+)\]:?(.*)$/.exec(text) ?? [];
+  if (!name) return null;
+  const heading = createHeading(name, remainder);
+  const isEndingNumber = /^\d[.\d, ]*$/.test(heading.name) && heading.remainder !== '';
+  if (heading.name === '' || isEndingNumber) return null;
+  const chartText = heading.remainder || nextText;
+  const precedesChart = !/\[[^\d|]/.test(chartText) && isChartText(chartText, 1);
+  const isHeading = hasOnlyChords(heading.name, 1)
+    ? REHEARSAL_MARK_PATTERN.test(heading.name) && precedesChart
+    : heading.remainder === '' || precedesChart || SECTION_NAME_PATTERN.test(heading.name);
+  return isHeading ? heading : null;
+}
+
+/** `Verse 2:` or `Riff B: C G`, but not the lyric `And she said:` or the repeat `C :|`. */
+function parseLabelledHeading(text: string, nextText: string): Heading | null {
+  const [, label, remainder = ''] = /^([^:|[\]]+):(.*)$/.exec(text) ?? [];
+  if (!label || label.length > MAX_LABEL_LENGTH || ENDING_LABEL_PATTERN.test(label)) return null;
+  const heading = createHeading(label, remainder);
+  if (SECTION_NAME_PATTERN.test(heading.name)) return heading;
+  if (remainder.startsWith('|') && hasOnlyChords(label, 1)) return null;
+  const isHeading = heading.remainder
+    ? isChartText(heading.remainder, 2)
+    : nextText.includes('|') || /^\S+(?: \d+)?$/.test(heading.name);
+  return isHeading ? heading : null;
+}
+
+/** `Intro C G`, or `Verse 1 - softly`. */
+function parsePrefixedHeading(text: string): Heading | null {
+  const [, name, dash, remainder = ''] = SECTION_PREFIX_PATTERN.exec(text) ?? [];
+  if (!name) return null;
+  if (isChartText(remainder, 1)) return createHeading(name, remainder);
+  return dash ? createHeading(name, remainder) : null;
+}
+
+/** iReal Pro's `*A`, or a lone letter above a line with bar lines. */
+function parseRehearsalMark(text: string, nextText: string): Heading | null {
+  const [, star, mark = '', remainder = ''] = /^(\*?)(\S+)(?: (.*))?$/.exec(text) ?? [];
+  const isHeading =
+    REHEARSAL_MARK_PATTERN.test(mark) && (star || (!remainder && nextText.includes('|')));
+  return isHeading ? createHeading(mark, remainder) : null;
+}
+
+/** `nextText` is the next line that is not blank. */
 export function parseHeading(text: string, nextText: string): Heading | null {
-  const [, bracketedName, afterBracket = ''] = /^\[([^[\]|]+)\]:?(.*)$/.exec(text) ?? [];
-  if (bracketedName) {
-    const heading = createHeading(bracketedName, afterBracket);
-    const chartText = heading.remainder || nextText;
-    const precedesChart = !/\[[^\d|]/.test(chartText) && isChartText(chartText, 1);
-    if (/^\d[.\d, ]*$/.test(heading.name) && heading.remainder) return null;
-    if (hasOnlyChords(heading.name, 1))
-      return REHEARSAL_MARK_PATTERN.test(heading.name) && precedesChart ? heading : null;
-    return heading.name &&
-      (!heading.remainder || precedesChart || SECTION_NAME_PATTERN.test(heading.name))
-      ? heading
-      : null;
-  }
-
-  const [, label, afterColon = ''] = /^([^:|[\]]+):(?! ?\|(?!:)$)(.*)$/.exec(text) ?? [];
-  if (
-    label &&
-    label.length <= MAX_LABEL_LENGTH &&
-    !/^\d(?:st|nd|rd|th)?(?: ending| time)?$/i.test(label)
-  ) {
-    const heading = createHeading(label, afterColon);
-    const isCustomName = heading.remainder
-      ? isChartText(heading.remainder, 2) &&
-        !(
-          afterColon.startsWith('|') &&
-          hasOnlyChords(label, 1) &&
-          !REHEARSAL_MARK_PATTERN.test(label)
-        )
-      : nextText.includes('|') || /^\S+(?: \d+)?$/.test(heading.name);
-    if (SECTION_NAME_PATTERN.test(heading.name) || isCustomName) return heading;
-  }
-
-  const [, prefix, afterPrefix = ''] = SECTION_PREFIX_PATTERN.exec(text) ?? [];
-  if (prefix && isChartText(afterPrefix, 1))
-    return parseSectionWords(text) ?? createHeading(prefix, afterPrefix);
-  const [, star, mark = '', afterMark = ''] =
-    /^(\*?)([A-H][1-3]?'{0,2})(?: (.*))?$/.exec(text) ?? [];
-  if (star || (mark && !afterMark && nextText.includes('|'))) return createHeading(mark, afterMark);
-  return parseSectionWords(text);
+  return (
+    parseBracketedHeading(text, nextText) ??
+    parseLabelledHeading(text, nextText) ??
+    parseSectionWords(text) ??
+    parsePrefixedHeading(text) ??
+    parseRehearsalMark(text, nextText)
+  );
 }

@@ -28,7 +28,7 @@ export function MidiOptions({ tracks, chosenTracks, onChoose }: MidiOptionsProps
       <FileCard
         icon="midi-port"
         fileName={createFileName(title, 'mid')}
-        description="For any DAW, with one track for each part"
+        description="One track a part, for any DAW"
         isLocked={!isAllowed}
       />
       {countSharingTracks(chosenTracks) > 0 && (

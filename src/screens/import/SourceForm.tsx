@@ -46,7 +46,7 @@ export function SourceForm({ form }: { form: UseFormReturn<SourceValues> }): Rea
         <ListRow
           icon="folder-open-outline"
           title="Choose a file"
-          description="Song JSON, ChordPro or plain text, up to 2 MB"
+          description="Song JSON, ChordPro or plain text"
           onPress={() => void importer.getState().pickFile()}
         />
       </Card>
