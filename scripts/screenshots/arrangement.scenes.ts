@@ -2,7 +2,7 @@ import { createChartSong } from '../../test/createChartSong';
 import { createTestSong } from '../../test/createTestSong';
 import { defineScene } from './defineScene';
 
-const LONG_PRESS_MS = 700;
+const SETTLE_MS = 700;
 
 defineScene('arrangement', async (app, capture) => {
   await app.openSong(createChartSong());
@@ -22,7 +22,7 @@ defineScene('arrangement', async (app, capture) => {
     setLoop(null);
     seek(0);
   });
-  await app.page.waitForTimeout(LONG_PRESS_MS);
+  await app.page.waitForTimeout(SETTLE_MS);
 
   await app.touch.press(app.getControl(/^Bar 1:/));
   await app.page.getByTestId('drag-preview').waitFor();
@@ -43,7 +43,8 @@ defineScene('arrangement', async (app, capture) => {
   await app.tap('Edit Intro');
   await capture('section-form');
   await app.tap('Cancel');
-  await app.tap(/^Song details/);
+  await app.tap('Song options');
+  await app.tap('Song details');
   await capture('details');
   await app.tap('Cancel');
 
@@ -65,7 +66,8 @@ defineScene('arrangement-content', async (app, capture) => {
   const section = { label: 'A long solo over the changes', bars: Array(4).fill(bars).join('|') };
   await app.openSong(createTestSong([section], { title: 'Sixty-Four Bars and a Very Long Title' }));
   await capture('long-section');
-  await app.tap(/^Song details/);
+  await app.tap('Song options');
+  await app.tap('Song details');
   await app.tap('3/4');
   await app.tap('Save');
   await capture('time-signature-question');
@@ -86,8 +88,8 @@ defineScene('arrangement-lapsed', async (app) => {
 
 defineScene('chord-entry', async (app, capture) => {
   await app.openSong(createChartSong());
-  await app.tap(/^Bar 3:/);
-  for (let step = 0; step < 4; step++) await app.tap('Next bar');
+  await app.tap(/^Bar 7:/);
+  await app.page.waitForTimeout(SETTLE_MS);
   await capture('first-slot');
   await app.tap('Beat 3');
   await app.tap('Root D');

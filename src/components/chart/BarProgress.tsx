@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useFocusedTransport } from '../../hooks/useFocusedTransport';
 import { usePlayheadTick } from '../../hooks/usePlayheadTick';
-import { useAppStore } from '../../hooks/useStores';
 import type { Ticks } from '../../music/units';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getBarIndex } from './position';
@@ -17,8 +17,7 @@ interface BarProgressProps {
 export function BarProgress({ barTicks, width, height = 3 }: BarProgressProps): ReactElement {
   const { colors } = useTheme();
   const tick = usePlayheadTick('song');
-  const barStartTick = useAppStore(
-    'transport',
+  const barStartTick = useFocusedTransport(
     ({ positionTick }) => getBarIndex(positionTick, barTicks) * barTicks,
   );
   const animatedStyle = useAnimatedStyle(() => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAppStore } from '../../hooks/useStores';
+import { useFocusedTransport } from '../../hooks/useFocusedTransport';
 import type { Ticks } from '../../music/units';
 import type { SectionSpan } from '../../song/timeline';
 import { Badge } from '../Badge';
@@ -15,7 +15,7 @@ export function RepeatBadge({
   barTicks: Ticks;
 }): ReactElement {
   const { barIds, repeatCount } = span.section;
-  const repeatNumber = useAppStore('transport', ({ status, positionTick }) => {
+  const repeatNumber = useFocusedTransport(({ status, positionTick }) => {
     const barIndex = getBarIndex(positionTick, barTicks);
     if (barIndex < span.startBar || barIndex >= span.endBar) return null;
     const repeatIndex = Math.floor((barIndex - span.startBar) / barIds.length);

@@ -26,7 +26,9 @@ export function SectionTitle({ section, repeatBadge }: SectionTitleProps): React
       >
         {getSectionName(section)}
       </Text>
-      <Text variant="meta">{formatBarCount(section.barIds.length)}</Text>
+      <Text variant="meta" className="shrink-0">
+        {formatBarCount(section.barIds.length)}
+      </Text>
       {section.repeatCount > 1 && (repeatBadge ?? <Badge label={`×${section.repeatCount}`} />)}
       <View className="h-px flex-1 bg-outline" />
     </View>

@@ -2,7 +2,13 @@ import type { ChordSpelling } from '../../music/chordDisplay';
 import { NO_CHORD_SYMBOL, REPEAT_SYMBOL } from '../../song/barText';
 
 /** Each part's font size, as a fraction of the root's. */
-export const PART_SCALES = { minorMark: 0.68, extension: 0.56, degreeSign: 0.9, bass: 0.58 };
+export const PART_SCALES = {
+  minorMark: 0.68,
+  extension: 0.56,
+  degreeSign: 0.9,
+  diminished: 0.66,
+  bass: 0.58,
+};
 
 /** A symbol's height, as a multiple of the root's font size. */
 export const SYMBOL_LINE_HEIGHT = 1.2;
@@ -33,9 +39,10 @@ export function measureText(text: string): number {
   return [...text].reduce((width, glyph) => width + (GLYPH_WIDTHS.get(glyph) ?? CAPITAL_WIDTH), 0);
 }
 
-/** The ° glyph is small and raised by design, so alone it needs a larger size to be read. */
+/** The ° glyph is small and raised by design, so it needs a larger size to be read. */
 export function getExtensionScale(extension: string): number {
-  return extension === '°' ? PART_SCALES.degreeSign : PART_SCALES.extension;
+  if (extension === '°') return PART_SCALES.degreeSign;
+  return extension.startsWith('°') ? PART_SCALES.diminished : PART_SCALES.extension;
 }
 
 /** The symbol's width in ems of its root. A stacked symbol has its bass under its extension. */
@@ -63,7 +70,7 @@ export function fitSymbol(
 export const SYMBOL_GAP = 0.3;
 
 /** A bar keeps one line unless two lines make its symbols this much larger. */
-const TWO_LINE_MIN_GAIN = 1.15;
+const TWO_LINE_MIN_GAIN = 1.08;
 
 /** Puts a bar's symbols on one or two lines, at the largest common size up to `maxSize`. */
 export function fitBarSymbols<Item extends { spelling: ChordSpelling }>(

@@ -11,7 +11,7 @@ import { Touchable, type TouchableProps } from '../Touchable';
 export const KEY_GAP = 4;
 
 const LABEL_SIZE = 16;
-const LABEL_PADDING = 7;
+const LABEL_PADDING = 10;
 const MAX_FONT_SCALE = 1.3;
 
 interface EntryKeyProps extends Omit<TouchableProps, 'children' | 'accessibilityLabel'> {

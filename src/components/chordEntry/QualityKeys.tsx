@@ -39,6 +39,7 @@ export function QualityKeys({ rowWidth, quality, onSelect }: QualityKeysProps): 
       label={toAccidentalGlyphs(keyQuality)}
       accessibilityLabel={`Quality ${toAccidentalGlyphs(keyQuality)}`}
       width={width}
+      labelSize={15}
       isSelected={keyQuality === quality}
       onPress={() => onSelect(keyQuality)}
     />

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { getDisplayNote } from '../../components/chart/ChordDisplaySheet';
 import { useChordSpeller } from '../../components/chart/useChordSpeller';
+import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -18,7 +18,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import type { OpenOverlay } from './overlays/Overlay';
 
 const ONE_ROW_MIN_WIDTH = 760;
-const MIXER_LABEL_MIN_WIDTH = 380;
+const MIXER_ICON_MIN_WIDTH = 380;
 
 function StyleButton({ className }: { className: string }): ReactElement | null {
   const navigation = useNavigation();
@@ -29,14 +29,14 @@ function StyleButton({ className }: { className: string }): ReactElement | null 
     <Touchable
       accessibilityLabel={`Style: ${style.name}`}
       hitSlop={4}
-      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-control border border-outline bg-surfaceRaised pl-3 pr-2 ${className}`}
+      className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-chip border border-outline bg-surfaceRaised pl-2.5 pr-1.5 ${className}`}
       onPress={() => navigation.navigate('StylePicker')}
     >
       <View
         className="h-2 w-2 rounded-full"
         style={{ backgroundColor: genreColors[style.genre] }}
       />
-      <Text variant="label" numberOfLines={1} className="shrink">
+      <Text variant="label" numberOfLines={1} className="shrink text-[13px]">
         {style.name}
       </Text>
       <Icon name="chevron-down" size={16} />
@@ -61,28 +61,25 @@ export function ArrangementHeader({
   const tempo = useOpenSong((song) => song.tempo);
   const timeSig = useOpenSong((song) => song.timeSig);
   const hasOneRow = isShort || width >= ONE_ROW_MIN_WIDTH;
+  // A phone in landscape, beside the Library. What its header leaves out is in the song menu.
   const isCrowded = isShort && width < ONE_ROW_MIN_WIDTH;
-  const hasMixerLabel = !isCrowded && width >= MIXER_LABEL_MIN_WIDTH;
   const { concertKey } = speller;
 
   const songButtons = (
     <>
-      <StyleButton className={hasOneRow ? 'max-w-[160px]' : 'flex-1'} />
-      <Button
-        size="small"
-        label={`${toAccidentalGlyphs(formatKeyName(concertKey))} · ${tempo} · ${timeSig}`}
-        accessibilityLabel={`Song details: ${describeKey(concertKey)}, ${tempo} bpm, ${timeSig}`}
-        onPress={() => openOverlay({ kind: 'details' })}
-      />
-      <Touchable
-        accessibilityLabel="Mixer"
-        hitSlop={4}
-        className="min-h-9 flex-row items-center gap-1.5 rounded-control border border-outline bg-surfaceRaised px-3"
+      <StyleButton className={hasOneRow ? 'max-w-[180px]' : 'flex-1'} />
+      {!isCrowded && (
+        <Chip
+          label={`${toAccidentalGlyphs(formatKeyName(concertKey))} · ${tempo} · ${timeSig}`}
+          accessibilityLabel={`Song details: ${describeKey(concertKey)}, ${tempo} bpm, ${timeSig}`}
+          onPress={() => openOverlay({ kind: 'details' })}
+        />
+      )}
+      <Chip
+        label="Mixer"
+        icon={!isCrowded && width >= MIXER_ICON_MIN_WIDTH ? 'tune-vertical' : undefined}
         onPress={() => navigation.navigate('Mixer')}
-      >
-        <Icon name="tune-vertical" size={16} />
-        {hasMixerLabel && <Text variant="label">Mixer</Text>}
-      </Touchable>
+      />
     </>
   );
 

@@ -75,7 +75,7 @@ export function SelectionToolbar({ selection }: { selection: BarRange }): ReactE
             {title}
           </Text>
           <Text variant="meta" numberOfLines={1} className="shrink">
-            Tap a bar to extend
+            Tap to extend
           </Text>
         </View>
         {!hasOneRow && closeButton}

@@ -19,7 +19,7 @@ export function SongBanners(): ReactElement {
         <Banner
           tone="warning"
           icon="lock-outline"
-          message={`${lockedStyle.name} needs Pro, so this song plays as ${styleName} for now.`}
+          message={`${lockedStyle.name} needs Pro. Playing as ${styleName}.`}
           action={{ label: 'Get Pro', onPress: () => access.getState().openPaywall() }}
         />
       )}

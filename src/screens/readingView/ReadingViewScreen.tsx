@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChordDisplaySheet } from '../../components/chart/ChordDisplaySheet';
 import { Screen } from '../../components/Screen';
@@ -15,9 +16,13 @@ import { useAutoHidingControls } from './useAutoHidingControls';
 /** The chart alone, for a music stand. The transport floats over it and hides while the band plays. */
 export function ReadingViewScreen(): ReactElement {
   const pane = usePane();
+  const insets = useSafeAreaInsets();
   const controls = useAutoHidingControls();
   const [isDisplayOpen, setIsDisplayOpen] = useState(false);
-  const [{ width, height }, setSize] = useState({ width: pane.width, height: pane.height });
+  const [{ width, height }, setSize] = useState({
+    width: pane.width - insets.left - insets.right,
+    height: pane.height,
+  });
   const instrument = useAppStore('chordDisplay', ({ value }) => value.diagramInstrument);
   const hasDiagrams = instrument !== 'none';
   const isLandscape = width > height;

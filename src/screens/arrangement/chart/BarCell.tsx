@@ -6,6 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { BarFace, describeBar } from '../../../components/chart/BarFace';
 import { BarProgress } from '../../../components/chart/BarProgress';
 import { getBarIndex, isWrittenBar } from '../../../components/chart/position';
+import { useFocusedTransport } from '../../../hooks/useFocusedTransport';
 import { useAppStore, useStores } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
 import type { ChordSlot } from '../../../song/song';
@@ -44,8 +45,7 @@ export const BarCell = memo(function BarCell({
     drag.store,
     ({ item }) => item?.id === barId || item?.id === span.section.id,
   );
-  const { marker, isLooped, isSelected } = useAppStore(
-    'transport',
+  const { marker, isLooped, isSelected } = useFocusedTransport(
     useShallow(({ status, positionTick, loopRange, selection }) => {
       const isCurrent = isWrittenBar(span, indexInSection, getBarIndex(positionTick, barTicks));
       return {

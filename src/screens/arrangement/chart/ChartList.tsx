@@ -39,8 +39,13 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 function AddSectionButton(): ReactElement {
   const { openOverlay } = useChartContext();
   return (
-    <View className="px-4 pt-2">
-      <Button label="Add section" icon="plus" onPress={() => openOverlay({ kind: 'addSection' })} />
+    <View className="items-start px-4 py-2">
+      <Button
+        label="Add section"
+        size="small"
+        icon="plus"
+        onPress={() => openOverlay({ kind: 'addSection' })}
+      />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 
 import { getBarIndex } from '../../../components/chart/position';
 import { useStores } from '../../../hooks/useStores';
@@ -32,32 +32,36 @@ export function useChartScrolling({
   const { editor, song, transport } = useStores();
   const userScrollTimeRef = useRef(-Infinity);
 
-  const revealBar = useEffectEvent((barId: string | undefined, alignment: 'top' | 'nearest') => {
-    const list = listRef.current;
-    const index = findBarRowIndex(rows, barId);
-    const bounds = list && index >= 0 && getItemBounds(list, index);
-    if (!list || !bounds || viewportHeight === 0) return;
-    const spareHeight = Math.max(0, viewportHeight - (bounds.bottom - bounds.top));
-    const lowestTop = Math.max(0, spareHeight - MARGIN_BELOW);
-    const highestTop = Math.min(MARGIN_ABOVE, lowestTop);
-    if (bounds.top >= highestTop - 1 && bounds.top <= lowestTop + 1) return;
-    const top = alignment === 'top' ? highestTop : clamp(bounds.top, highestTop, lowestTop);
-    // An animated jump would mount every row on the way.
-    scrollListBy(list, bounds.top - top, Math.abs(bounds.top - top) < 2 * viewportHeight);
-  });
+  const revealBar = useCallback(
+    (barId: string | undefined, alignment: 'top' | 'nearest') => {
+      const list = listRef.current;
+      const index = findBarRowIndex(rows, barId);
+      const bounds = list && index >= 0 && getItemBounds(list, index);
+      if (!list || !bounds || viewportHeight === 0) return;
+      const spareHeight = Math.max(0, viewportHeight - (bounds.bottom - bounds.top));
+      const lowestTop = Math.max(0, spareHeight - MARGIN_BELOW);
+      const highestTop = Math.min(MARGIN_ABOVE, lowestTop);
+      if (bounds.top >= highestTop - 1 && bounds.top <= lowestTop + 1) return;
+      const top = alignment === 'top' ? highestTop : clamp(bounds.top, highestTop, lowestTop);
+      // An animated jump would mount every row on the way.
+      scrollListBy(list, bounds.top - top, Math.abs(bounds.top - top) < 2 * viewportHeight);
+    },
+    [listRef, rows, viewportHeight],
+  );
 
   useEffect(() => {
     revealBar(editor.getState().entry?.barId, 'nearest');
     return editor.subscribe(({ entry }, previous) => {
       if (entry?.barId !== previous.entry?.barId) revealBar(entry?.barId, 'nearest');
     });
-  }, [editor, rows, viewportHeight]);
+  }, [editor, revealBar]);
 
   useEffect(
     () =>
       transport.subscribe(({ positionTick, status }, previous) => {
         const openSong = song.getState().song;
-        if (!openSong || editor.getState().entry || drag.store.getState().item) return;
+        const { entry, isChartVisible } = editor.getState();
+        if (!openSong || !isChartVisible || entry || drag.store.getState().item) return;
         const { barTicks } = getMeter(openSong.timeSig);
         const barIndex = getBarIndex(positionTick, barTicks);
         const hasStarted = status === 'playing' && previous.status !== 'playing';
@@ -68,7 +72,7 @@ export function useChartScrolling({
           revealBar(findPlayedBar(getTimeline(openSong), barIndex)?.barId, 'top');
         }
       }),
-    [editor, song, transport, drag],
+    [editor, song, transport, drag, revealBar],
   );
 
   return () => {

@@ -2,17 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { ChipGroup } from '../../../components/ChipGroup';
+import { describeTimeSignatureLosses } from '../../../components/describeTimeSignatureLosses';
 import { Dialog } from '../../../components/Dialog';
 import { FormTextField } from '../../../components/FormTextField';
 import { playHaptic } from '../../../components/haptics';
 import { KeyPicker } from '../../../components/KeyPicker';
 import { Text } from '../../../components/Text';
 import { useOpenSong, useStores } from '../../../hooks/useStores';
-import { TIME_SIGNATURES, type TimeSignature } from '../../../music/timeSignature';
+import { TIME_SIGNATURES } from '../../../music/timeSignature';
 import { updateDetails, type SongDetails } from '../../../song/edits/detailEdits';
-import { countTimeSignatureLosses } from '../../../song/edits/timeSignatureEdits';
 import { MAX_TEMPO, MIN_TEMPO } from '../../../song/limits';
-import { getSongKey, type Song } from '../../../song/song';
+import { getSongKey } from '../../../song/song';
 import { TITLE_RULES } from '../../library/titleRules';
 
 const TIME_SIGNATURE_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
@@ -25,20 +25,10 @@ const TEMPO_RULES = {
   },
 };
 
-/** `2 chords and 1 recorded note`, or empty if everything fits `timeSig`. */
-function describeLosses(song: Song, timeSig: TimeSignature): string {
-  const { chordCount, noteCount } = countTimeSignatureLosses(song, timeSig);
-  const describeCount = (count: number, noun: string): string[] =>
-    count > 0 ? [`${count} ${noun}${count === 1 ? '' : 's'}`] : [];
-  return [...describeCount(chordCount, 'chord'), ...describeCount(noteCount, 'recorded note')].join(
-    ' and ',
-  );
-}
-
 export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const stores = useStores();
   const song = useOpenSong();
-  const [question, setQuestion] = useState<{ details: SongDetails; losses: string } | null>(null);
+  const [question, setQuestion] = useState<{ details: SongDetails; warning: string } | null>(null);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       title: song.title,
@@ -57,8 +47,8 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
 
   const submit = handleSubmit((values) => {
     const details = { ...values, tempo: Number(values.tempo) };
-    const losses = values.timeSig === song.timeSig ? '' : describeLosses(song, values.timeSig);
-    if (losses) setQuestion({ details, losses });
+    const warning = describeTimeSignatureLosses(song, values.timeSig);
+    if (warning) setQuestion({ details, warning });
     else saveDetails(details);
   });
 
@@ -72,11 +62,11 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
       <Dialog
         isOpen
         title={`Change to ${timeSig.value}?`}
-        message={`${question.losses} would not fit in bars of ${timeSig.value}. You can undo the change.`}
+        message={question.warning}
         onClose={() => setQuestion(null)}
         actions={[
           { label: 'Go back', onPress: () => setQuestion(null) },
-          { label: 'Remove and change', variant: 'danger', onPress: confirm },
+          { label: 'Change', variant: 'danger', onPress: confirm },
         ]}
       />
     );

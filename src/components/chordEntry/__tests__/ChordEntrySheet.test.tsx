@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestSong, formatChart } from '../../../../test/createTestSong';
+import { enterText, press, renderApp, runAndSettle } from '../../../../test/renderApp';
+
+async function renderEntry(...form: Parameters<typeof createTestSong>) {
+  const app = await renderApp({ openSong: createTestSong(...form) });
+  await press(/^Bar 1:/);
+  return { ...app, getChart: () => formatChart(app.stores.song.getState().song!) };
+}
+
+async function pressKeys(...labels: string[]) {
+  for (const label of labels) await press(label);
+}
+
+test('root, accidental, quality and bass build one chord in one undo step', async () => {
+  const { getChart } = await renderEntry('%');
+  await pressKeys(
+    'Root E',
+    'Flat',
+    'More qualities',
+    'Quality add9',
+    'Slash bass',
+    'Bass B',
+    'Flat',
+  );
+  expect(getChart()).toBe('Ebadd9/Bb');
+  await press('Undo');
+  expect(getChart()).toBe('%');
+});
+
+test('a chord sounds as it is entered', async () => {
+  const { services } = await renderEntry('%');
+  await press('Chord Am');
+  await runAndSettle(() => services.audioEngine.advance(0.3));
+  const pitchClasses = services.audioEngine.getSoundedNotes().map(({ pitch }) => pitch % 12);
+  expect(new Set(pitchClasses)).toEqual(new Set([9, 0, 4]));
+});
+
+test('Clear removes the bass note while it is being chosen, and then the chord', async () => {
+  const { getChart } = await renderEntry('C/E');
+  await pressKeys('Slash bass', 'Clear bass note');
+  expect(getChart()).toBe('C');
+  await press('Clear chord');
+  expect(getChart()).toBe('%');
+});
+
+test('the letter keys return to the root in the next bar', async () => {
+  const { getChart } = await renderEntry('C | %');
+  await pressKeys('Slash bass', 'Bass G', 'Next bar', 'Root F');
+  expect(getChart()).toBe('C/G | F');
+});
+
+test('a bar of 5/4 takes four chords on chosen beats, and no fifth', async () => {
+  const { getChart } = await renderEntry('C', { timeSig: '5/4' });
+  await pressKeys('Beat 2', 'Chord F', 'Beat 3', 'No chord', 'Beat 5', 'Chord G');
+  expect(getChart()).toBe('C F N.C. . G');
+  expect(screen.getByLabelText('Beat 4')).toBeDisabled();
+});
+
+test('an unknown chord is named, fills no bar and stays in the field', async () => {
+  const { getChart } = await renderEntry('% | %');
+  await press('Type chords');
+  await enterText('Chords', 'C | H7');
+  await press('Enter');
+  expect(screen.getByText('Bar 2: "H7" is not a chord that Barline knows.')).toBeTruthy();
+  expect(getChart()).toBe('% | %');
+
+  await pressKeys('Chord keys', 'Done', 'Bar 1: empty', 'Type chords');
+  expect(screen.getByLabelText('Chords')).toHaveDisplayValue('C | H7');
+});
+
+test('keys and typed text are read in the chord display’s key', async () => {
+  const { stores, getChart } = await renderEntry('% | % | %', { key: 'Bb' });
+  const { value, setValue } = stores.chordDisplay.getState();
+  await runAndSettle(() => setValue({ ...value, notation: 'bFlat' }));
+  await pressKeys('Root C', 'Next bar', 'Type chords');
+  await enterText('Chords', 'Am | F G');
+  await press('Enter');
+  expect(getChart()).toBe('Bb | Gm | Eb F');
+  expect(screen.getByLabelText('Bar 3: F, G on beat 3')).toBeTruthy();
+  expect(screen.getByText('B♭ instrument')).toBeTruthy();
+});

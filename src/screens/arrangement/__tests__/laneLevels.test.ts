@@ -1,0 +1,22 @@
+import { createTestSong } from '../../../../test/createTestSong';
+import { BASS, createPlainStyle, DRUMS } from '../../../../test/playbackFixtures';
+import { getLaneLevel } from '../lanes/laneLevels';
+
+const style = createPlainStyle();
+
+function formatLane(bars: string, trackId: string, columnCount: number) {
+  const song = createTestSong(bars);
+  const levels = Array.from({ length: columnCount }, (_, index) =>
+    getLaneLevel(song, style, trackId, index, columnCount),
+  );
+  return levels.map((level) => (level > 0 ? '#' : '.')).join('');
+}
+
+test('the bass lane is empty during N.C., and the drum lane is not', () => {
+  expect(formatLane('C | N.C. | G', BASS, 6)).toBe('##..##');
+  expect(formatLane('C | N.C. | G', DRUMS, 6)).toBe('######');
+});
+
+test('a song with more bars than columns is sampled', () => {
+  expect(formatLane('C | C | N.C. | N.C. | G | G', BASS, 3)).toBe('#.#');
+});
