@@ -11,7 +11,7 @@ import { listRingingHits, performPart } from './performPart';
 import type { ArrangeContext } from './types';
 
 /** The style's notes for each bar of a block, unsorted within the bar. */
-export type ArrangedBlock = TrackNoteEvent[][];
+type ArrangedBlock = TrackNoteEvent[][];
 
 function arrangeBlock(context: ArrangeContext, range: BarRange): ArrangedBlock {
   const { song, style } = context;

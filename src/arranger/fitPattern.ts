@@ -20,7 +20,7 @@ export interface FittedBar {
 }
 
 /** Empty for a pattern without notes. */
-export type FittedPattern = FittedBar[];
+type FittedPattern = FittedBar[];
 
 export interface Timing {
   patternMeter: Meter;

@@ -10,6 +10,7 @@ import { SOURCE_BASS_ROOT } from './sourcePitches';
 const STEP_COSTS = [12, 0, 0, 0.8, 0.8, 2, 5, 3];
 const APPROACH_INTERVALS = [-1, 1, -2, 2, 7, -5];
 const HASH_WEIGHT = 2;
+const EXCLUDED_COST = 12;
 const REVERSAL_COST = 2;
 const WEAK_TONE_COST = 3;
 const EARLY_ARRIVAL_COST = 3;
@@ -57,7 +58,7 @@ function chooseApproach(walk: Walk): Pitch {
   return chooseCheapest(candidates, walk, (pitch) => {
     const interval = pitch - targetPitch;
     if (hasPitchClass(harmony.scaleSet, pitch)) return Math.abs(interval) > 2 ? 1 : 0;
-    if (Math.abs(interval) > 1) return 12;
+    if (Math.abs(interval) > 1) return EXCLUDED_COST;
     return (hit.source.role === 'walk' ? 0.5 : 5) + (interval > 0 ? 1.5 : 0);
   });
 }
@@ -76,6 +77,15 @@ function chooseStep(walk: Walk, remainingCount: number, isStrongBeat: boolean): 
       DISTANCE_WEIGHT * Math.max(0, distance - 2 * (remainingCount + 1))
     );
   });
+}
+
+/** The first note of a two-note walk-up lies a third from its target. */
+function chooseWalkUp(walk: Walk): Pitch {
+  const { harmony, targetPitch } = walk;
+  const candidates = [-4, -3, 3, 4].map((interval) => targetPitch + interval);
+  return chooseCheapest(candidates, walk, (pitch) =>
+    hasPitchClass(harmony.scaleSet, pitch) ? 0 : EXCLUDED_COST,
+  );
 }
 
 function isFree({ isRoot, source }: Hit): boolean {
@@ -124,6 +134,14 @@ export function walkLine(hits: readonly Hit[], block: Block, range: PitchRange):
       span.endTick - hit.tick <= APPROACH_BEATS * chordBeatTicks
     ) {
       hit.pitches = [chooseApproach(walk)];
+    } else if (
+      leadsToChange &&
+      remainingCount === 1 &&
+      previousHit &&
+      !isFree(previousHit) &&
+      hit.source.role === 'walk'
+    ) {
+      hit.pitches = [chooseWalkUp(walk)];
     } else if (hit.source.role === 'walk') {
       const isStrongBeat = (hit.tick % barTicks) % (2 * chordBeatTicks) === 0;
       hit.pitches = [chooseStep(walk, remainingCount, isStrongBeat)];

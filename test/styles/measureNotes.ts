@@ -8,7 +8,7 @@ import { findChordAtTick, findPlayedBar, getSongTicks, getTimeline } from '../..
 import { getStyleTrackId } from '../../src/song/tracks';
 
 /** A chord of the chart, read from the song without the arranger. */
-export interface ChartChord {
+interface ChartChord {
   startTick: number;
   endTick: number;
   bass: number;
@@ -29,7 +29,7 @@ export function arrangeSong(song: Song, style: Style): TrackNoteEvent[] {
   return arrangeBars(context, { startBar: 0, endBar: getTimeline(song).barCount });
 }
 
-export function listChartChords(song: Song): ChartChord[] {
+function listChartChords(song: Song): ChartChord[] {
   const chords: ChartChord[] = [];
   let previous: Chord | null = null;
   for (let tick = 0; tick < getSongTicks(song); tick += getMeter(song.timeSig).chordBeatTicks) {

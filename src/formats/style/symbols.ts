@@ -7,7 +7,7 @@ import type { NoteRole } from '../../song/style';
 import type { NotationSettings, PartKind } from './styleFile';
 
 /** What a symbol plays over a C chord. */
-export interface SymbolSound {
+interface SymbolSound {
   pitches: readonly Pitch[];
   velocity: number;
   role?: NoteRole;
