@@ -5,13 +5,14 @@ import { useStores } from '../src/hooks/useStores';
 import type { RouteParameters } from '../src/navigation/routes';
 import type { Stores } from '../src/store/createStores';
 import type { DevServices } from './createDevServices';
-import { addSampleSongs } from './storage/addSampleSongs';
+import { addSampleSongs, listSampleSongs } from './storage/addSampleSongs';
 
 export interface Automation {
   services: DevServices;
   stores: Stores;
   navigation: NavigationProp<RouteParameters>;
   addSampleSongs(songCount: number): Promise<void>;
+  listSampleSongs(songCount: number): void;
 }
 
 declare global {
@@ -29,6 +30,7 @@ export function AutomationBridge({ services }: { services: DevServices }): null 
       stores,
       navigation,
       addSampleSongs: (songCount) => addSampleSongs(services, stores, songCount),
+      listSampleSongs: (songCount) => listSampleSongs(services, stores, songCount),
     };
   }, [services, stores, navigation]);
   return null;

@@ -10,3 +10,8 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* A browser scrolls a clipped box to reveal a focused child, which displaces a sheet that is still rising. */
+div[style*='overflow: hidden']:has([data-testid='sheet-handle']) {
+  overflow: clip !important;
+}

@@ -1,5 +1,7 @@
+import { summarizeSong } from '../../src/database/SongStore';
 import type { Services } from '../../src/services/Services';
 import { copySong } from '../../src/song/createSong';
+import type { Song } from '../../src/song/song';
 import { createDocument } from '../../src/song/undoRing';
 import type { Stores } from '../../src/store/createStores';
 
@@ -23,19 +25,36 @@ function createTitle(index: number): string {
   return round === 0 ? title : `${title} ${round + 1}`;
 }
 
-/** Stores `songCount` renamed copies of the demos, whatever the tier allows. */
-export async function addSampleSongs(
-  { songStore, clock, createId }: Services,
+/** Returns renamed copies of the demos, newest first. */
+function createSampleSongs(
+  { clock, createId }: Services,
   stores: Stores,
   songCount: number,
-): Promise<void> {
+): Song[] {
   const { demos } = stores.library.getState();
-  for (let index = 0; index < songCount; index++) {
+  return Array.from({ length: songCount }, (_, index) => {
     const demo = demos[(index * 3) % demos.length];
     if (!demo) throw new Error('there is no demo to copy');
     const timestamp = new Date(clock.now() - index * AGE_STEP_MS).toISOString();
-    const song = copySong(demo, createTitle(index), createId, timestamp);
-    await songStore.saveSong(createDocument(song), null);
+    return copySong(demo, createTitle(index), createId, timestamp);
+  });
+}
+
+/** Stores `songCount` songs, whatever the tier allows. */
+export async function addSampleSongs(
+  services: Services,
+  stores: Stores,
+  songCount: number,
+): Promise<void> {
+  for (const song of createSampleSongs(services, stores, songCount)) {
+    await services.songStore.saveSong(createDocument(song), null);
   }
   await stores.songIndex.getState().loadSongs();
+}
+
+/** Lists `songCount` songs that cannot be opened, without the browser's slow SQLite writes. */
+export function listSampleSongs(services: Services, stores: Stores, songCount: number): void {
+  stores.songIndex.setState({
+    songs: createSampleSongs(services, stores, songCount).map(summarizeSong),
+  });
 }

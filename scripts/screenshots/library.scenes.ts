@@ -32,7 +32,7 @@ defineScene('library', async (app, capture) => {
 
 defineScene('library-pro', async (app, capture) => {
   await app.setPro(true);
-  await app.addSampleSongs(499);
+  await app.page.evaluate(() => barline.listSampleSongs(499));
   const title = 'The Ballad of the Extremely Long Title That Goes On and On';
   await app.openSong(createTestSong('C | G', { title }));
   await app.page.evaluate(() => barline.stores.song.getState().closeSong());

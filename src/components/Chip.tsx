@@ -15,7 +15,7 @@ interface ChipProps extends Omit<TouchableProps, 'accessibilityLabel' | 'childre
   isSelected?: boolean;
   icon?: IconName;
   isPill?: boolean;
-  /** Drops the side padding, for a chip whose width its parent sets. */
+  /** Reduces the side padding, for a chip whose width its parent sets. */
   isDense?: boolean;
 }
 
@@ -32,6 +32,7 @@ export function Chip({
   ...props
 }: ChipProps): ReactElement {
   const variant = BUTTON_VARIANTS[isSelected ? 'primary' : 'secondary'];
+  const paddingClass = isPill ? 'px-4' : 'px-3';
   return (
     <Touchable
       role={role}
@@ -41,7 +42,7 @@ export function Chip({
       className={joinClasses(
         'min-h-9 min-w-9 flex-row items-center justify-center gap-1.5 border',
         isPill ? 'rounded-full' : 'rounded-chip',
-        !isDense && (isPill ? 'px-4' : 'px-3'),
+        isDense ? 'px-1' : paddingClass,
         variant.className,
         className,
       )}

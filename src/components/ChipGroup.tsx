@@ -44,6 +44,7 @@ export function ChipGroup<Value extends string | number | boolean>({
           role="radio"
           isSelected={optionValue === value}
           onPress={() => onChange(optionValue)}
+          isDense={isSegmented}
           className={isSegmented ? 'grow' : undefined}
           {...option}
         />

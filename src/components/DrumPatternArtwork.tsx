@@ -8,10 +8,10 @@ import { applyOpacity } from '../theme/color';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** From a rest to an accent. */
-const LEVEL_OPACITIES = [0.1, 0.45, 0.72, 1];
+const LEVEL_OPACITIES = [0.09, 0.55, 0.8, 1];
 const MIN_STEP_WIDTH = 5;
 const MAX_TILE_STEP_COUNT = 8;
-const PADDING = 7;
+const PADDING = 6;
 
 function getLevel(velocity: number): number {
   if (velocity === 0) return 0;
@@ -36,7 +36,7 @@ function createLevelPaths(rows: number[][], width: number, height: number): stri
   const rowHeight = height / rows.length;
   rows.forEach((cells, rowIndex) => {
     const stepWidth = width / cells.length;
-    const gap = Math.min(stepWidth * 0.26, 3);
+    const gap = Math.min(stepWidth * 0.22, 3);
     const radius = Math.min(2, (stepWidth - gap) / 2);
     const innerWidth = stepWidth - gap - 2 * radius;
     const innerHeight = rowHeight - gap - 1 - 2 * radius;

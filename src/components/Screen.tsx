@@ -16,6 +16,8 @@ export interface ScreenLayoutProps {
   isScrollable?: boolean;
   /** Uses the pane's whole width instead of a centred column of 720 pt. */
   isFullWidth?: boolean;
+  /** For a list that scrolls under the home indicator and pads its own end by `insets.bottom`. */
+  isEdgeToEdge?: boolean;
   children: ReactNode;
 }
 
@@ -26,9 +28,11 @@ export function Screen({
   bottomBar,
   isScrollable = false,
   isFullWidth = false,
+  isEdgeToEdge = isScrollable && !footer,
   children,
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const bottomInset = bottomBar ? 0 : insets.bottom;
   const columnClasses = isFullWidth ? undefined : COLUMN_CLASSES;
   return (
     <View className="flex-1 bg-background">
@@ -39,14 +43,15 @@ export function Screen({
             paddingTop: insets.top,
             paddingLeft: insets.left,
             paddingRight: insets.right,
-            paddingBottom: bottomBar ? 0 : insets.bottom,
+            paddingBottom: isEdgeToEdge ? 0 : bottomInset,
           }}
         >
           <View className={columnClasses}>{header}</View>
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
-              contentContainerClassName={joinClasses('grow gap-3 px-4 pb-6 pt-1', columnClasses)}
+              contentContainerClassName={joinClasses('grow gap-3 px-4 pt-1', columnClasses)}
+              contentContainerStyle={{ paddingBottom: 24 + (isEdgeToEdge ? bottomInset : 0) }}
             >
               {children}
             </ScrollView>

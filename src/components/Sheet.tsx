@@ -68,7 +68,11 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 
 function Handle(): ReactElement {
   return (
-    <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+    <View
+      testID="sheet-handle"
+      className="items-center justify-center"
+      style={{ height: HANDLE_HEIGHT }}
+    >
       <View className="h-1 w-10 rounded-full bg-outlineStrong" />
     </View>
   );
@@ -169,14 +173,15 @@ function OpenSheet({
               {children}
             </View>
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View
-                style={{ paddingBottom: insets.bottom }}
-                onLayout={(event) =>
-                  onHeightChange?.(event.nativeEvent.layout.height + HANDLE_HEIGHT)
-                }
-              >
-                {titleRow}
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              stickyHeaderIndices={[0]}
+              onContentSizeChange={(_: number, height: number) =>
+                onHeightChange?.(height + HANDLE_HEIGHT)
+              }
+            >
+              <View className="bg-surface">{titleRow}</View>
+              <View style={{ paddingBottom: insets.bottom }}>
                 <View className={contentClassName}>{children}</View>
               </View>
             </BottomSheetScrollView>

@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { usePane } from '../hooks/usePane';
+import { useAppStore } from '../hooks/useStores';
 import { LibraryPane } from '../screens/library/LibraryPane';
 import { LibraryProvider } from '../screens/library/LibraryProvider';
 import { useTheme } from '../theme/ThemeProvider';
@@ -22,6 +23,7 @@ const SHORTCUT_ROUTES: readonly RouteName[] = [
   'StylePicker',
   'Mixer',
   'PianoRoll',
+  'StyleEditor',
   'ReadingView',
 ];
 
@@ -37,7 +39,8 @@ function needsWholeWindow(routeName: RouteName, windowWidth: number): boolean {
 /** The screens, with the Library pane and the host of all sheets. `children` are drawn over them. */
 export function AppNavigator({ children }: { children?: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
-  const { width } = useWindowDimensions();
+  const { width, isShort } = usePane();
+  const isEnteringChords = useAppStore('editor', ({ entry }) => entry !== null);
   const navigation = useNavigationContainerRef<RouteParameters>();
   const [isReady, setIsReady] = useState(false);
   const [routeName, setRouteName] = useState<RouteName>('Library');
@@ -61,7 +64,10 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
     >
       <BottomSheetModalProvider>
         <LibraryProvider>
-          <SplitView sidebar={<LibraryPane />} isSidebarHidden={needsWholeWindow(routeName, width)}>
+          <SplitView
+            sidebar={<LibraryPane />}
+            isSidebarHidden={needsWholeWindow(routeName, width) || (isShort && isEnteringChords)}
+          >
             <RootStack />
           </SplitView>
         </LibraryProvider>

@@ -45,6 +45,7 @@ export function LibraryPane(): ReactElement {
   );
   return (
     <Screen
+      isEdgeToEdge
       header={<ScreenHeader leading="none" eyebrow="Barline" title="Songs" actions={actions} />}
     >
       {(isSearching || !isShort) && (

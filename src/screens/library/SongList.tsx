@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -81,6 +82,7 @@ interface SongListProps {
 
 export function SongList({ query, header }: SongListProps): ReactElement {
   const items = useLibraryItems(query);
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const [menuSong, setMenuSong] = useState<ListedSong | null>(null);
   const renderItem = useCallback(
@@ -108,7 +110,7 @@ export function SongList({ query, header }: SongListProps): ReactElement {
         // A new or edited song moves to the top, and the list must not scroll after a moved row.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + 8 }}
       />
       {menuSong && <SongMenu item={menuSong} onClose={() => setMenuSong(null)} />}
     </>

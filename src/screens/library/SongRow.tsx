@@ -12,7 +12,7 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { formatModifiedDate } from './formatModifiedDate';
 import type { ListedSong } from './listLibraryItems';
 
-const TILE_SIZE = 48;
+const TILE_SIZE = 52;
 
 interface SongRowProps extends ListedSong {
   onOpenMenu: (item: ListedSong) => void;
@@ -45,7 +45,7 @@ export const SongRow = memo(function SongRow({
         accessibilityLabel={`Open ${song.title}`}
         accessibilityHint={`${style.name}, ${song.tempo} bpm. ${date}`}
         aria-selected={isShown}
-        className="flex-1 flex-row items-center gap-3 py-2.5 pl-2.5"
+        className="flex-1 flex-row items-center gap-3 py-2 pl-2"
         onPress={() => {
           Keyboard.dismiss();
           void stores.library.getState().showSong(song.id);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Slider } from '../../components/Slider';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useAppStore, useStores } from '../../hooks/useStores';
+import { useStores } from '../../hooks/useStores';
 import { METRONOME_KIT, METRONOME_SOUNDS, type MetronomeSound } from '../../music/instruments';
 import { COUNT_IN_OPTIONS, MAX_LATENCY_MS, type Settings } from '../../song/settings';
 
@@ -39,10 +39,17 @@ function FieldRow({ title, description, children }: FieldRowProps): ReactElement
 
 /** Every change is saved at once. */
 export function PlaybackForm(): ReactElement {
-  const { transport } = useStores();
-  const { settings, updateSettings } = useAppStore('settings', (state) => state);
-  const { control, setValues, handleSubmit } = useForm<Settings>({ values: settings });
+  const { transport, settings: settingsStore } = useStores();
+  const { settings, updateSettings } = settingsStore.getState();
+  const { control, setValues, reset, handleSubmit } = useForm<Settings>({
+    defaultValues: settings,
+  });
   const values = { ...settings, ...useWatch({ control }) };
+  // The store goes back to the saved settings when a write fails.
+  useEffect(
+    () => settingsStore.subscribe((state) => reset(state.settings)),
+    [settingsStore, reset],
+  );
 
   function saveChanges(changes: Partial<Settings>): void {
     setValues(changes);

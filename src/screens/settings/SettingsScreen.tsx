@@ -48,7 +48,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ListRow
           icon="knob"
           title="MIDI Learn"
-          description="Choose what each button, knob and fader does."
+          description="Map buttons, knobs and faders."
           onPress={() => navigation.navigate('MidiLearn', undefined, { pop: true })}
         />
         <ShortcutReference />

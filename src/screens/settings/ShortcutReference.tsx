@@ -54,7 +54,7 @@ export function ShortcutReference(): ReactElement {
       <ListRow
         icon="keyboard-outline"
         title="Keyboard shortcuts"
-        description="For a hardware keyboard or a page-turner pedal."
+        description="Also for page-turner pedals."
         onPress={() => setIsOpen(true)}
       />
       <Sheet

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { usePlayheadTick } from '../../hooks/usePlayheadTick';
 import { useTheme } from '../../theme/ThemeProvider';
 
-const INSET = 7;
+const INSET = 6;
 
 interface PreviewPlayheadProps {
   barTicks: number;

@@ -2,29 +2,29 @@ import { useState, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { TimeSignatureLossDialog } from '../../components/TimeSignatureLossDialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { describeTimeSignatureLosses } from '../../components/describeTimeSignatureLosses';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { updateDetails } from '../../song/edits/detailEdits';
-import { countTimeSignatureLosses } from '../../song/edits/timeSignatureEdits';
 
 /** Offers the tempo and time signature that the song's style is written for, if they differ. */
 export function StyleTimingOffer({ isCompact }: { isCompact: boolean }): ReactElement | null {
   const stores = useStores();
   const song = useOpenSong();
   const style = useAppStore('band', (state) => state.style);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [lossWarning, setLossWarning] = useState<string | null>(null);
   if (!style || (style.tempo === song.tempo && style.timeSig === song.timeSig)) return null;
 
   const { tempo, timeSig } = style;
 
   function applyTiming(): void {
-    setIsConfirming(false);
+    setLossWarning(null);
     stores.song.getState().editSong(updateDetails({ tempo, timeSig }));
   }
 
   function requestTiming(): void {
-    const { chordCount, noteCount } = countTimeSignatureLosses(song, timeSig);
-    if (chordCount + noteCount > 0) setIsConfirming(true);
+    const warning = describeTimeSignatureLosses(song, timeSig);
+    if (warning) setLossWarning(warning);
     else applyTiming();
   }
 
@@ -44,14 +44,15 @@ export function StyleTimingOffer({ isCompact }: { isCompact: boolean }): ReactEl
           className="mx-4 my-2"
         />
       )}
-      {isConfirming && (
-        <TimeSignatureLossDialog
-          song={song}
-          timeSig={timeSig}
-          onConfirm={applyTiming}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <ConfirmDialog
+        isOpen={lossWarning !== null}
+        isDestructive
+        title={`Change to ${timeSig}?`}
+        message={lossWarning ?? ''}
+        confirmLabel="Change"
+        onConfirm={applyTiming}
+        onCancel={() => setLossWarning(null)}
+      />
     </>
   );
 }

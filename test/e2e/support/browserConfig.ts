@@ -32,7 +32,7 @@ export const browserConfig = {
     locale: 'en-GB',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--autoplay-policy=no-user-gesture-required'],
+      args: ['--autoplay-policy=no-user-gesture-required', '--font-render-hinting=none'],
     },
   },
   webServer: runningServerUrl
