@@ -1,8 +1,8 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
+import { useAppStore, useOpenSong } from '../../hooks/useStores';
 import { getDrumName } from '../../music/instruments';
 import { MODE_SCALES } from '../../music/key';
 import { formatPitch } from '../../music/noteName';
@@ -11,18 +11,16 @@ import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import { KeySurface } from './KeySurface';
-import { layOutPads, type KeyZone } from './keyZones';
-import { playBriefly } from './playBriefly';
+import { layOutPads } from './keyZones';
+
 import { useKeyTouches } from './useKeyTouches';
 
 /** Kick, snare, closed and open hi-hat; low and high tom, crash and ride. */
 const DRUM_PITCHES = [36, 38, 42, 46, 45, 50, 49, 51];
-const STANDARD_KIT = { program: 0, isDrumKit: true };
-const VELOCITY = 104;
+const TOUCH_OPTIONS = { canSlide: false, topVelocity: 96, bottomVelocity: 112 };
 
 /** Eight drum pads. On a pitched track they play the scale of the song's key. */
 export function DrumPads({ width, height }: { width: number; height: number }): ReactElement {
-  const { performance, transport } = useStores();
   const { partColors } = useTheme();
   const armedTrackId = useAppStore('performance', (state) => state.armedTrackId);
   const isPitched = useOpenSong(({ tracks }) => tracks[armedTrackId ?? '']?.isDrumKit === false);
@@ -33,14 +31,7 @@ export function DrumPads({ width, height }: { width: number; height: number }): 
     const scale = [...MODE_SCALES[mode], 12].map((semitones) => MIDDLE_C + key + semitones);
     return layOutPads(isPitched ? scale : DRUM_PITCHES, width, height);
   }, [isPitched, key, mode, width, height]);
-  const onKeyDown = useCallback(
-    (sourceId: string, { pitch }: KeyZone, _depth: number, timestampMs: number) => {
-      if (armedTrackId) performance.getState().startNote(sourceId, pitch, VELOCITY, timestampMs);
-      else transport.getState().auditionInstrument(STANDARD_KIT, [pitch]);
-    },
-    [armedTrackId, performance, transport],
-  );
-  const gesture = useKeyTouches(zones, { canSlide: false, onKeyDown });
+  const gesture = useKeyTouches(zones, TOUCH_OPTIONS);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -57,7 +48,7 @@ export function DrumPads({ width, height }: { width: number; height: number }): 
                 backgroundColor: applyOpacity(partColors.recorded, 0.08),
                 borderColor: applyOpacity(partColors.recorded, 0.35),
               }}
-              onActivate={({ pitch }) => playBriefly(performance, pitch)}
+
               renderContent={(isHeld) => (
                 <Text
                   variant={zone.width < 70 ? 'caption' : 'label'}

@@ -1,19 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { useAppStore } from '../../hooks/useStores';
+import { useAppStore, useStores } from '../../hooks/useStores';
+import { SCREEN_SOURCE_PREFIX } from '../../store/performance/performanceState';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { KeyZone } from './keyZones';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+const ACTIVATION_DURATION_MS = 250;
+const ACTIVATION_VELOCITY = 100;
 
 interface KeySurfaceProps {
   zone: KeyZone;
   accessibilityLabel: string;
   className: string;
   style: ViewStyle;
-  /** Plays the key for a screen reader, which delivers no touches. */
-  onActivate(zone: KeyZone): void;
+
   renderContent(isHeld: boolean): ReactNode;
 }
 
@@ -23,12 +25,21 @@ export function KeySurface({
   accessibilityLabel,
   className,
   style,
-  onActivate,
+
   renderContent,
 }: KeySurfaceProps): ReactElement {
   const { pitch, ...frame } = zone;
+  const { startNote, stopNote } = useStores().performance.getState();
   const { partColors } = useTheme();
   const isHeld = useAppStore('performance', ({ heldPitches }) => heldPitches.includes(pitch));
+
+  /** A screen reader delivers no touches, only an activation. */
+  function playBriefly(): void {
+    const sourceId = `${SCREEN_SOURCE_PREFIX}activation:${pitch}`;
+    startNote(sourceId, pitch, ACTIVATION_VELOCITY, Date.now());
+    setTimeout(() => stopNote(sourceId, Date.now()), ACTIVATION_DURATION_MS);
+  }
+
   return (
     <View
       accessible
@@ -36,7 +47,7 @@ export function KeySurface({
       aria-label={accessibilityLabel}
       aria-selected={isHeld}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={() => onActivate(zone)}
+      onAccessibilityAction={playBriefly}
       className={className}
       style={[
         { position: 'absolute', pointerEvents: 'box-only' },

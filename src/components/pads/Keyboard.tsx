@@ -1,8 +1,8 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
+import { useAppStore, useOpenSong } from '../../hooks/useStores';
 import { getChordPitchClasses } from '../../music/chord';
 import { transposeKey } from '../../music/key';
 import { formatPitch } from '../../music/noteName';
@@ -12,12 +12,11 @@ import { findChordAtTick } from '../../song/timeline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import { KeySurface } from './KeySurface';
-import { isBlackKey, layOutKeys, type KeyZone } from './keyZones';
-import { playBriefly } from './playBriefly';
+import { isBlackKey, layOutKeys } from './keyZones';
+
 import { useKeyTouches } from './useKeyTouches';
 
-const SOFTEST_VELOCITY = 64;
-const VELOCITY_RANGE = 56;
+const TOUCH_OPTIONS = { canSlide: true, topVelocity: 64, bottomVelocity: 120 };
 
 interface KeyboardProps {
   lowestPitch: Pitch;
@@ -33,7 +32,6 @@ export function Keyboard({
   width,
   height,
 }: KeyboardProps): ReactElement {
-  const { performance } = useStores();
   const { colors } = useTheme();
   const song = useOpenSong();
   const chord = useAppStore('transport', ({ positionTick }) => findChordAtTick(song, positionTick));
@@ -46,14 +44,7 @@ export function Keyboard({
     () => layOutKeys(lowestPitch, whiteKeyCount, width, height),
     [lowestPitch, whiteKeyCount, width, height],
   );
-  const onKeyDown = useCallback(
-    (sourceId: string, { pitch }: KeyZone, depth: number, timestampMs: number) => {
-      const velocity = Math.round(SOFTEST_VELOCITY + depth * VELOCITY_RANGE);
-      performance.getState().startNote(sourceId, pitch, velocity, timestampMs);
-    },
-    [performance],
-  );
-  const gesture = useKeyTouches(zones, { canSlide: true, onKeyDown });
+  const gesture = useKeyTouches(zones, TOUCH_OPTIONS);
 
   function renderMarks(pitch: Pitch, isHeld: boolean): ReactElement {
     const restingColor = isBlackKey(pitch) ? 'whiteKey' : 'onWhiteKey';
@@ -87,7 +78,7 @@ export function Keyboard({
               backgroundColor: isBlackKey(zone.pitch) ? colors.blackKey : colors.whiteKey,
               borderColor: colors.outlineStrong,
             }}
-            onActivate={({ pitch }) => playBriefly(performance, pitch)}
+
             renderContent={(isHeld) => renderMarks(zone.pitch, isHeld)}
           />
         ))}

@@ -4,9 +4,10 @@ import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useStores } from '../../hooks/useStores';
+import { SCREEN_SOURCE_PREFIX } from '../../store/performance/performanceState';
 import { findZoneIndex, type KeyZone } from './keyZones';
 
-const SOURCE_PREFIX = 'touch:';
+const SOURCE_PREFIX = `${SCREEN_SOURCE_PREFIX}touch:`;
 
 /** Touch events carry no time of their own. */
 function getTimestampMs(): number {
@@ -17,8 +18,9 @@ function getTimestampMs(): number {
 interface KeyTouchOptions {
   /** Whether a finger that moves to another zone plays that one. */
   canSlide: boolean;
-  /** `depth` is 0 at the zone's top edge and 1 at its bottom edge. Must be memoised. */
-  onKeyDown(sourceId: string, zone: KeyZone, depth: number, timestampMs: number): void;
+  /** The velocities at a zone's top and bottom edges. */
+  topVelocity: number;
+  bottomVelocity: number;
 }
 
 /**
@@ -27,9 +29,9 @@ interface KeyTouchOptions {
  */
 export function useKeyTouches(
   zones: readonly KeyZone[],
-  { canSlide, onKeyDown }: KeyTouchOptions,
+  { canSlide, topVelocity, bottomVelocity }: KeyTouchOptions,
 ): ManualGesture {
-  const { stopNote, releaseNotes } = useStores().performance.getState();
+  const { startNote, stopNote, releaseNotes } = useStores().performance.getState();
   // Indexes, not pitches: a finger that rests on a key during an octave shift keeps its note.
   const zoneIndexByTouchId = useSharedValue<Record<number, number>>({});
 
@@ -44,7 +46,8 @@ export function useKeyTouches(
         const zone = zones[zoneIndex];
         if (!zone || zoneIndex === zoneIndexByTouchId.get()[id]) continue;
         const depth = (y - zone.top) / zone.height;
-        scheduleOnRN(onKeyDown, `${SOURCE_PREFIX}${id}`, zone, depth, timestampMs);
+        const velocity = Math.round(topVelocity + depth * (bottomVelocity - topVelocity));
+        scheduleOnRN(startNote, `${SOURCE_PREFIX}${id}`, zone.pitch, velocity, timestampMs);
         zoneIndexByTouchId.set({ ...zoneIndexByTouchId.get(), [id]: zoneIndex });
       }
     }
@@ -80,5 +83,14 @@ export function useKeyTouches(
         zoneIndexByTouchId.set({});
         scheduleOnRN(releaseNotes, SOURCE_PREFIX);
       });
-  }, [zones, canSlide, onKeyDown, stopNote, releaseNotes, zoneIndexByTouchId]);
+  }, [
+    zones,
+    canSlide,
+    topVelocity,
+    bottomVelocity,
+    startNote,
+    stopNote,
+    releaseNotes,
+    zoneIndexByTouchId,
+  ]);
 }

@@ -19,12 +19,12 @@ export interface Nudge {
   onNudge(direction: 1 | -1): void;
 }
 
-/** Pairs of buttons that do what drags do, two or three to a line. */
+/** Pairs of buttons that do what drags do. */
 export function NudgeButtons({ nudges }: { nudges: Nudge[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {nudges.map(({ name, kind, labels, onNudge }) => (
-        <View key={name} className="grow basis-[144px] flex-row items-center gap-2">
+        <View key={name} className="grow basis-[136px] flex-row items-center gap-2">
           <Text variant="meta" aria-hidden className="flex-1">
             {name}
           </Text>

@@ -10,12 +10,13 @@ import {
 import { View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { usePane } from '../../hooks/usePane';
 import { getMeter } from '../../music/timeSignature';
 import type { Pitch, Ticks } from '../../music/units';
 import { IconChip } from '../IconChip';
 import { Text } from '../Text';
 import { getPitchRange } from './noteOperations';
-import { NoteSheet } from './NoteSheet';
+import { NotePanel } from './NotePanel';
 import type { PianoRollProps } from './PianoRollProps';
 import { getPitchName } from './PitchRows';
 import { RollCanvas } from './RollCanvas';
@@ -23,17 +24,18 @@ import { createFrame, getLaneHeight, type Size } from './rollLayout';
 import { RollToolbar } from './RollToolbar';
 import type { RollNote } from './rollTypes';
 import { useNoteEditor } from './useNoteEditor';
-import { ViewSheet } from './ViewSheet';
+import { ViewPanel } from './ViewPanel';
 import { getPitchAt, revealPitch, revealTick, type Viewport } from './viewport';
 
 /** Edits a list of notes. It is controlled, and knows nothing of songs or styles. */
 export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
   const { notes, isDrumKit, barCount, getBarLabel } = roll;
   const { barTicks, beatTicks } = getMeter(roll.timeSig);
+  const { isWide } = usePane();
   const viewportRef = useRef<Viewport>(null);
   const [size, setSize] = useState<Size | null>(null);
   const [isSelecting, setIsSelecting] = useState(false);
-  const [openSheet, setOpenSheet] = useState<'notes' | 'view' | null>(null);
+  const [openPanel, setOpenPanel] = useState<'notes' | 'view' | null>(null);
 
   const { lowestPitch, highestPitch } = useMemo(
     () => getPitchRange(notes, isDrumKit),
@@ -61,12 +63,12 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
   );
   useImperativeHandle(ref, () => handle, [handle]);
 
-  const inspectedNote = openSheet === 'notes' ? selectedNotes[0] : undefined;
+  const inspectedNote = openPanel === 'notes' ? selectedNotes[0] : undefined;
   useEffect(() => {
     if (!inspectedNote) return;
     handle.revealTick(inspectedNote.tick);
     handle.revealPitch(inspectedNote.pitch);
-  }, [handle, inspectedNote]);
+  }, [handle, inspectedNote, frame]);
 
   const describeNote = useCallback(
     ({ tick, pitch }: RollNote) => {
@@ -79,14 +81,14 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
   const inspectNote = useCallback(
     (noteId: string) => {
       selectId(noteId);
-      setOpenSheet('notes');
+      setOpenPanel('notes');
     },
     [selectId],
   );
 
   function editNotes(): void {
     const firstNote = notes.find(({ tick }) => tick >= roll.cursorTick) ?? notes[0];
-    if (selectedNotes.length > 0) setOpenSheet('notes');
+    if (selectedNotes.length > 0) setOpenPanel('notes');
     else if (firstNote) inspectNote(firstNote.id);
   }
 
@@ -97,7 +99,7 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
       roll.cursorTick,
       getPitchAt(viewport, viewport.frame.top + viewport.frame.height / 2),
     );
-    setOpenSheet('notes');
+    setOpenPanel('notes');
   }
 
   return (
@@ -107,69 +109,73 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
         editor={editor}
         onAddNote={addNoteAtCursor}
         onEditNotes={editNotes}
-        onAdjustView={() => setOpenSheet('view')}
+        onAdjustView={() => setOpenPanel('view')}
       />
-      <View
-        testID="piano-roll-area"
-        className="flex-1 overflow-hidden"
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-      >
-        {size && frame && (
-          <RollCanvas
-            key={roll.contentKey}
+      <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
+        <View
+          testID="piano-roll-area"
+          className="flex-1 overflow-hidden"
+          onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+        >
+          {size && frame && (
+            <RollCanvas
+              key={roll.contentKey}
+              roll={roll}
+              frame={frame}
+              laneHeight={getLaneHeight(size)}
+              editor={editor}
+              isSelecting={isSelecting}
+              viewportRef={viewportRef}
+              describeNote={describeNote}
+              onActivateNote={inspectNote}
+            />
+          )}
+          <View className="absolute left-1 top-0">
+            <IconChip
+              icon="select-drag"
+              accessibilityLabel="Select several notes"
+              isSelected={isSelecting}
+              onPress={() => setIsSelecting(!isSelecting)}
+            />
+          </View>
+          {frame && notes.length === 0 && (
+            <View
+              className="absolute right-0 items-center justify-center px-4"
+              style={{
+                left: frame.left,
+                top: frame.top,
+                height: frame.height,
+                pointerEvents: 'none',
+              }}
+            >
+              <View className="max-w-[280px] gap-0.5 rounded-card border border-outline bg-surface px-4 py-3">
+                <Text variant="label" className="text-center">
+                  No notes yet
+                </Text>
+                <Text variant="meta" className="text-center">
+                  {roll.emptyMessage}
+                </Text>
+              </View>
+            </View>
+          )}
+        </View>
+        {inspectedNote && (
+          <NotePanel
             roll={roll}
-            frame={frame}
-            laneHeight={getLaneHeight(size)}
             editor={editor}
-            isSelecting={isSelecting}
-            viewportRef={viewportRef}
-            describeNote={describeNote}
-            onActivateNote={inspectNote}
+            note={inspectedNote}
+            title={
+              selectedNotes.length > 1
+                ? `${selectedNotes.length} notes`
+                : describeNote(inspectedNote)
+            }
+            onClose={() => setOpenPanel(null)}
           />
         )}
-        <View className="absolute left-1 top-0">
-          <IconChip
-            icon="select-drag"
-            accessibilityLabel="Select several notes"
-            isSelected={isSelecting}
-            onPress={() => setIsSelecting(!isSelecting)}
-          />
-        </View>
-        {frame && notes.length === 0 && (
-          <View
-            className="absolute right-0 items-center justify-center px-4"
-            style={{
-              left: frame.left,
-              top: frame.top,
-              height: frame.height,
-              pointerEvents: 'none',
-            }}
-          >
-            <View className="max-w-[280px] gap-0.5 rounded-card border border-outline bg-surface px-4 py-3">
-              <Text variant="label" className="text-center">
-                No notes yet
-              </Text>
-              <Text variant="meta" className="text-center">
-                {roll.emptyMessage}
-              </Text>
-            </View>
-          </View>
+        {openPanel === 'view' && (
+          <ViewPanel getViewport={() => viewportRef.current} onClose={() => setOpenPanel(null)} />
         )}
       </View>
-      {inspectedNote && (
-        <NoteSheet
-          roll={roll}
-          editor={editor}
-          note={inspectedNote}
-          title={
-            selectedNotes.length > 1 ? `${selectedNotes.length} notes` : describeNote(inspectedNote)
-          }
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
-      {openSheet === 'view' && (
-        <ViewSheet getViewport={() => viewportRef.current} onClose={() => setOpenSheet(null)} />
-      )}
     </View>
   );
 }

@@ -19,11 +19,11 @@ export function getPitchName(pitch: Pitch, isDrumKit: boolean): string {
 interface PitchRowProps {
   pitch: Pitch;
   frame: RollFrame;
-  isDrumKit: boolean;
 }
 
 /** One row across the whole roll: its key or drum name, and its stripe behind the notes. */
-const PitchRow = memo(function PitchRow({ pitch, frame, isDrumKit }: PitchRowProps) {
+const PitchRow = memo(function PitchRow({ pitch, frame }: PitchRowProps) {
+  const { isDrumKit } = frame;
   const { colors, isDark } = useTheme();
   const isShaded = isDrumKit ? pitch % 2 === 1 : isBlackKey(pitch);
   const keyColor = isShaded ? colors.blackKey : colors.whiteKey;
@@ -68,15 +68,9 @@ const PitchRow = memo(function PitchRow({ pitch, frame, isDrumKit }: PitchRowPro
 
 interface PitchRowsProps extends PitchRange {
   viewport: Viewport;
-  isDrumKit: boolean;
 }
 
-export function PitchRows({
-  viewport,
-  lowestPitch,
-  highestPitch,
-  isDrumKit,
-}: PitchRowsProps): ReactElement {
+export function PitchRows({ viewport, lowestPitch, highestPitch }: PitchRowsProps): ReactElement {
   const pitches = Array.from(
     { length: highestPitch - lowestPitch + 1 },
     (_, row) => highestPitch - row,
@@ -84,7 +78,7 @@ export function PitchRows({
   return (
     <ScrollLayer viewport={viewport} axes="pitch">
       {pitches.map((pitch) => (
-        <PitchRow key={pitch} pitch={pitch} frame={viewport.frame} isDrumKit={isDrumKit} />
+        <PitchRow key={pitch} pitch={pitch} frame={viewport.frame} />
       ))}
     </ScrollLayer>
   );

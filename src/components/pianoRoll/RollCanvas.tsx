@@ -44,7 +44,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     describeNote,
     onActivateNote,
   } = props;
-  const { notes, grid, color, isDrumKit, cursorTick, cursorTicks } = roll;
+  const { notes, grid, color, cursorTick, cursorTicks } = roll;
   const { colors } = useTheme();
   const { viewport, area } = useViewport(frame, grid.stepTicks, () => getInitialView(roll));
   useImperativeHandle(viewportRef, () => viewport, [viewport]);
@@ -100,7 +100,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
         <View aria-hidden className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
           <PitchRows
             viewport={viewport}
-            isDrumKit={isDrumKit}
+
             lowestPitch={area.lowestPitch}
             highestPitch={area.highestPitch}
           />

@@ -7,7 +7,7 @@ import { Chip } from '../Chip';
 import { IconChip } from '../IconChip';
 import { joinClasses } from '../joinClasses';
 import { DivisionChip } from '../recording/DivisionChip';
-import { describeDivision } from '../recording/divisionOptions';
+import { describeDivision } from '../recording/divisionNames';
 import type { PianoRollProps } from './PianoRollProps';
 import type { NoteEditor } from './useNoteEditor';
 

@@ -79,12 +79,12 @@ export function findStemAt(
   return nearestNote;
 }
 
-/** A note's last third, up to a handle's width, resizes it. */
+/** A note's last third, up to a handle's width, resizes it. A drum hit rings out, so it only moves. */
 export function grabNote(viewport: Viewport, note: RollNote, point: Point): NoteGrab {
   'worklet';
   const width = Math.max(MIN_NOTE_WIDTH, note.duration * viewport.tickWidth.get());
   const handleX = getTickX(viewport, note.tick) + width - Math.min(RESIZE_HANDLE_WIDTH, width / 3);
-  const bodyKind = point.x >= handleX ? 'resize' : 'move';
+  const bodyKind = point.x >= handleX && !viewport.frame.isDrumKit ? 'resize' : 'move';
   return {
     kind: findRegion(viewport, point) === 'lane' ? 'velocity' : bodyKind,
     note,

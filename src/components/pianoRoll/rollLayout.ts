@@ -1,3 +1,4 @@
+import { LOWEST_DRUM_PITCH } from '../../music/instruments';
 import type { Ticks } from '../../music/units';
 import { findExtent } from './noteOperations';
 import type { PianoRollProps } from './PianoRollProps';
@@ -10,8 +11,8 @@ const KEY_COLUMN_WIDTH = 44;
 const DRUM_COLUMN_WIDTH = 92;
 /** The first view centres on this many notes from the cursor on. */
 const CENTERED_NOTE_COUNT = 24;
-const KICK_TO_RIDE_CENTER = 41;
-const MELODY_CENTER = 66;
+const HIGHEST_SNARE_PITCH = 40;
+const MELODY_CENTER_PITCH = 66;
 
 export interface Size {
   width: number;
@@ -34,6 +35,7 @@ export function createFrame(
   return {
     ...bounds,
     barTicks,
+    isDrumKit,
     left,
     top: RULER_HEIGHT,
     width: Math.max(1, size.width - left),
@@ -53,11 +55,12 @@ export function getInitialView({
   );
   const nearbyNotes = notes.slice(firstIndex, firstIndex + CENTERED_NOTE_COUNT);
   const { minimum, maximum } = findExtent(nearbyNotes, ({ pitch }) => pitch);
-  const defaultPitch = isDrumKit ? KICK_TO_RIDE_CENTER : MELODY_CENTER;
-  const hasKick = isDrumKit && minimum <= KICK_TO_RIDE_CENTER;
+  const defaultPitch = isDrumKit ? LOWEST_DRUM_PITCH : MELODY_CENTER_PITCH;
+  const hasKickOrSnare = isDrumKit && minimum <= HIGHEST_SNARE_PITCH;
   return {
     tick: cursorTick === 0 ? (notes[0]?.tick ?? 0) : cursorTick,
-    centerPitch: nearbyNotes.length === 0 || hasKick ? defaultPitch : (minimum + maximum) / 2,
+    centerPitch:
+      nearbyNotes.length === 0 || hasKickOrSnare ? defaultPitch : (minimum + maximum) / 2,
     barWidth: Math.max(190, (grid.offsets.length - 1) * 20),
     rowHeight: isDrumKit ? 26 : 22,
   };

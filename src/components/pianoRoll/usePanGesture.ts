@@ -152,10 +152,13 @@ export function usePanGesture(options: PanOptions): Pan {
         action.set({ kind: 'scroll' });
       }
     })
-    .onStart(() => {
+    .onStart(({ x, y }) => {
       'worklet';
       const current = action.get();
       if (!current || current.kind === 'scroll') return;
+      // A short note is mostly handle, so a drag that starts up or down moves it.
+      const isVertical = Math.abs(y - finger.get().y) > Math.abs(x - finger.get().x);
+      if (current.kind === 'resize' && isVertical) action.set({ ...current, kind: 'move' });
       scheduleOnRN(setIsDragging, true);
       if (current.kind !== 'marquee') scheduleOnRN(onPickUp, current.note);
     })

@@ -1,35 +1,60 @@
-import { Gesture, type PinchGesture } from 'react-native-gesture-handler';
+import { Gesture, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { PanAction } from './usePanGesture';
-import { scrollBy, zoomBy, type Viewport } from './viewport';
+import { scrollBy, zoomBy, type Point, type Viewport } from './viewport';
 
-/** Two fingers: side by side they zoom time, one above the other pitch, and together they scroll. */
+/** Closer fingers would make the scale jump. */
+const MIN_SPAN = 24;
+
+interface FingerPair extends Point {
+  span: number;
+}
+
+function measurePair(first: TouchData, second: TouchData): FingerPair {
+  'worklet';
+  return {
+    x: (first.x + second.x) / 2,
+    y: (first.y + second.y) / 2,
+    span: Math.max(MIN_SPAN, Math.hypot(first.x - second.x, first.y - second.y)),
+  };
+}
+
+/**
+ * Two fingers side by side zoom time, and one above the other zoom pitch. Moved together, they
+ * scroll, which `Gesture.Pinch` would not report until their distance had changed.
+ */
 export function usePinchGesture(
   viewport: Viewport,
   panAction: SharedValue<PanAction>,
-): PinchGesture {
+): ManualGesture {
   const isVertical = useSharedValue(false);
-  const previous = useSharedValue({ x: 0, y: 0, scale: 1 });
+  const previousPair = useSharedValue<FingerPair | null>(null);
 
-  return Gesture.Pinch()
-    .onTouchesDown(({ allTouches: [first, second] }) => {
+  return Gesture.Manual()
+    .onTouchesDown(({ allTouches: [first, second] }, manager) => {
       'worklet';
+      previousPair.set(null);
       if (!first || !second) return;
+      manager.begin();
+      manager.activate();
       panAction.set(null);
       isVertical.set(Math.abs(first.y - second.y) > 1.5 * Math.abs(first.x - second.x));
+      previousPair.set(measurePair(first, second));
     })
-    .onStart(({ focalX, focalY, scale }) => {
+    .onTouchesMove(({ allTouches: [first, second] }) => {
       'worklet';
-      previous.set({ x: focalX, y: focalY, scale });
+      const previous = previousPair.get();
+      if (!first || !second || !previous) return;
+      const pair = measurePair(first, second);
+      const factor = pair.span / previous.span;
+      scrollBy(viewport, previous.x - pair.x, previous.y - pair.y);
+      zoomBy(viewport, isVertical.get() ? { x: 1, y: factor } : { x: factor, y: 1 }, pair);
+      previousPair.set(pair);
     })
-    .onUpdate(({ focalX: x, focalY: y, scale, numberOfPointers }) => {
+    .onTouchesUp(({ numberOfTouches }, manager) => {
       'worklet';
-      // When one finger lifts, the focal point jumps to the other.
-      if (numberOfPointers < 2) return;
-      const factor = scale / previous.get().scale;
-      scrollBy(viewport, previous.get().x - x, previous.get().y - y);
-      zoomBy(viewport, isVertical.get() ? { x: 1, y: factor } : { x: factor, y: 1 }, { x, y });
-      previous.set({ x, y, scale });
+      previousPair.set(null);
+      if (numberOfTouches === 0) manager.end();
     });
 }

@@ -1,10 +1,16 @@
-import { startTransition, useCallback, useEffect, useMemo, useState } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { clamp, type Pitch, type Ticks } from '../../music/units';
 import type { PitchRange } from './rollTypes';
-import { clampTickWidth, getScrollLimits, zoomBy, type RollFrame, type Viewport } from './viewport';
+import {
+  clampTickWidth,
+  fitToFrame,
+  getScrollLimits,
+  type RollFrame,
+  type Viewport,
+} from './viewport';
 
 /** Rows mount in groups of this many, with one spare group on either side. */
 const ROW_GROUP_SIZE = 6;
@@ -102,11 +108,11 @@ export function useViewport(
     [frame, stepTicks, mountArea],
   );
 
-  // A new frame has new limits, which a zoom by 1 applies.
-  useEffect(
-    () => scheduleOnUI(zoomBy, viewport, { x: 1, y: 1 }, { x: frame.left, y: frame.top }),
-    [viewport, frame],
-  );
+  const previousFrameRef = useRef(frame);
+  useEffect(() => {
+    scheduleOnUI(fitToFrame, viewport, previousFrameRef.current);
+    previousFrameRef.current = viewport.frame;
+  }, [viewport]);
 
   return { viewport, area };
 }

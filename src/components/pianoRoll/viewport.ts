@@ -18,6 +18,7 @@ export interface RollFrame extends RollBounds {
   width: number;
   height: number;
   barTicks: Ticks;
+  isDrumKit: boolean;
 }
 
 /** The one transform between ticks and pitches, and points. Its functions run on either thread. */
@@ -101,6 +102,16 @@ export function zoomBy(viewport: Viewport, scale: Point, focus: Point): void {
   rowHeight.set(clamp(rowHeight.get() * scale.y, MIN_ROW_HEIGHT, MAX_ROW_HEIGHT));
   const deltaY = (row - getRowAt(viewport, focus.y)) * rowHeight.get();
   scrollBy(viewport, getTickX(viewport, tick) - focus.x, deltaY);
+}
+
+/** Applies a new frame's limits, and keeps the same share of the rows above the view. */
+export function fitToFrame(viewport: Viewport, previousFrame: RollFrame): void {
+  'worklet';
+  const { frame, scrollY, tickWidth, rowHeight } = viewport;
+  const previousLimit = getScrollLimits(previousFrame, tickWidth.get(), rowHeight.get()).y;
+  const share = previousLimit === 0 ? 1 : scrollY.get() / previousLimit;
+  scrollY.set(share * getScrollLimits(frame, tickWidth.get(), rowHeight.get()).y);
+  zoomBy(viewport, { x: 1, y: 1 }, { x: frame.left, y: frame.top });
 }
 
 export function isTickVisible(viewport: Viewport, tick: number): boolean {

@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import type { TimeSignature } from '../../music/timeSignature';
-import type { Division } from '../../song/grid';
 import { Chip } from '../Chip';
-import { ChipGroup } from '../ChipGroup';
+
 import type { IconName } from '../Icon';
 import { Sheet } from '../Sheet';
-import { describeDivision, formatDivision, listDivisionOptions } from './divisionOptions';
+import { DivisionChips, type DivisionChoice } from './DivisionChips';
+import { describeDivision, formatDivision } from './divisionNames';
 
-interface DivisionChipProps {
+interface DivisionChipProps extends DivisionChoice {
   /** What the note value is for, such as "Grid". */
   name: string;
   icon: IconName;
-  timeSig: TimeSignature;
-  division: Division;
-  onChange(division: Division): void;
 }
 
 /** Shows a note value, and opens a sheet to choose another. */
@@ -35,11 +31,9 @@ export function DivisionChip({
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={name} maxWidth={480} onClose={() => setIsOpen(false)}>
-        <ChipGroup
-          isSegmented
-          accessibilityLabel={name}
-          options={listDivisionOptions(timeSig)}
-          value={division}
+        <DivisionChips
+          timeSig={timeSig}
+          division={division}
           onChange={(value) => {
             setIsOpen(false);
             onChange(value);

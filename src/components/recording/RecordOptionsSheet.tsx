@@ -7,7 +7,7 @@ import { SectionHeading } from '../SectionHeading';
 import { Sheet } from '../Sheet';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
-import { listDivisionOptions } from './divisionOptions';
+import { DivisionChips } from './DivisionChips';
 import { RecordModeChips } from './RecordModeChips';
 
 const MODE_DESCRIPTIONS = {
@@ -29,11 +29,9 @@ function RecordOptions(): ReactElement {
       <RecordModeChips isSegmented />
       <Text variant="meta">{MODE_DESCRIPTIONS[recordMode]}</Text>
       <SectionHeading title={recordMode === 'live' ? 'Quantize to' : 'Step'} />
-      <ChipGroup
-        isSegmented
-        accessibilityLabel="Note value"
-        options={listDivisionOptions(timeSig)}
-        value={division}
+      <DivisionChips
+        timeSig={timeSig}
+        division={division}
         onChange={(value) => setOptions({ division: value })}
       />
       {trackOptions.length > 0 && (

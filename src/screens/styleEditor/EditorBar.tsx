@@ -64,7 +64,7 @@ export function EditorBar({ style, part }: { style: Style; part: StylePart }): R
         <TransportTile
           className="flex-1"
           icon="music-clef-treble"
-          label={`Over ${progression}`}
+          label="Chords"
           accessibilityLabel={`Chords: ${progression}`}
           onPress={() => setSheetName('chords')}
         />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import type { NoteEditor } from '../../components/pianoRoll/useNoteEditor';
@@ -56,18 +57,19 @@ export function NoteRoleFields({
           onChange={(value) => editor.update({ role: value === 'none' ? undefined : value })}
         />
       )}
-      <ChipGroup
-        isSegmented
-        accessibilityLabel="When it plays"
-        options={conditions.map((value) => ({ value, label: CONDITIONS[value].label }))}
-        value={condition}
-        onChange={(value) =>
-          editor.update({
-            isOptional: value === 'optional' || undefined,
-            variation: value === 'always' || value === 'optional' ? undefined : value,
-          })
-        }
-      />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <ChipGroup
+          accessibilityLabel="When it plays"
+          options={conditions.map((value) => ({ value, label: CONDITIONS[value].label }))}
+          value={condition}
+          onChange={(value) =>
+            editor.update({
+              isOptional: value === 'optional' || undefined,
+              variation: value === 'always' || value === 'optional' ? undefined : value,
+            })
+          }
+        />
+      </ScrollView>
       <Text variant="meta">{description.filter(Boolean).join(' ') || 'Plays in every pass.'}</Text>
     </>
   );

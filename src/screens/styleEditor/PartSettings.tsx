@@ -5,14 +5,15 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { ListRow } from '../../components/ListRow';
+import { LEVEL_SLIDER_PROPS } from '../../components/mixer/levelSliderProps';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
 import { useStores } from '../../hooks/useStores';
 import { getInstrumentName } from '../../music/instruments';
-import { MAX_MIDI_VALUE } from '../../music/units';
+
 import { removePart, updatePart } from '../../song/edits/styleEdits';
-import { MAX_PAN, MIN_PAN } from '../../song/limits';
+
 import { FOLLOW_MODES, VOICINGS, type StylePart } from '../../song/style';
 import { getTrackColor } from '../../theme/accents';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -34,12 +35,7 @@ const DESCRIPTIONS = {
   line: 'Notes move with each chord’s root and keep their degree: riffs and power chords.',
 };
 
-const LEVELS = [
-  { level: 'volume', label: 'Volume', min: 0, max: MAX_MIDI_VALUE },
-  { level: 'pan', label: 'Pan', min: MIN_PAN, max: MAX_PAN },
-  { level: 'reverb', label: 'Reverb', min: 0, max: MAX_MIDI_VALUE },
-  { level: 'chorus', label: 'Chorus', min: 0, max: MAX_MIDI_VALUE },
-] as const;
+const LEVELS = ['volume', 'pan', 'reverb', 'chorus'] as const;
 
 interface PartSettingsProps {
   part: StylePart;
@@ -70,10 +66,10 @@ export function PartSettings({
         />
       </Card>
       <View>
-        {LEVELS.map(({ level, ...slider }) => (
+        {LEVELS.map((level) => (
           <Slider
             key={level}
-            {...slider}
+            {...LEVEL_SLIDER_PROPS[level]}
             accessibilityLabel={`${partName} ${level}`}
             value={part[level]}
             tint={tint}

@@ -1,9 +1,12 @@
+import type { Instrument } from '../../music/instruments';
 import type { Pitch } from '../../music/units';
 import type { TransportStore } from '../transport/transportState';
 
 interface LiveNote {
   trackId: string | null;
   pitch: Pitch;
+  /** Sounds in place of the piano when `trackId` is `null`. It rings out by itself. */
+  drumKit?: Instrument;
 }
 
 export interface LiveNotes {
@@ -20,7 +23,9 @@ export function createLiveNotes(transport: TransportStore): LiveNotes {
 
   return {
     start(sourceId, note, velocity) {
-      transport.getState().startLiveNote(note.trackId, note.pitch, velocity);
+      const { trackId, pitch, drumKit } = note;
+      if (trackId === null && drumKit) transport.getState().auditionInstrument(drumKit, [pitch]);
+      else transport.getState().startLiveNote(trackId, pitch, velocity);
       notesBySourceId.set(sourceId, note);
     },
 

@@ -7,12 +7,15 @@ import { isActiveStatus } from '../transport/transportState';
 import { createLiveNotes } from './createLiveNotes';
 import { createLiveRecorder } from './createLiveRecorder';
 import { createStepRecorder, type StepRecorder } from './createStepRecorder';
-import type {
-  PerformanceDependencies,
-  PerformanceState,
-  PerformanceStore,
-  Recorder,
+import {
+  SCREEN_SOURCE_PREFIX,
+  type PerformanceDependencies,
+  type PerformanceState,
+  type PerformanceStore,
+  type Recorder,
 } from './performanceState';
+
+const STANDARD_KIT = { program: 0, isDrumKit: true };
 
 export function createPerformanceStore(
   services: Services,
@@ -21,6 +24,7 @@ export function createPerformanceStore(
   const { song, band, transport, notices } = dependencies;
   const liveNotes = createLiveNotes(transport);
   let recorder: (Recorder & Partial<StepRecorder>) | null = null;
+  let isControllerInUse = false;
 
   function finishRecording(): void {
     const finishedRecorder = recorder;
@@ -68,16 +72,17 @@ export function createPerformanceStore(
         });
       },
     });
-    store.setState({ isRecording: true, arePadsOpen: true });
+    store.setState({ isRecording: true });
   }
 
   function startRecording(): void {
     if (!store.getState().armedTrackId) {
       store.getState().armTrackOfKind(store.getState().padsLayout === 'pads');
-      store.setState({ arePadsOpen: true });
     }
     const { armedTrackId, recordMode } = store.getState();
     if (!armedTrackId) return;
+    // The panel also holds Rest and Tie.
+    if (recordMode === 'step' || !isControllerInUse) store.setState({ arePadsOpen: true });
     if (recordMode === 'live') startLiveRecording(armedTrackId);
     else startStepRecording(armedTrackId);
   }
@@ -94,9 +99,11 @@ export function createPerformanceStore(
     lowestKeyPitch: MIDDLE_C,
 
     startNote(sourceId, pitch, velocity, timestampMs) {
+      isControllerInUse = !sourceId.startsWith(SCREEN_SOURCE_PREFIX);
+      const drumKit = !isControllerInUse && get().padsLayout === 'pads' ? STANDARD_KIT : undefined;
       // A finger that slides to another key ends its earlier note. Writing that note can wait.
       const isSliding = liveNotes.stop(sourceId);
-      liveNotes.start(sourceId, { trackId: get().armedTrackId, pitch }, velocity);
+      liveNotes.start(sourceId, { trackId: get().armedTrackId, pitch, drumKit }, velocity);
       if (isSliding) recorder?.stopNote(sourceId, timestampMs);
       recorder?.startNote(sourceId, pitch, velocity, timestampMs);
       set({ heldPitches: liveNotes.listPitches() });

@@ -7,6 +7,9 @@ import type { OpenSongStore } from '../OpenSongState';
 import type { SettingsStore } from '../settingsStore';
 import type { TransportStore } from '../transport/transportState';
 
+/** How the source id of a finger on the screen's keys or pads starts. */
+export const SCREEN_SOURCE_PREFIX = 'screen:';
+
 export type RecordMode = 'live' | 'step';
 
 export type PadsLayout = 'keys' | 'pads';

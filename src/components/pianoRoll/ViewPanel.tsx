@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { Sheet } from '../Sheet';
 import { NudgeButtons, type Nudge } from './NudgeButtons';
+import { RollPanel } from './RollPanel';
 import { scrollBy, zoomBy, type Point, type Viewport } from './viewport';
 
 const ZOOM_FACTOR = 1.4;
 const PAGE_FRACTION = 0.75;
 
-interface ViewSheetProps {
+interface ViewPanelProps {
   getViewport(): Viewport | null;
   onClose(): void;
 }
 
 /** Scrolls and zooms without gestures. */
-export function ViewSheet({ getViewport, onClose }: ViewSheetProps): ReactElement {
+export function ViewPanel({ getViewport, onClose }: ViewPanelProps): ReactElement {
   function scrollPages({ x, y }: Point): void {
     const viewport = getViewport();
     if (!viewport) return;
@@ -56,8 +56,8 @@ export function ViewSheet({ getViewport, onClose }: ViewSheetProps): ReactElemen
     },
   ];
   return (
-    <Sheet isOpen isModal={false} title="Scroll and zoom" maxWidth={440} onClose={onClose}>
+    <RollPanel title="Scroll and zoom" onClose={onClose}>
       <NudgeButtons nudges={nudges} />
-    </Sheet>
+    </RollPanel>
   );
 }

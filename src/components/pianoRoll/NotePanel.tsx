@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 
 import { clamp, MAX_MIDI_VALUE } from '../../music/units';
 import { findAdjacentLine } from '../../song/grid';
-import { Sheet } from '../Sheet';
+import { IconChip } from '../IconChip';
 import { Slider } from '../Slider';
 import { NudgeButtons, type Nudge } from './NudgeButtons';
 import type { PianoRollProps } from './PianoRollProps';
+import { RollPanel } from './RollPanel';
 import type { RollNote } from './rollTypes';
 import type { NoteEditor } from './useNoteEditor';
 
-interface NoteSheetProps {
+interface NotePanelProps {
   roll: PianoRollProps;
   editor: NoteEditor;
   /** The first selected note, which the buttons measure from. */
@@ -18,14 +19,20 @@ interface NoteSheetProps {
   onClose(): void;
 }
 
-/** Edits the selected notes without dragging. The roll stays usable above it. */
-export function NoteSheet({ roll, editor, note, title, onClose }: NoteSheetProps): ReactElement {
+/** Edits the selected notes without dragging. */
+export function NotePanel({ roll, editor, note, title, onClose }: NotePanelProps): ReactElement {
   const { grid, notes, onAudition } = roll;
   const endTick = note.tick + note.duration;
 
   function shiftPitch(semitones: number): void {
     onAudition(clamp(note.pitch + semitones, 0, MAX_MIDI_VALUE), note.velocity);
     editor.shift({ pitch: semitones }, { mergeKey: `pitch ${note.id}` });
+  }
+
+  function selectAdjacent(direction: 1 | -1): void {
+    const adjacentNote = notes[notes.indexOf(note) + direction] ?? note;
+    onAudition(adjacentNote.pitch, adjacentNote.velocity);
+    editor.select([adjacentNote]);
   }
 
   const nudges: Nudge[] = [
@@ -56,24 +63,25 @@ export function NoteSheet({ roll, editor, note, title, onClose }: NoteSheetProps
       labels: ['Octave down', 'Octave up'],
       onNudge: (direction) => shiftPitch(12 * direction),
     },
-    {
-      name: 'Select the previous or next note',
-      kind: 'horizontal',
-      labels: ['Previous note', 'Next note'],
-      onNudge(direction) {
-        const adjacentNote = notes[notes.indexOf(note) + direction] ?? note;
-        onAudition(adjacentNote.pitch, adjacentNote.velocity);
-        editor.select([adjacentNote]);
-      },
-    },
   ];
   return (
-    <Sheet
-      isOpen
-      isModal={false}
+    <RollPanel
       title={title}
-      contentClassName="gap-2 px-4 pb-4"
       onClose={onClose}
+      actions={
+        <>
+          <IconChip
+            icon="skip-previous"
+            accessibilityLabel="Previous note"
+            onPress={() => selectAdjacent(-1)}
+          />
+          <IconChip
+            icon="skip-next"
+            accessibilityLabel="Next note"
+            onPress={() => selectAdjacent(1)}
+          />
+        </>
+      }
     >
       {roll.renderNoteFields?.(editor)}
       <NudgeButtons nudges={nudges} />
@@ -86,6 +94,6 @@ export function NoteSheet({ roll, editor, note, title, onClose }: NoteSheetProps
         tint={roll.color}
         onChange={(velocity) => editor.update({ velocity }, `velocity ${note.id}`)}
       />
-    </Sheet>
+    </RollPanel>
   );
 }

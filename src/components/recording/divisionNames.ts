@@ -1,5 +1,5 @@
 import type { TimeSignature } from '../../music/timeSignature';
-import { DIVISIONS, isDotted, isTriplet, type Division } from '../../song/grid';
+import { isDotted, isTriplet, type Division } from '../../song/grid';
 
 /** `1/8`, `1/8T` or, in compound time, `1/4.`. */
 export function formatDivision(division: Division, timeSig: TimeSignature): string {
@@ -10,14 +10,4 @@ export function formatDivision(division: Division, timeSig: TimeSignature): stri
 export function describeDivision(division: Division, timeSig: TimeSignature): string {
   if (isTriplet(division)) return division.replace('T', ' triplet');
   return isDotted(division, timeSig) ? `${division} dotted` : division;
-}
-
-export function listDivisionOptions(
-  timeSig: TimeSignature,
-): { value: Division; label: string; accessibilityLabel: string }[] {
-  return DIVISIONS.map((value) => ({
-    value,
-    label: formatDivision(value, timeSig),
-    accessibilityLabel: describeDivision(value, timeSig),
-  }));
 }

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useAndroidBack } from '../../hooks/useAndroidBack';
+import { usePane } from '../../hooks/usePane';
+import { IconButton } from '../IconButton';
+import { joinClasses } from '../joinClasses';
+import { Text } from '../Text';
+
+interface RollPanelProps {
+  title: string;
+  actions?: ReactNode;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Controls under the notes, or beside them in a wide pane. It takes room and covers nothing. */
+export function RollPanel({ title, actions, onClose, children }: RollPanelProps): ReactElement {
+  const { isWide } = usePane();
+  useAndroidBack(true, onClose);
+  return (
+    <View
+      className={joinClasses(
+        'rounded-card border border-outline bg-surface',
+        isWide ? 'mx-2 mb-2 max-h-full w-[340px] shrink-0 self-start' : 'm-2 max-h-[60%]',
+      )}
+    >
+      <View className="flex-row items-center gap-2 pl-3 pt-1">
+        <Text
+          variant="label"
+          role="heading"
+          aria-live="polite"
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {actions}
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          accessibilityLabel="Close"
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView contentContainerClassName="gap-2 px-3 pb-2 pt-1">{children}</ScrollView>
+    </View>
+  );
+}
