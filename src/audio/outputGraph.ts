@@ -10,7 +10,7 @@ export interface OutputGraph {
 export const MASTER_GAIN = 0.7;
 /** The soft clipper accepts levels up to this, and is linear up to its knee. */
 const CLIPPER_RANGE = 4;
-export const CLIPPER_KNEE = 0.75;
+export const CLIPPER_KNEE = 0.85;
 const CLIPPER_CEILING = 0.98;
 const CLIPPER_POINT_COUNT = 2049;
 

@@ -1,6 +1,6 @@
 import type { GraphContext, SampleBuffer } from './AudioPlatform';
 
-const DURATION = 0.9;
+const DURATION = 1;
 const PRE_DELAY = 0.016;
 const ONSET_DURATION = 0.02;
 /** The time to fall by 60 dB. The impulse is shorter, and tapers to zero instead. */

@@ -73,3 +73,25 @@ test('the fastest exponential approach is followed within 2%', () => {
   const frames = renderAutomation((offset) => offset.setTargetAtTime(1, 0, 96 / SAMPLE_RATE));
   expect(getLargestError(frames, (index) => 1 - Math.exp(-index / 96))).toBeLessThan(0.02);
 });
+
+test('the convolver matches a direct convolution, across its two block sizes', () => {
+  const context = createContext();
+  const getTone = (index: number) => Math.sin(index / 9) * Math.min(1, index / 100);
+  const input = context.createBuffer(2, FRAME_COUNT, SAMPLE_RATE);
+  input.getChannelData(0).set(Array.from({ length: FRAME_COUNT }, (_, index) => getTone(index)));
+  const echoDelays = [0, 300, 1023, 1024, 1500];
+  const impulse = context.createBuffer(2, 4096, SAMPLE_RATE);
+  for (const delay of echoDelays) impulse.getChannelData(0)[delay] = 0.15;
+
+  const convolver = context.createConvolver();
+  convolver.normalize = false;
+  convolver.buffer = impulse;
+  const source = context.createBufferSource();
+  source.buffer = input;
+  source.connect(convolver);
+  convolver.connect(context.destination);
+  source.start();
+  const getEchoes = (index: number) =>
+    echoDelays.reduce((sum, delay) => sum + 0.15 * getTone(Math.max(0, index - delay)), 0);
+  expect(getLargestError(renderFrames(context), getEchoes)).toBeLessThan(0.002);
+});

@@ -13,6 +13,7 @@
 #include <audioapi/dsp/Convolver.h>
 #include <audioapi/types/NodeOptions.h>
 
+#include <future>
 #include <stdexcept>
 
 #include "ManualContext.h"
@@ -55,13 +56,16 @@ static void bindBuffers(napi_env env, napi_value exports) {
   BIND(createBuffer, [](int channelCount, size_t frameCount, float sampleRate) {
     return make_shared<AudioBuffer>(frameCount, channelCount, sampleRate);
   });
-  BIND(decodeFile, [](std::string path) {
-    auto result = audiodecoding::decodeWithFilePath(path, 0);
-    if (result.is_err()) {
-      throw std::runtime_error(path + ": " + result.unwrap_err());
-    }
-    return Buffer(result.unwrap());
+  BIND(startDecoding, [](std::string path) {
+    return make_shared<std::future<Buffer>>(std::async(std::launch::async, [path] {
+      auto result = audiodecoding::decodeWithFilePath(path, 0);
+      if (result.is_err()) {
+        throw std::runtime_error(path + ": " + result.unwrap_err());
+      }
+      return Buffer(result.unwrap());
+    }));
   });
+  BIND(finishDecoding, [](shared_ptr<std::future<Buffer>> decoding) { return decoding->get(); });
   BIND(getChannelCount, [](Buffer buffer) { return buffer->getNumberOfChannels(); });
   BIND(getChannelData, [](Buffer buffer, size_t channel) {
     return binding::SharedFrames{buffer->getChannel(channel)->span(), buffer};

@@ -23,7 +23,9 @@ interface Addon {
   countDroppedEvents: Counter;
 
   createBuffer(channelCount: number, frameCount: number, sampleRate: number): Handle;
-  decodeFile(path: string): Handle;
+  /** Decodes on another thread. `finishDecoding` waits for it and returns the buffer. */
+  startDecoding(path: string): Handle;
+  finishDecoding(decoding: Handle): Handle;
   getChannelCount(buffer: Handle): number;
   getChannelData(buffer: Handle, channel: number): ArrayBuffer;
 
