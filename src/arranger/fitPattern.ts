@@ -65,7 +65,8 @@ function isTriplet(offset: Ticks): boolean {
 
 /** Converts an offset within a pattern beat to the offset within a song beat. */
 function warpOffset(offset: Ticks, { patternMeter, songMeter, swing }: Timing): Ticks {
-  const isExempt = patternMeter.isCompound || isTriplet(offset);
+  const isStraight = swing.ratio === 0.5 && !songMeter.isCompound;
+  const isExempt = isStraight || patternMeter.isCompound || isTriplet(offset);
   const swungOffset = isExempt
     ? offset
     : applySwing(offset, songMeter.isCompound ? SHUFFLE : swing);
@@ -96,21 +97,24 @@ function findEndTick(
   return lastBeat * timing.songMeter.chordBeatTicks + warpOffset(offset, timing);
 }
 
-/** The chords that start in a song beat. A long chord whose own beat is skipped starts late. */
+/** The chords that start in each pattern beat. */
+function groupByBeat(chords: readonly PatternChord[], beatTicks: Ticks): PatternChord[][] {
+  const chordsByBeat: PatternChord[][] = [];
+  for (const chord of chords) (chordsByBeat[Math.floor(chord.tick / beatTicks)] ??= []).push(chord);
+  return chordsByBeat;
+}
+
+/** The chords that start in `beat`. A long chord whose own beat is skipped starts late. */
 function listStartingChords(
-  chords: PatternChord[],
-  tick: Ticks,
-  skippedTick: Ticks,
+  chordsByBeat: PatternChord[][],
+  beat: number,
+  previousBeat: number,
   beatTicks: Ticks,
 ): PatternChord[] {
-  const hasOnset = chords.some((chord) => chord.tick === tick);
-  const earliestTick = hasOnset ? tick : Math.min(tick, skippedTick);
-  return chords.filter(
-    (chord) =>
-      chord.tick >= earliestTick &&
-      chord.tick < tick + beatTicks &&
-      (chord.tick >= tick || chord.endTick > tick + beatTicks / 2),
-  );
+  const chords = chordsByBeat[beat] ?? [];
+  if (previousBeat + 1 >= beat || chords[0]?.tick === beat * beatTicks) return chords;
+  const skippedChords = chordsByBeat.slice(previousBeat + 1, beat).flat();
+  return [...skippedChords.filter((chord) => chord.endTick > (beat + 0.5) * beatTicks), ...chords];
 }
 
 /** `beats` gives the pattern's beat for each song beat. */
@@ -126,13 +130,19 @@ function fitBeats(chords: PatternChord[], beats: number[], timing: Timing): Fitt
     return { chords: [], isRest: !chords.some(soundsInBar) };
   });
 
+  const chordsByBeat = groupByBeat(chords, beatTicks);
   beats.forEach((patternBeat, songBeat) => {
     const beatTick = patternBeat * beatTicks;
-    const skippedTick = ((beats[songBeat - 1] ?? patternBeat) + 1) * beatTicks;
-    for (const chord of listStartingChords(chords, beatTick, skippedTick, beatTicks)) {
+    const previousBeat = beats[songBeat - 1] ?? patternBeat;
+    for (const chord of listStartingChords(chordsByBeat, patternBeat, previousBeat, beatTicks)) {
       const offset = warpOffset(Math.max(0, chord.tick - beatTick), timing);
       const tick = songBeat * songMeter.chordBeatTicks + offset;
-      const endTick = Math.max(tick + 1, findEndTick(chord, songBeat, beats, timing));
+      const endOffset = chord.endTick - beatTick;
+      const writtenEndTick =
+        endOffset <= beatTicks
+          ? tick - offset + warpOffset(endOffset, timing)
+          : findEndTick(chord, songBeat, beats, timing);
+      const endTick = Math.max(tick + 1, writtenEndTick);
       for (let barTick = tick - (tick % barTicks); barTick < endTick; barTick += barTicks) {
         const bar = bars[(barTick / barTicks) % bars.length];
         if (!bar) continue;
@@ -144,11 +154,13 @@ function fitBeats(chords: PatternChord[], beats: number[], timing: Timing): Fitt
         );
         segment.isTiedFromPrevious = tick < barTick;
         segment.isTiedToNext = endTick > barTick + barTicks;
-        bar.chords.push(segment);
+        // A chord held around the pattern's end arrives after the first bar's own chords.
+        if (segment.isTiedFromPrevious) bar.chords.unshift(segment);
+        else bar.chords.push(segment);
       }
     }
   });
-  for (const bar of bars) bar.chords.sort((first, second) => first.tick - second.tick);
+
   return bars;
 }
 

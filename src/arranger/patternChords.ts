@@ -55,6 +55,16 @@ function createProfile(notes: readonly PatternNote[]): PatternProfile {
   };
 }
 
+function compareNotes(first: PatternNote, second: PatternNote): number {
+  return first.tick - second.tick || first.pitch - second.pitch;
+}
+
+/** Patterns are usually in order already, and checking is much faster than sorting on Hermes. */
+function sortNotes(notes: readonly PatternNote[]): readonly PatternNote[] {
+  const isSorted = notes.every((note, index) => compareNotes(notes[index - 1] ?? note, note) <= 0);
+  return isSorted ? notes : [...notes].sort(compareNotes);
+}
+
 function belongsToChord(note: PatternNote, chord: PatternChord): boolean {
   return (
     note.tick + note.duration === chord.endTick &&
@@ -69,11 +79,10 @@ function belongsToChord(note: PatternNote, chord: PatternChord): boolean {
 export function listPatternChords(pattern: Pattern, isDrumPart: boolean): PatternChord[] {
   const profile = createProfile(pattern.notes);
   const notesByTick = new Map<Ticks, PatternNote[]>();
-  const sortedNotes = [...pattern.notes].sort(
-    (first, second) => first.tick - second.tick || first.pitch - second.pitch,
-  );
-  for (const note of sortedNotes) {
-    notesByTick.set(note.tick, [...(notesByTick.get(note.tick) ?? []), note]);
+  for (const note of sortNotes(pattern.notes)) {
+    const notes = notesByTick.get(note.tick);
+    if (notes) notes.push(note);
+    else notesByTick.set(note.tick, [note]);
   }
 
   return [...notesByTick.values()].flatMap((notes) => {
@@ -85,9 +94,9 @@ export function listPatternChords(pattern: Pattern, isDrumPart: boolean): Patter
         chord.velocities.push(note.velocity);
         continue;
       }
-      const simultaneousNotes = notes.filter(
-        ({ variation }) => !variation || !note.variation || variation === note.variation,
-      );
+      const simultaneousNotes = note.variation
+        ? notes.filter(({ variation }) => !variation || variation === note.variation)
+        : notes;
       chords.push({
         tick: note.tick,
         endTick: note.tick + note.duration,
