@@ -1,4 +1,5 @@
 import { createChartSong } from '../../test/createChartSong';
+import { createTestSong } from '../../test/createTestSong';
 import type { AppPage } from '../../test/e2e/support/AppPage';
 import { addTestTrack } from '../../test/editTestSong';
 import { defineScene } from './defineScene';
@@ -40,13 +41,28 @@ defineScene('transport', async (app, capture) => {
   await capture('trainer');
   await app.tap('Turn off the trainer');
 
-  await app.page.evaluate(() => barline.services.audioEngine.interrupt({ type: 'began' }));
+  await app.page.evaluate(() => barline.services.audioEngine.interrupt?.({ type: 'began' }));
   await capture('interrupted');
   await app.tap(/^Tempo: /);
   await capture('tempo');
   await app.tap('Close');
   await app.tap(/^Key: /);
   await capture('key');
+  await app.tap('Close');
+
+  await app.tap('Record');
+  await waitForStatus(app, 'playing');
+  await capture('live-record');
+  await app.tap('Stop');
+  await app.page.evaluate(() => barline.stores.performance.getState().setRecordMode('step'));
+  await app.tap('Record');
+  await capture('step-record');
+});
+
+defineScene('transport-long-values', async (app) => {
+  const form = [{ repeatCount: 12, bars: 'F#m7b5/C | Bbmaj7#11/D' }];
+  await app.openSong(createTestSong(form, { key: 'F#m', timeSig: '12/8', tempo: 208 }));
+  await app.page.evaluate(() => barline.stores.transport.getState().moveCursorByBars(20));
 });
 
 defineScene('mixer', async (app, capture) => {

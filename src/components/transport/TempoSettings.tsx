@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { addTap, getTappedTempo } from '../../playback/tapTempo';
@@ -34,8 +34,8 @@ export function TempoSettings(): ReactElement {
     if (isValid) setTempo(typedTempo);
   }
 
-  function handleTap(): void {
-    tapTimesRef.current = addTap(tapTimesRef.current, Date.now());
+  function handleTap({ timeStamp }: GestureResponderEvent): void {
+    tapTimesRef.current = addTap(tapTimesRef.current, timeStamp);
     const tappedTempo = getTappedTempo(tapTimesRef.current);
     if (tappedTempo !== null) setTempo(tappedTempo);
   }

@@ -39,7 +39,6 @@ const INITIAL_VALUES: TransportValues = {
   loopRange: null,
   isLoopingForm: false,
   hasLeftLoop: false,
-  loopPass: 0,
   pendingCommand: null,
   speedTrainer: null,
   keyCycle: null,

@@ -51,7 +51,6 @@ export function getStoppedValues(plan: PlaybackPlan, cursorTick: Ticks): Partial
   return {
     ...getStillValues(plan, cursorTick),
     cursorTick,
-    loopPass: 0,
     trainerTempo: plan.speedTrainer?.startTempo ?? null,
     keyShift: 0,
   };
@@ -76,7 +75,6 @@ export function getPlayingValues(
     nextBarIndex: location.nextBarIndex,
     nextChord: findNextChord(plan, point, positionTick),
     anchor: createAnchor(song, location, timeMs),
-    loopPass: location.loopPass,
     pendingCommand,
     hasLeftLoop,
     trainerTempo: speedTrainer ? location.tempo : null,

@@ -59,8 +59,6 @@ export interface TransportValues {
   isLoopingForm: boolean;
   /** True from a command that leaves the loop until playback stops. */
   hasLeftLoop: boolean;
-  /** Zero-based. */
-  loopPass: number;
   pendingCommand: JumpCommand | null;
 
   speedTrainer: SpeedTrainer | null;

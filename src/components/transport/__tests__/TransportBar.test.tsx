@@ -23,8 +23,10 @@ test('a typed tempo outside the range is refused beside the field', async () => 
 test('tapping sets the tempo', async () => {
   await renderApp({ openSong });
   await press('Tempo: 120');
-  for (let count = 0; count < 3; count++) {
-    await runAndSettle(() => fireEvent.press(screen.getByLabelText('Tap the tempo')), 750);
+  for (const timeStamp of [0, 750, 1500]) {
+    await runAndSettle(() =>
+      fireEvent.press(screen.getByLabelText('Tap the tempo'), { timeStamp }),
+    );
   }
   expect(screen.getByLabelText('Tempo: 80')).toBeTruthy();
 });
