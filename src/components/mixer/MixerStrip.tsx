@@ -17,14 +17,18 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { LevelSlider } from './LevelSlider';
 
-interface MixerStripProps {
+export interface MixerStripHandlers {
+  onToggleExpanded(trackId: string): void;
+  onOpenInstruments(trackId: string): void;
+  onOpenMenu(trackId: string): void;
+}
+
+interface MixerStripProps extends MixerStripHandlers {
   track: Track;
   /** False while the track is muted, or another is soloed. */
   isAudible: boolean;
   isExpanded: boolean;
-  onToggleExpanded(trackId: string): void;
-  onOpenInstruments(trackId: string): void;
-  onOpenMenu(trackId: string): void;
+  isHalfWidth: boolean;
 }
 
 function describeTrack(track: Track, isAudible: boolean): string {
@@ -37,6 +41,7 @@ export const MixerStrip = memo(function MixerStrip({
   track,
   isAudible,
   isExpanded,
+  isHalfWidth,
   onToggleExpanded,
   onOpenInstruments,
   onOpenMenu,
@@ -51,84 +56,90 @@ export const MixerStrip = memo(function MixerStrip({
   const instrumentName = getInstrumentName(getTrackInstrument(track));
 
   return (
-    <View className="rounded-card border border-outline bg-surface px-3 pt-1.5">
-      <View className="flex-row items-center gap-2">
-        <Touchable
-          accessibilityLabel={`${part} settings`}
-          aria-expanded={isExpanded}
-          className="min-h-11 flex-1 flex-row items-center gap-2.5"
-          onPress={() => onToggleExpanded(id)}
-        >
-          <View
-            className="h-8 w-1 rounded-full"
-            style={{ backgroundColor: trackColor, opacity: isAudible ? 1 : 0.3 }}
-          />
-          <View className="flex-1">
-            <Text variant="rowTitle" numberOfLines={1}>
-              {part}
-            </Text>
-            <Text variant="meta" numberOfLines={1}>
-              {describeTrack(track, isAudible)}
-            </Text>
-          </View>
-        </Touchable>
-        {isRecorded && <ArmButton trackId={id} trackName={part} />}
-        <Chip
-          label="M"
-          accessibilityLabel={`Mute ${part}`}
-          isSelected={track.mute}
-          onPress={() => toggleMute(id)}
-        />
-        <Chip
-          label="S"
-          accessibilityLabel={`Solo ${part}`}
-          isSelected={track.solo}
-          onPress={() => toggleSolo(id)}
-        />
-        <Touchable
-          accessibilityLabel={`${isExpanded ? 'Collapse' : 'Expand'} ${part}`}
-          className="-ml-1 -mr-3 h-11 w-11 items-center justify-center"
-          onPress={() => onToggleExpanded(id)}
-        >
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} color="textSecondary" />
-        </Touchable>
-      </View>
-      <View className="-mt-1">
-        <LevelSlider track={track} level="volume" tint={tint} />
-      </View>
-      {isExpanded && (
-        <>
-          <LevelSlider track={track} level="pan" tint={tint} />
-          <LevelSlider track={track} level="reverb" tint={tint} />
-          <LevelSlider track={track} level="chorus" tint={tint} />
-          <View className="flex-row gap-2 pb-3 pt-1">
-            <Button
-              label={instrumentName}
-              accessibilityLabel={`${part} instrument: ${instrumentName}`}
-              size="small"
-              trailingIcon="chevron-down"
-              className="flex-1"
-              onPress={() => onOpenInstruments(id)}
+    <View className={isHalfWidth ? 'w-1/2 p-1' : 'w-full p-1'}>
+      <View className="rounded-card border border-outline bg-surface px-3 pt-1.5">
+        <View className="flex-row items-center gap-2">
+          <Touchable
+            accessibilityLabel={`${part} settings`}
+            aria-expanded={isExpanded}
+            className="min-h-11 flex-1 flex-row items-center gap-2.5"
+            onPress={() => onToggleExpanded(id)}
+          >
+            <View
+              className="h-8 w-1 rounded-full"
+              style={{ backgroundColor: trackColor, opacity: isAudible ? 1 : 0.3 }}
             />
-            {isRecorded && (
-              <>
-                <Button
-                  label="Notes"
-                  accessibilityLabel={`Open ${part} in the piano roll`}
-                  size="small"
-                  icon="piano"
-                  onPress={() => navigation.navigate('PianoRoll', { trackId: id })}
-                />
-                <IconChip
-                  icon="dots-horizontal"
-                  accessibilityLabel={`More for ${part}`}
-                  onPress={() => onOpenMenu(id)}
-                />
-              </>
-            )}
-          </View>
-        </>
-      )}
+            <View className="flex-1">
+              <Text variant="rowTitle" numberOfLines={1}>
+                {part}
+              </Text>
+              <Text variant="meta" numberOfLines={1}>
+                {describeTrack(track, isAudible)}
+              </Text>
+            </View>
+          </Touchable>
+          {isRecorded && <ArmButton trackId={id} trackName={part} />}
+          <Chip
+            label="M"
+            accessibilityLabel={`Mute ${part}`}
+            isSelected={track.mute}
+            onPress={() => toggleMute(id)}
+          />
+          <Chip
+            label="S"
+            accessibilityLabel={`Solo ${part}`}
+            isSelected={track.solo}
+            onPress={() => toggleSolo(id)}
+          />
+          <Touchable
+            accessibilityLabel={`${isExpanded ? 'Collapse' : 'Expand'} ${part}`}
+            className="-ml-1 -mr-3 h-11 w-11 items-center justify-center"
+            onPress={() => onToggleExpanded(id)}
+          >
+            <Icon
+              name={isExpanded ? 'chevron-up' : 'chevron-down'}
+              size={22}
+              color="textSecondary"
+            />
+          </Touchable>
+        </View>
+        <View className="-mt-1">
+          <LevelSlider track={track} level="volume" tint={tint} />
+        </View>
+        {isExpanded && (
+          <>
+            <LevelSlider track={track} level="pan" tint={tint} />
+            <LevelSlider track={track} level="reverb" tint={tint} />
+            <LevelSlider track={track} level="chorus" tint={tint} />
+            <View className="flex-row gap-2 pb-3 pt-1">
+              <Button
+                label={instrumentName}
+                accessibilityLabel={`${part} instrument: ${instrumentName}`}
+                size="small"
+                trailingIcon="chevron-down"
+                className="flex-1"
+                onPress={() => onOpenInstruments(id)}
+              />
+              {isRecorded && (
+                <>
+                  <Button
+                    label="Notes"
+                    accessibilityLabel={`Open ${part} in the piano roll`}
+                    size="small"
+                    icon="piano"
+                    onPress={() => navigation.navigate('PianoRoll', { trackId: id })}
+                  />
+                  <IconChip
+                    icon="dots-horizontal"
+                    accessibilityLabel={`More for ${part}`}
+                    onPress={() => onOpenMenu(id)}
+                  />
+                </>
+              )}
+            </View>
+          </>
+        )}
+      </View>
     </View>
   );
 });

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useFocusedTransport } from '../../hooks/useFocusedTransport';
-import { useOpenSong } from '../../hooks/useStores';
-import { findChordAtTick } from '../../song/timeline';
 import { ChordSymbol } from '../chart/ChordSymbol';
 import { useChordSpeller } from '../chart/useChordSpeller';
 import { Text } from '../Text';
@@ -14,8 +12,7 @@ const MIN_NEXT_WIDTH = 40;
 
 /** The chord at the position and the next one, in whatever width is left. */
 export function ChordReadout(): ReactElement {
-  const song = useOpenSong();
-  const chord = useFocusedTransport(({ positionTick }) => findChordAtTick(song, positionTick));
+  const chord = useFocusedTransport(({ currentChord }) => currentChord);
   const next = useFocusedTransport(useShallow(({ nextChord }) => nextChord));
   const isCountingIn = useFocusedTransport(({ status }) => status === 'countIn');
   const isLoading = useFocusedTransport(({ status }) => status === 'loading');

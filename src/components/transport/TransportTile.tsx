@@ -57,6 +57,7 @@ export function TransportTile({
           <Text
             variant="rowTitle"
             isTabular
+            className={icon && 'text-[14px]'}
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
           >

@@ -1,11 +1,11 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { InstrumentPicker } from '../../components/mixer/InstrumentPicker';
-import { MixerStrip } from '../../components/mixer/MixerStrip';
+import { MixerStripList } from '../../components/mixer/MixerStripList';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SongScreen } from '../../components/SongScreen';
 import { usePane } from '../../hooks/usePane';
@@ -13,12 +13,12 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { getTrackInstrument } from '../../playback/createTrackSync';
 import { setTrackInstrument } from '../../song/edits/trackEdits';
 import { MAX_TRACK_COUNT } from '../../song/limits';
-import { listAudibleTracks } from '../../song/tracks';
 import { TrackActions } from './TrackActions';
 
 const MIN_TWO_COLUMN_WIDTH = 720;
 /** From this height, a pane with two columns has room to open every strip of a usual band. */
 const MIN_EXPANDED_HEIGHT = 700;
+const MAX_EXPANDED_TRACK_COUNT = 8;
 
 /** `openedAt` tells one opening of a sheet from the next. */
 interface OpenOverlay {
@@ -29,14 +29,17 @@ interface OpenOverlay {
 
 export function MixerScreen(): ReactElement {
   const { song, band } = useStores();
-  const tracks = useAppStore('band', (state) => state.tracks);
+  const trackCount = useAppStore('band', ({ tracks }) => tracks.length);
   const { width, height } = usePane();
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const [isExpandedByDefault] = useState(
-    hasTwoColumns && height >= MIN_EXPANDED_HEIGHT && tracks.length <= 8,
+    hasTwoColumns && height >= MIN_EXPANDED_HEIGHT && trackCount <= MAX_EXPANDED_TRACK_COUNT,
   );
   const [expandedById, setExpandedById] = useState<Record<string, boolean>>({});
   const [overlay, setOverlay] = useState<OpenOverlay | null>(null);
+  const overlayTrack = useAppStore('band', ({ tracks }) =>
+    tracks.find(({ id }) => id === overlay?.trackId),
+  );
   const scrollViewRef = useRef<ScrollView>(null);
   const shouldScrollToEndRef = useRef(false);
 
@@ -70,9 +73,7 @@ export function MixerScreen(): ReactElement {
     shouldScrollToEndRef.current = false;
   }
 
-  const audibleTracks = listAudibleTracks(tracks);
-  const overlayTrack = tracks.find(({ id }) => id === overlay?.trackId);
-  const isFull = tracks.length >= MAX_TRACK_COUNT;
+  const isFull = trackCount >= MAX_TRACK_COUNT;
   const addButton = (
     <Button
       label="Add track"
@@ -88,7 +89,7 @@ export function MixerScreen(): ReactElement {
       isFullWidth
       header={
         <ScreenHeader
-          eyebrow={`${tracks.length} of ${MAX_TRACK_COUNT} tracks`}
+          eyebrow={`${trackCount} of ${MAX_TRACK_COUNT} tracks`}
           title="Mixer"
           actions={addButton}
         />
@@ -105,20 +106,13 @@ export function MixerScreen(): ReactElement {
             message={`A song holds ${MAX_TRACK_COUNT} tracks. Delete one to add another.`}
           />
         )}
-        <View className="flex-row flex-wrap">
-          {tracks.map((track) => (
-            <View key={track.id} className={hasTwoColumns ? 'w-1/2 p-1' : 'w-full p-1'}>
-              <MixerStrip
-                track={track}
-                isAudible={audibleTracks.includes(track)}
-                isExpanded={expandedById[track.id] ?? isExpandedByDefault}
-                onToggleExpanded={toggleExpanded}
-                onOpenInstruments={openInstruments}
-                onOpenMenu={openMenu}
-              />
-            </View>
-          ))}
-        </View>
+        <MixerStripList
+          hasTwoColumns={hasTwoColumns}
+          isExpanded={(trackId) => expandedById[trackId] ?? isExpandedByDefault}
+          onToggleExpanded={toggleExpanded}
+          onOpenInstruments={openInstruments}
+          onOpenMenu={openMenu}
+        />
       </ScrollView>
       <ActionMenu
         isOpen={overlay?.name === 'add'}

@@ -33,6 +33,7 @@ const INITIAL_VALUES: TransportValues = {
   positionTick: 0,
   countInBeatsLeft: 0,
   nextBarIndex: null,
+  currentChord: null,
   nextChord: null,
   anchor: createStillAnchor(0),
   selection: null,

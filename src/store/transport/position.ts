@@ -4,7 +4,7 @@ import { findNextChord } from '../../playback/findNextChord';
 import { findNextPoint, FIRST_PASS } from '../../playback/route';
 import type { PlaybackLocation, PlaybackPlan } from '../../playback/types';
 import type { Song } from '../../song/song';
-import { getSongTicks } from '../../song/timeline';
+import { findChordAtTick, getSongTicks } from '../../song/timeline';
 import type { PlayheadAnchor, TransportValues } from './transportState';
 
 export function clampToSong(song: Song, tick: Ticks): Ticks {
@@ -39,6 +39,7 @@ export function getStillValues(plan: PlaybackPlan, tick: Ticks): Partial<Transpo
     positionTick: tick,
     countInBeatsLeft: 0,
     nextBarIndex: findNextPoint(plan, point)?.barIndex ?? null,
+    currentChord: findChordAtTick(plan.song, tick),
     nextChord: findNextChord(plan, point, tick),
     anchor: createStillAnchor(tick),
     pendingCommand: null,
@@ -73,6 +74,7 @@ export function getPlayingValues(
     positionTick,
     countInBeatsLeft: entryTick === null ? 0 : Math.ceil((entryTick - beatTick) / beatTicks),
     nextBarIndex: location.nextBarIndex,
+    currentChord: findChordAtTick(song, positionTick),
     nextChord: findNextChord(plan, point, positionTick),
     anchor: createAnchor(song, location, timeMs),
     pendingCommand,

@@ -46,6 +46,8 @@ export interface TransportValues {
   countInBeatsLeft: number;
   /** The played bar that follows the position's, across loops and jumps. `null` in the last. */
   nextBarIndex: number | null;
+  /** The chord at the position. `null` is N.C. */
+  currentChord: Chord | null;
   /** `null` if no change comes soon. */
   nextChord: NextChord | null;
   /** Replaced on every beat. Components read it through `usePlayheadTick`. */
