@@ -13,7 +13,7 @@ export const USB_KEYBOARD: MidiDevice = {
   connection: 'usb',
 };
 
-export const BLUETOOTH_PEDAL: MidiDevice = {
+const BLUETOOTH_PEDAL: MidiDevice = {
   id: 'bluetooth-pedal',
   name: 'Air Pedal Duo',
   connection: 'bluetooth',

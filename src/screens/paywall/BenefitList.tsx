@@ -30,7 +30,7 @@ const BENEFITS: Benefit[] = [
     icon: 'infinity',
     part: 'Piano',
     title: 'Unlimited songs',
-    description: 'Your whole set list, always with you',
+    description: 'Room for your whole set list',
   },
   {
     feature: 'myStyles',
@@ -51,7 +51,7 @@ const BENEFITS: Benefit[] = [
     icon: 'tune-vertical',
     part: 'Bass',
     title: 'Mixer control',
-    description: 'From your MIDI knobs and faders',
+    description: 'From MIDI knobs and faders',
   },
 ];
 

@@ -54,7 +54,8 @@ export function Checkout({ product, children }: CheckoutProps): ReactElement {
         <Button
           variant="ghost"
           size="small"
-          label="Restore purchase"
+          label="Restore"
+          accessibilityLabel="Restore purchase"
           isBusy={activeRequest === 'restore'}
           isDisabled={activeRequest === 'purchase'}
           onPress={() => void restore()}

@@ -4,7 +4,7 @@ import type { Track } from '../../song/tracks';
 import type { OpenSongStore } from '../OpenSongState';
 
 /** A fader can send a thousand messages a second, so its edits are limited to this interval. */
-const WRITE_INTERVAL_MS = 30;
+const WRITE_INTERVAL_MS = 50;
 
 type Level = 'volume' | 'pan';
 
