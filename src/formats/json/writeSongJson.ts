@@ -3,12 +3,16 @@ import { formatBarText } from '../../song/barText';
 import { listSongNotes } from '../../song/recordedNotes';
 import { getRecord, getSongKey, listSections, SECTION_TYPES, type Song } from '../../song/song';
 import type { Pattern, PatternNote, Style, StylePart } from '../../song/style';
+import { getTimeline } from '../../song/timeline';
 import { findPartName, getStyleTrackId } from '../../song/tracks';
 import type { Task } from '../task';
 
 export const FORMAT_VERSION = 1;
 
 const INDENT = '  ';
+
+/** Bars of a track written between two yields. */
+const STEP_BAR_COUNT = 16;
 
 type Scalars = Record<string, string | number | boolean | null | undefined>;
 
@@ -40,13 +44,16 @@ function formatNote(note: PatternNote): string {
 }
 
 /** Notes are not indented: indented, the largest song would exceed the import size limit. */
-function formatNotes(notes: readonly PatternNote[], depth: number): string {
-  if (notes.length === 0) return '"notes": []';
-  return `"notes": [\n${notes.map(formatNote).join(',\n')}\n${INDENT.repeat(depth)}]`;
+function formatNoteList(lines: readonly string[], depth: number): string {
+  if (lines.length === 0) return '"notes": []';
+  return `"notes": [\n${lines.join(',\n')}\n${INDENT.repeat(depth)}]`;
 }
 
 function formatPattern({ barCount, notes }: Pattern): string {
-  return formatInlineObject([...formatScalars({ barCount }), formatNotes(notes, 5)]);
+  return formatInlineObject([
+    ...formatScalars({ barCount }),
+    formatNoteList(notes.map(formatNote), 5),
+  ]);
 }
 
 function formatStylePart(stylePart: StylePart): string {
@@ -106,7 +113,13 @@ function formatStyleTracks(song: Song): string[] {
   );
 }
 
-function formatRecordedTrack(song: Song, trackId: string): string {
+function* formatRecordedTrack(song: Song, trackId: string): Task<string> {
+  const lines: string[] = [];
+  for (let startBar = 0; startBar < getTimeline(song).barCount; startBar += STEP_BAR_COUNT) {
+    const notes = listSongNotes(song, trackId, { startBar, endBar: startBar + STEP_BAR_COUNT });
+    if (notes.length > 0) lines.push(notes.map(formatNote).join(',\n'));
+    yield;
+  }
   const { part, instrument, isDrumKit, volume, pan, reverb, chorus } = getRecord(
     song.tracks,
     trackId,
@@ -117,7 +130,7 @@ function formatRecordedTrack(song: Song, trackId: string): string {
     ...settings,
     ...getMuteAndSolo(song, trackId),
   });
-  return formatBlock('{}', [...scalars, formatNotes(listSongNotes(song, trackId), 3)], 2);
+  return formatBlock('{}', [...scalars, formatNoteList(lines, 3)], 2);
 }
 
 /** `userStyle` is the style that `song.styleId` names, when that is a user style. */
@@ -139,8 +152,7 @@ export function* writeSongJson(song: Song, userStyle: Style | null): Task<string
   }
   const tracks = formatStyleTracks(song);
   for (const trackId of song.trackOrder) {
-    tracks.push(formatRecordedTrack(song, trackId));
-    yield;
+    tracks.push(yield* formatRecordedTrack(song, trackId));
   }
   const styleId = userStyle ? null : song.styleId;
   const members = [

@@ -1,15 +1,14 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { MAX_PROBLEM_COUNT } from '../../formats/importProblems';
 import { FILE_TOO_LARGE_MESSAGE } from '../../formats/readSong';
 import { useStores } from '../../hooks/useStores';
 import type { ImportStep } from '../../store/importStore';
+import { ImportFrame } from './ImportFrame';
 import { ProblemList } from './ProblemList';
 
 type EmptyStateProps = ComponentProps<typeof EmptyState>;
@@ -35,30 +34,12 @@ function describeErrorCount(errorCount: number): string {
 export function ImportFailure({ step }: { step: ImportStep }): ReactElement {
   const { pickFile, discardImport } = useStores().importer.getState();
   const isText = step.status === 'read' && step.source === 'text';
-  const footer = isText ? (
-    <Button
-      label="Edit the text"
-      icon="pencil-outline"
-      variant="primary"
-      size="large"
-      onPress={discardImport}
-    />
-  ) : (
-    <Button
-      label="Choose another file"
-      icon="folder-open-outline"
-      variant="primary"
-      size="large"
-      onPress={() => void pickFile()}
-    />
-  );
+  const action: ButtonProps = isText
+    ? { label: 'Edit the text', icon: 'pencil-outline', onPress: discardImport }
+    : { label: 'Choose another file', icon: 'folder-open-outline', onPress: () => void pickFile() };
 
   return (
-    <Screen
-      isScrollable
-      header={<ScreenHeader eyebrow="Import" title="Not imported" />}
-      footer={footer}
-    >
+    <ImportFrame title="Not imported" action={action}>
       {step.status === 'read' ? (
         <>
           <Banner
@@ -78,6 +59,6 @@ export function ImportFailure({ step }: { step: ImportStep }): ReactElement {
       ) : (
         <EmptyState className="grow" {...(step.status === 'tooLarge' ? TOO_LARGE : UNREADABLE)} />
       )}
-    </Screen>
+    </ImportFrame>
   );
 }

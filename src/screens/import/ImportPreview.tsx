@@ -4,12 +4,9 @@ import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChartPreview } from '../../components/chart/ChartPreview';
 import { FormTextField } from '../../components/FormTextField';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { ImportedSong } from '../../formats/assembleSong';
 import { formatCount, type ImportProblem } from '../../formats/importProblems';
@@ -22,6 +19,7 @@ import { getTimeline } from '../../song/timeline';
 import { countOmittedParts } from '../../song/tracks';
 import { FREE_SONG_LIMIT, isStyleLocked } from '../../store/accessStore';
 import { TITLE_RULES } from '../library/titleRules';
+import { ImportFrame } from './ImportFrame';
 import { ProblemList } from './ProblemList';
 import { StyleField } from './StyleField';
 
@@ -73,18 +71,13 @@ export function ImportPreview({
   );
 
   return (
-    <Screen
-      isScrollable
-      header={<ScreenHeader eyebrow="Import" title="Preview" />}
-      footer={
-        <Button
-          label="Add to my songs"
-          icon={allowed.newSong ? 'check' : 'lock'}
-          variant="primary"
-          size="large"
-          onPress={() => void confirmImport()}
-        />
-      }
+    <ImportFrame
+      title="Preview"
+      action={{
+        label: 'Add to my songs',
+        icon: allowed.newSong ? 'check' : 'lock',
+        onPress: () => void confirmImport(),
+      }}
     >
       {!allowed.newSong && (
         <Banner
@@ -143,6 +136,6 @@ export function ImportPreview({
         </>
       )}
       <ChartPreview song={song} />
-    </Screen>
+    </ImportFrame>
   );
 }

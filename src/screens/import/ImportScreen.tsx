@@ -4,10 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import { ImportFailure } from './ImportFailure';
+import { ImportFrame } from './ImportFrame';
 import { ImportPreview } from './ImportPreview';
 import { SourceForm, type SourceValues } from './SourceForm';
 
@@ -39,9 +38,9 @@ export function ImportScreen(): ReactElement {
     if (step.status === 'choosing') return <SourceForm form={form} />;
     if (step.status === 'reading') {
       return (
-        <Screen header={<ScreenHeader eyebrow="Import" title="Preview" />}>
+        <ImportFrame title="Preview">
           <LoadingState label="Reading the song…" />
-        </Screen>
+        </ImportFrame>
       );
     }
     if (step.status === 'read' && content) {

@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { usePane } from '../../hooks/usePane';
 import { useStores } from '../../hooks/useStores';
+import { ImportFrame } from './ImportFrame';
 
 export interface SourceValues {
   text: string;
@@ -35,12 +33,10 @@ export function SourceForm({ form }: { form: UseFormReturn<SourceValues> }): Rea
   const previewText = form.handleSubmit(({ text }) => void importer.getState().previewText(text));
 
   return (
-    <Screen
-      isScrollable
-      header={<ScreenHeader eyebrow="Songs" title="Import" />}
-      footer={
-        <Button label="Preview" variant="primary" size="large" onPress={() => void previewText()} />
-      }
+    <ImportFrame
+      eyebrow="Songs"
+      title="Import"
+      action={{ label: 'Preview', onPress: () => void previewText() }}
     >
       <Card isList>
         <ListRow
@@ -79,6 +75,6 @@ export function SourceForm({ form }: { form: UseFormReturn<SourceValues> }): Rea
       <Text variant="meta" className="px-1">
         You can also share a song to Barline from another app. Lyrics are not stored.
       </Text>
-    </Screen>
+    </ImportFrame>
   );
 }
