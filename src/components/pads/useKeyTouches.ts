@@ -61,11 +61,11 @@ export function useKeyTouches(
       }
     }
 
+    // The gesture never activates: an active one would keep other fingers from pressing buttons.
     return Gesture.Manual()
       .onTouchesDown((event, manager) => {
         'worklet';
         manager.begin();
-        manager.activate();
         pressKeys(event);
       })
       .onTouchesMove((event) => {
@@ -75,7 +75,7 @@ export function useKeyTouches(
       .onTouchesUp((event, manager) => {
         'worklet';
         releaseKeys(event);
-        if (event.numberOfTouches === 0) manager.end();
+        if (event.numberOfTouches === 0) manager.fail();
       })
       .onTouchesCancelled(releaseKeys)
       .onFinalize(() => {

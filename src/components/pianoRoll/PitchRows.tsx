@@ -8,6 +8,7 @@ import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
 import { isBlackKey } from '../pads/keyZones';
 import { Text } from '../Text';
+import { isShortFrame } from './rollLayout';
 import type { PitchRange } from './rollTypes';
 import { ScrollLayer } from './ScrollLayer';
 import { countRows, toPercent, type RollFrame, type Viewport } from './viewport';
@@ -26,6 +27,7 @@ const PitchRow = memo(function PitchRow({ pitch, frame }: PitchRowProps) {
   const { isDrumKit } = frame;
   const { colors, isDark } = useTheme();
   const isShaded = isDrumKit ? pitch % 2 === 1 : isBlackKey(pitch);
+  const hasName = isDrumKit || toPitchClass(pitch) === 0 || (isShortFrame(frame) && !isShaded);
   const keyColor = isShaded ? colors.blackKey : colors.whiteKey;
   const lightRowColor = isDark ? applyOpacity(colors.textPrimary, 0.04) : colors.surface;
   return (
@@ -51,7 +53,7 @@ const PitchRow = memo(function PitchRow({ pitch, frame }: PitchRowProps) {
           backgroundColor: isDrumKit ? colors.surface : keyColor,
         }}
       >
-        {(isDrumKit || toPitchClass(pitch) === 0) && (
+        {hasName && (
           <Text
             variant="caption"
             color={isDrumKit ? 'textSecondary' : 'onWhiteKey'}

@@ -46,7 +46,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
   } = props;
   const { notes, grid, color, cursorTick, cursorTicks } = roll;
   const { colors } = useTheme();
-  const { viewport, area } = useViewport(frame, grid.stepTicks, () => getInitialView(roll));
+  const { viewport, area } = useViewport(frame, grid.stepTicks, () => getInitialView(roll, frame));
   useImperativeHandle(viewportRef, () => viewport, [viewport]);
 
   const { startBar, endBar } = area;

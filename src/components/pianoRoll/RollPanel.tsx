@@ -22,7 +22,7 @@ export function RollPanel({ title, actions, onClose, children }: RollPanelProps)
     <View
       className={joinClasses(
         'rounded-card border border-outline bg-surface',
-        isWide ? 'mx-2 mb-2 max-h-full w-[340px] shrink-0 self-start' : 'm-2 max-h-[60%]',
+        isWide ? 'mx-2 mb-2 w-[340px]' : 'm-2 max-h-[60%]',
       )}
     >
       <View className="flex-row items-center gap-2 pl-3 pt-1">

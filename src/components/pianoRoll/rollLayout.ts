@@ -2,13 +2,19 @@ import { LOWEST_DRUM_PITCH } from '../../music/instruments';
 import type { Ticks } from '../../music/units';
 import { findExtent } from './noteOperations';
 import type { PianoRollProps } from './PianoRollProps';
-import type { RollBounds } from './rollTypes';
+import type { RollBounds, RollNote } from './rollTypes';
 import type { InitialView } from './useViewport';
 import type { RollFrame } from './viewport';
 
 const RULER_HEIGHT = 36;
 const KEY_COLUMN_WIDTH = 44;
 const DRUM_COLUMN_WIDTH = 92;
+const ROW_HEIGHT = 22;
+const DRUM_ROW_HEIGHT = 26;
+const MIN_INITIAL_BAR_WIDTH = 190;
+const MIN_INITIAL_STEP_WIDTH = 20;
+/** A lower note area shows less than an octave. */
+const SHORT_FRAME_HEIGHT = 220;
 /** The first view centres on this many notes from the cursor on. */
 const CENTERED_NOTE_COUNT = 24;
 const HIGHEST_SNARE_PITCH = 40;
@@ -43,25 +49,27 @@ export function createFrame(
   };
 }
 
-export function getInitialView({
-  notes,
-  cursorTick,
-  isDrumKit,
-  grid,
-}: PianoRollProps): InitialView {
-  const firstIndex = Math.max(
-    0,
-    notes.findIndex(({ tick }) => tick >= cursorTick),
-  );
-  const nearbyNotes = notes.slice(firstIndex, firstIndex + CENTERED_NOTE_COUNT);
-  const { minimum, maximum } = findExtent(nearbyNotes, ({ pitch }) => pitch);
+export function isShortFrame({ height }: RollFrame): boolean {
+  return height < SHORT_FRAME_HEIGHT;
+}
+
+/** The notes from the cursor's bar on, or the last bar's when the cursor is past them all. */
+function listNotesToShow({ notes, cursorTick, grid: { barTicks } }: PianoRollProps): RollNote[] {
+  const tick = Math.min(cursorTick, notes.at(-1)?.tick ?? 0);
+  const firstIndex = notes.findIndex((note) => note.tick >= tick - (tick % barTicks));
+  return notes.slice(firstIndex, firstIndex + CENTERED_NOTE_COUNT);
+}
+
+export function getInitialView(roll: PianoRollProps, frame: RollFrame): InitialView {
+  const { isDrumKit, grid } = roll;
+  const notes = listNotesToShow(roll);
+  const { minimum, maximum } = findExtent(notes, ({ pitch }) => pitch);
   const defaultPitch = isDrumKit ? LOWEST_DRUM_PITCH : MELODY_CENTER_PITCH;
   const hasKickOrSnare = isDrumKit && minimum <= HIGHEST_SNARE_PITCH;
   return {
-    tick: cursorTick === 0 ? (notes[0]?.tick ?? 0) : cursorTick,
-    centerPitch:
-      nearbyNotes.length === 0 || hasKickOrSnare ? defaultPitch : (minimum + maximum) / 2,
-    barWidth: Math.max(190, (grid.offsets.length - 1) * 20),
-    rowHeight: isDrumKit ? 26 : 22,
+    tick: notes[0]?.tick ?? roll.cursorTick,
+    centerPitch: notes.length === 0 || hasKickOrSnare ? defaultPitch : (minimum + maximum) / 2,
+    barWidth: Math.max(MIN_INITIAL_BAR_WIDTH, (grid.offsets.length - 1) * MIN_INITIAL_STEP_WIDTH),
+    rowHeight: (isDrumKit ? DRUM_ROW_HEIGHT : ROW_HEIGHT) * (isShortFrame(frame) ? 0.8 : 1),
   };
 }

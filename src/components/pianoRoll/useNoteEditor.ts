@@ -20,6 +20,7 @@ import {
 } from './rollTypes';
 
 const DEFAULT_VELOCITY = 96;
+const PITCH_COUNT = 128;
 
 export interface NoteEditorOptions {
   /** In tick order. */
@@ -74,8 +75,14 @@ export function useNoteEditor(
     setSelectedIds(new Set(newSelection.map(({ id }) => id)));
   }
 
+  /** A new note replaces one that starts at the same tick and pitch, which it would hide. */
   function insertNotes(addedNotes: RollNote[]): void {
-    if (addedNotes.length > 0 && onChange({ removedIds: [], addedNotes })) select(addedNotes);
+    const positions = new Set(addedNotes.map(({ tick, pitch }) => tick * PITCH_COUNT + pitch));
+    const coveredNotes = notes.filter(({ tick, pitch }) =>
+      positions.has(tick * PITCH_COUNT + pitch),
+    );
+    if (addedNotes.length > 0 && onChange(replaceNotes(coveredNotes, addedNotes)))
+      select(addedNotes);
   }
 
   function insertCopies(sourceNotes: readonly RollNote[], tick: Ticks): void {

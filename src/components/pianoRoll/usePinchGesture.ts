@@ -1,4 +1,4 @@
-import { Gesture, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
+import { Gesture, State, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { PanAction } from './usePanGesture';
@@ -52,9 +52,11 @@ export function usePinchGesture(
       zoomBy(viewport, isVertical.get() ? { x: 1, y: factor } : { x: factor, y: 1 }, pair);
       previousPair.set(pair);
     })
-    .onTouchesUp(({ numberOfTouches }, manager) => {
+    .onTouchesUp(({ numberOfTouches, state }, manager) => {
       'worklet';
       previousPair.set(null);
-      if (numberOfTouches === 0) manager.end();
+      if (numberOfTouches > 0) return;
+      if (state === State.ACTIVE) manager.end();
+      else manager.fail();
     });
 }

@@ -22,8 +22,8 @@ export function StepControls({ isCompact }: { isCompact: boolean }): ReactElemen
           onChange={(value) => setOptions({ division: value })}
         />
       )}
-      <Chip label="Rest" className="shrink grow" onPress={enterRest} />
-      <Chip label="Tie" className="shrink grow" onPress={enterTie} />
+      <Chip label="Rest" isDense className="grow" onPress={enterRest} />
+      <Chip label="Tie" isDense className="grow" onPress={enterTie} />
       <IconChip
         icon="backspace-outline"
         accessibilityLabel="Step back"

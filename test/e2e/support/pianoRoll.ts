@@ -4,7 +4,7 @@ import type { AppPage } from './AppPage';
 /** The first recorded track's notes, as `[tick, pitch, duration]`. */
 export async function listNotes(app: AppPage): Promise<number[][]> {
   const song = await app.getOpenSong();
-  return listSongNotes(song, song.trackOrder[0]).map(({ tick, pitch, duration }) => [
+  return listSongNotes(song, song.trackOrder[0]!).map(({ tick, pitch, duration }) => [
     tick,
     pitch,
     duration,

@@ -74,7 +74,7 @@ describe('the Piano Roll', () => {
     ]);
   });
 
-  it('pastes at a cursor set on the ruler', async () => {
+  it('pastes at a cursor set on the ruler, and stacks no notes when pasting again', async () => {
     const { listNotes } = await openNotes([
       [240, 64],
       [480, 66],
@@ -82,6 +82,7 @@ describe('the Piano Roll', () => {
     await chooseAction('Select all');
     await chooseAction('Copy');
     await tapRoll({ ...getRollPoint(1930), y: 10 });
+    await chooseAction('Paste at the cursor');
     await chooseAction('Paste at the cursor');
     expect(listNotes().slice(2)).toEqual([
       [1920, 64, 240],
