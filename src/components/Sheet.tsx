@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
@@ -26,6 +26,8 @@ import { Text } from './Text';
 
 const HANDLE_HEIGHT = 20;
 const ANIMATION_CONFIG = { duration: 220 };
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
 
 interface SheetProps {
   isOpen: boolean;
@@ -63,6 +65,15 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       opacity={0.6}
       accessibilityLabel="Dismiss"
     />
+  );
+}
+
+/** Keeps VoiceOver inside the sheet. */
+function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      {children}
+    </View>
   );
 }
 
@@ -153,6 +164,7 @@ function OpenSheet({
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + 8}
       backdropComponent={isModal ? Backdrop : undefined}
+      containerComponent={isModal ? ModalContainer : undefined}
       backgroundComponent={null}
       handleComponent={Handle}
       style={{

@@ -35,7 +35,7 @@ test('a long library mounts only the visible rows, and is searched and sorted', 
   expect(await rows.count()).toBeLessThan(40);
 
   await app.tap('Search');
-  await app.getControl('Search songs').fill('sunday rain');
+  await app.getControl('Search songs').fill('sunday radio');
   await expect(rows).toHaveCount(7);
   await app.tap('Close search');
 

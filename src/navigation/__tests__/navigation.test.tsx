@@ -30,3 +30,18 @@ test('a notice is shown as a toast', async () => {
 
   expect(screen.getByText('That change could not be saved')).toBeOnTheScreen();
 });
+
+test('a rendering error offers a restart, and a pending edit is saved', async () => {
+  const song = createTestSong('C | G');
+  const app = await renderApp({ openSong: song });
+  const logError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+
+  await runAndSettle(() => {
+    app.stores.transport.getState().setTempo(90);
+    app.stores.library.setState({ demos: [null] });
+  });
+  logError.mockRestore();
+
+  expect(screen.getByLabelText('Restart')).toBeOnTheScreen();
+  expect((await app.services.songStore.loadSong(song.id)).song.tempo).toBe(90);
+});
