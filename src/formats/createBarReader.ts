@@ -5,7 +5,7 @@ import type { ChordSlot } from '../song/song';
 import { quoteText, type ProblemLog } from './importProblems';
 
 /** Returns the chords of a bar string, relative to C. After logging an error, it returns none. */
-export type BarReader = (text: string, bar: { name: string; line: number }) => ChordSlot[];
+type BarReader = (text: string, bar: { name: string; line: number }) => ChordSlot[];
 
 export function createBarReader(timeSig: TimeSignature, problems: ProblemLog): BarReader {
   const resultsByText = new Map<string, BarTextResult>();

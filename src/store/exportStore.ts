@@ -9,7 +9,7 @@ import type { CoreStores } from './createCoreStores';
 
 export type ExportFormat = 'midi' | 'json';
 
-export interface ExportState {
+interface ExportState {
   /** Set from the start of an export until its share sheet closes. Only one runs at a time. */
   writingFormat: ExportFormat | null;
   /** Whether the latest MIDI export could not be written. */

@@ -17,9 +17,9 @@ export type ImportStep =
   | ({ status: 'read'; source: 'file' | 'text' } & ImportResult);
 
 /** What the user can change in the preview. */
-export type ImportDetails = Pick<Song, 'title' | 'styleId' | 'tempo'>;
+type ImportDetails = Pick<Song, 'title' | 'styleId' | 'tempo'>;
 
-export interface ImportState {
+interface ImportState {
   step: ImportStep;
   pickFile(): Promise<void>;
   previewText(text: string): Promise<void>;

@@ -10,7 +10,7 @@ import {
 
 const MAX_NESTING_DEPTH = 32;
 
-export type JsonScalar = string | number | boolean | null;
+type JsonScalar = string | number | boolean | null;
 
 export interface JsonNode {
   /** One-based. */

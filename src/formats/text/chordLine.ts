@@ -2,7 +2,7 @@ import { quoteText } from '../importProblems';
 import { isBeatMark, isChordLikeToken, isChordToken, splitChordTokens } from './chordTokens';
 
 /** The bars of a line without bar lines. A lyric line has none. */
-export interface ChordLine {
+interface ChordLine {
   barTexts: string[];
   warnings: string[];
 }
