@@ -22,7 +22,7 @@ export interface RoutePoint {
 
 export const FIRST_PASS: Pass = { index: 0, trainedPassCount: 0, keyShift: 0, hasLeftLoop: false };
 
-export function containsBar({ startBar, endBar }: BarRange, barIndex: number): boolean {
+function containsBar({ startBar, endBar }: BarRange, barIndex: number): boolean {
   return barIndex >= startBar && barIndex < endBar;
 }
 
