@@ -3,16 +3,12 @@ import path from 'node:path';
 import type { ThemeId } from '../../src/store/themePreference';
 import type { AppPage } from '../../test/e2e/support/AppPage';
 import { test } from '../../test/e2e/support/fixtures';
+import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const THEME_IDS = (process.env.THEMES ?? 'graphite,daylight').split(',') as ThemeId[];
 const TEXT_PERCENT = Number(process.env.TEXT_PERCENT ?? 100);
 const ANIMATION_MS = 450;
-
-/** Scales text as the system setting does, which leaves icons at their size. */
-const TEXT_SCALE_CSS = `
-  html { text-size-adjust: ${TEXT_PERCENT}% !important }
-  svg, [style*="font-family: material"] { text-size-adjust: 100% !important }`;
 
 type Capture = (state: string) => Promise<void>;
 
@@ -39,7 +35,7 @@ export function defineScene(
       }
     }
 
-    await app.page.addStyleTag({ content: TEXT_SCALE_CSS });
+    if (TEXT_PERCENT !== 100) await app.page.evaluate(scaleText, TEXT_PERCENT / 100);
     await prepare(app, (state) => writeScreenshots(`${name}-${state}`));
     if (!hasCaptured) await writeScreenshots(name);
   });

@@ -53,7 +53,7 @@ export function Banner({
           </Text>
         )}
       </View>
-      {action && <Button variant="outline" size="small" className="max-w-[45%]" {...action} />}
+      {action && <Button variant="outline" size="small" className="max-w-[55%]" {...action} />}
     </View>
   );
 }

@@ -18,6 +18,7 @@ export interface DialogProps {
   onClose: () => void;
   /** Ignores a tap outside, so that typed text is not lost by accident. */
   hasUnsavedInput?: boolean;
+  maxWidth?: number;
   children?: ReactNode;
 }
 
@@ -33,6 +34,7 @@ function OpenDialog({
   actions,
   onClose,
   hasUnsavedInput = false,
+  maxWidth = 400,
   children,
 }: Omit<DialogProps, 'isOpen'>): ReactElement {
   const theme = useTheme();
@@ -61,7 +63,10 @@ function OpenDialog({
               className="absolute inset-0"
               onPress={hasUnsavedInput ? undefined : onClose}
             />
-            <View className="max-h-full w-full max-w-[420px] rounded-sheet border border-outline bg-surface">
+            <View
+              className="max-h-full w-full rounded-sheet border border-outline bg-surface"
+              style={{ maxWidth }}
+            >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
                 <Text variant="heading" role="heading">
                   {title}

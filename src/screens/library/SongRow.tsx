@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { DrumPatternArtwork } from '../../components/DrumPatternArtwork';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { joinClasses } from '../../components/joinClasses';
 import { Text } from '../../components/Text';
@@ -57,11 +58,15 @@ export const SongRow = memo(function SongRow({
           <Text variant="rowTitle" numberOfLines={1}>
             {song.title}
           </Text>
-          <Text variant="meta" numberOfLines={2}>
-            {[style.name, `${song.tempo}\u00a0bpm`, date.replaceAll(' ', '\u00a0')]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-2">
+            <Text variant="meta" numberOfLines={1}>{`${style.name} · ${song.tempo} bpm`}</Text>
+            {date !== '' && (
+              <View className="flex-row items-center gap-1">
+                <Icon name="clock-outline" size={11} color="textSecondary" />
+                <Text variant="meta">{date}</Text>
+              </View>
+            )}
+          </View>
         </View>
       </Touchable>
       <IconButton

@@ -61,7 +61,7 @@ export const StyleCard = memo(function StyleCard({
         onPress={() => onSelect(styleId)}
       >
         <View>
-          <DrumPatternArtwork style={style} width={artworkWidth} height={isShort ? 44 : 76} />
+          <DrumPatternArtwork style={style} width={artworkWidth} height={isShort ? 52 : 72} />
           {isPreviewing && (
             <PreviewPlayhead
               barTicks={getMeter(style.timeSig).barTicks}
@@ -69,18 +69,23 @@ export const StyleCard = memo(function StyleCard({
             />
           )}
         </View>
-        <View className="grow justify-between gap-1 pb-0.5 pl-1">
+        <View className="grow justify-between gap-0.5 pl-1">
           <Text variant="rowTitle" numberOfLines={2} className="text-[15px]">
             {style.name}
           </Text>
-          <View className="gap-1 pr-11">
+          <View>
             <Text variant="meta">
               <Text variant="meta" color={isOtherMeter ? 'warning' : undefined}>
                 {isOtherMeter ? `In\u00a0${style.timeSig}` : style.timeSig}
               </Text>
               {` · ${style.tempo}\u00a0bpm`}
             </Text>
-            <View className="flex-row items-center gap-1">
+            <View
+              className={joinClasses(
+                'flex-row items-center gap-1 pr-11',
+                isShort ? 'mt-1' : 'min-h-[38px]',
+              )}
+            >
               {isInUse && <Icon name="check-circle" size={14} />}
               {isLocked && <Icon name="lock" size={13} color="textSecondary" />}
               <Text
@@ -95,7 +100,7 @@ export const StyleCard = memo(function StyleCard({
           </View>
         </View>
       </Touchable>
-      <View className="absolute bottom-2 right-2">
+      <View className="absolute bottom-1.5 right-1.5">
         <PreviewButton style={style} />
       </View>
     </View>

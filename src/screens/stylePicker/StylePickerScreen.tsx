@@ -95,7 +95,7 @@ export function StylePickerScreen({ navigation }: ScreenProps<'StylePicker'>): R
   const hasMyStylesFooter = !isSearching && tab === MY_STYLES_TAB && styles.length > 0;
 
   return (
-    <SongScreen isFullWidth header={header}>
+    <SongScreen isFullWidth isCompact={isShort} header={header}>
       {isSearching ? (
         <View className="min-h-[52px] justify-center px-4">
           <SearchField
