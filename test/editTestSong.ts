@@ -17,7 +17,7 @@ export function addTestTrack(
   notes: number[][],
   instrument: Instrument = PIANO,
 ): Song {
-  const addedNotes = notes.map(([tick, pitch, duration = 240]) => ({
+  const addedNotes = notes.map(([tick = 0, pitch = 60, duration = 240]) => ({
     id: createTestId(),
     tick,
     pitch,

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { usePane } from '../../hooks/usePane';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
@@ -11,6 +11,8 @@ import { joinClasses } from '../joinClasses';
 import { RecordOptionsSheet } from '../recording/RecordOptionsSheet';
 import { Text } from '../Text';
 import { shiftKeyboard } from './keyZones';
+
+const MODE_LABEL_MIN_WIDTH = 350;
 
 const LAYOUT_OPTIONS = [
   { value: 'keys', label: 'Keys' },
@@ -49,7 +51,8 @@ function OctaveShift({ whiteKeyCount }: { whiteKeyCount: number }): ReactElement
 
 export function PadsToolbar({ whiteKeyCount, hasLayoutChoice }: PadsToolbarProps): ReactElement {
   const { setOptions, armTrackOfKind } = useStores().performance.getState();
-  const { isShort, isWide } = usePane();
+  const { isShort, isWide, width } = usePane();
+  const isNarrow = width / useWindowDimensions().fontScale < MODE_LABEL_MIN_WIDTH;
   const layout = useAppStore('performance', ({ padsLayout }) => padsLayout);
   const recordMode = useAppStore('performance', (state) => state.recordMode);
   const armedTrackId = useAppStore('performance', (state) => state.armedTrackId);
@@ -74,7 +77,7 @@ export function PadsToolbar({ whiteKeyCount, hasLayoutChoice }: PadsToolbarProps
         />
       )}
       <View className={joinClasses('flex-row justify-between gap-2', !isShort && 'flex-1')}>
-        {isShort ? (
+        {isShort || isNarrow ? (
           <IconChip {...optionsProps} />
         ) : (
           <Chip

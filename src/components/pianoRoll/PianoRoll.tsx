@@ -10,7 +10,6 @@ import {
 import { View } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { usePane } from '../../hooks/usePane';
 import { getMeter } from '../../music/timeSignature';
 import type { Pitch, Ticks } from '../../music/units';
 import { IconChip } from '../IconChip';
@@ -21,6 +20,7 @@ import type { PianoRollProps } from './PianoRollProps';
 import { getPitchName } from './PitchRows';
 import { RollCanvas } from './RollCanvas';
 import { createFrame, getLaneHeight, type Size } from './rollLayout';
+import { useIsPanelBeside } from './RollPanel';
 import { RollToolbar } from './RollToolbar';
 import type { RollNote } from './rollTypes';
 import { useNoteEditor } from './useNoteEditor';
@@ -31,7 +31,7 @@ import { getPitchAt, revealPitch, revealTick, type Viewport } from './viewport';
 export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
   const { notes, isDrumKit, barCount, getBarLabel } = roll;
   const { barTicks, beatTicks } = getMeter(roll.timeSig);
-  const { isWide } = usePane();
+  const isPanelBeside = useIsPanelBeside();
   const viewportRef = useRef<Viewport>(null);
   const [size, setSize] = useState<Size | null>(null);
   const [isSelecting, setIsSelecting] = useState(false);
@@ -111,7 +111,7 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
         onEditNotes={editNotes}
         onAdjustView={() => setOpenPanel('view')}
       />
-      <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
+      <View className={isPanelBeside ? 'flex-1 flex-row' : 'flex-1'}>
         <View
           testID="piano-roll-area"
           className="flex-1 overflow-hidden"

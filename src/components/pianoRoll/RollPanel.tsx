@@ -14,15 +14,20 @@ interface RollPanelProps {
   children: ReactNode;
 }
 
-/** Controls under the notes, or beside them in a wide pane. It takes room and covers nothing. */
+export function useIsPanelBeside(): boolean {
+  const { width, height } = usePane();
+  return width > height;
+}
+
+/** Controls under the notes, or beside them in landscape. It takes room and covers nothing. */
 export function RollPanel({ title, actions, onClose, children }: RollPanelProps): ReactElement {
-  const { isWide } = usePane();
+  const isBeside = useIsPanelBeside();
   useAndroidBack(true, onClose);
   return (
     <View
       className={joinClasses(
         'rounded-card border border-outline bg-surface',
-        isWide ? 'mx-2 mb-2 w-[340px]' : 'm-2 max-h-[60%]',
+        isBeside ? 'mx-2 mb-2 w-[340px]' : 'm-2 max-h-[60%]',
       )}
     >
       <View className="flex-row items-center gap-2 pl-3 pt-1">

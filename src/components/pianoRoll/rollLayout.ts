@@ -8,13 +8,14 @@ import type { RollFrame } from './viewport';
 
 const RULER_HEIGHT = 36;
 const KEY_COLUMN_WIDTH = 44;
-const DRUM_COLUMN_WIDTH = 92;
+const DRUM_COLUMN_WIDTH = 98;
 const ROW_HEIGHT = 22;
 const DRUM_ROW_HEIGHT = 26;
 const MIN_INITIAL_BAR_WIDTH = 190;
 const MIN_INITIAL_STEP_WIDTH = 20;
 /** A lower note area shows less than an octave. */
 const SHORT_FRAME_HEIGHT = 220;
+const TALL_FRAME_HEIGHT = 560;
 /** The first view centres on this many notes from the cursor on. */
 const CENTERED_NOTE_COUNT = 24;
 const HIGHEST_SNARE_PITCH = 40;
@@ -53,6 +54,11 @@ export function isShortFrame({ height }: RollFrame): boolean {
   return height < SHORT_FRAME_HEIGHT;
 }
 
+function getRowScale(frame: RollFrame): number {
+  if (isShortFrame(frame)) return 0.8;
+  return frame.height > TALL_FRAME_HEIGHT ? 1.35 : 1;
+}
+
 /** The notes from the cursor's bar on, or the last bar's when the cursor is past them all. */
 function listNotesToShow({ notes, cursorTick, grid: { barTicks } }: PianoRollProps): RollNote[] {
   const tick = Math.min(cursorTick, notes.at(-1)?.tick ?? 0);
@@ -70,6 +76,6 @@ export function getInitialView(roll: PianoRollProps, frame: RollFrame): InitialV
     tick: notes[0]?.tick ?? roll.cursorTick,
     centerPitch: notes.length === 0 || hasKickOrSnare ? defaultPitch : (minimum + maximum) / 2,
     barWidth: Math.max(MIN_INITIAL_BAR_WIDTH, (grid.offsets.length - 1) * MIN_INITIAL_STEP_WIDTH),
-    rowHeight: (isDrumKit ? DRUM_ROW_HEIGHT : ROW_HEIGHT) * (isShortFrame(frame) ? 0.8 : 1),
+    rowHeight: (isDrumKit ? DRUM_ROW_HEIGHT : ROW_HEIGHT) * getRowScale(frame),
   };
 }

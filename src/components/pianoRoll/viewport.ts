@@ -3,7 +3,7 @@ import { clamp, type SharedValue } from 'react-native-reanimated';
 import type { Pitch, Ticks } from '../../music/units';
 import type { RollBounds } from './rollTypes';
 
-const MIN_BAR_WIDTH = 56;
+const MIN_BAR_WIDTH = 72;
 const MAX_VISIBLE_BAR_COUNT = 8;
 const MAX_TICK_WIDTH = 0.6;
 const MIN_ROW_HEIGHT = 12;

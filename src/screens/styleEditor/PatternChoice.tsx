@@ -5,7 +5,7 @@ import { ActionMenu } from '../../components/ActionMenu';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Sheet } from '../../components/Sheet';
-import { usePane } from '../../hooks/usePane';
+
 import { useAppStore, useStores } from '../../hooks/useStores';
 import { addPart, type PartName } from '../../song/edits/styleEdits';
 import { SECTION_TYPE_NAMES, SECTION_TYPES } from '../../song/song';
@@ -79,11 +79,11 @@ export function PartRail({ style, shownPart }: PartChoiceProps): ReactElement {
   );
 }
 
-export function SectionChips(): ReactElement {
+export function SectionChips({ isSegmented }: { isSegmented: boolean }): ReactElement {
   const { setView } = useStores().styleEditor.getState();
   return (
     <ChipGroup
-      isSegmented={!usePane().isWide}
+      isSegmented={isSegmented}
       accessibilityLabel="Section"
       className="px-2 py-1"
       options={SECTION_TYPES.map((value) => ({ value, label: SECTION_TYPE_NAMES[value] }))}

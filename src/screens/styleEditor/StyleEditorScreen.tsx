@@ -16,7 +16,8 @@ import { PatternRoll } from './PatternRoll';
 export function StyleEditorScreen({ route, navigation }: ScreenProps<'StyleEditor'>): ReactElement {
   const { styleId } = route.params;
   const { styleEditor, access, transport } = useStores();
-  const { isShort, isWide } = usePane();
+  const { isShort, width, height } = usePane();
+  const isLandscape = width > height;
   const style = useAppStore('styleEditor', (state) => state.style);
   const part = useAppStore('styleEditor', findShownPart);
   const isAllowed = useAppStore('access', ({ allowed }) => allowed.myStyles);
@@ -66,9 +67,9 @@ export function StyleEditorScreen({ route, navigation }: ScreenProps<'StyleEdito
         eyebrow={`Style Editor · ${style.timeSig}`}
         actions={<EditorUndoButtons />}
       />
-      <View className={isWide ? 'flex-row items-center pb-1' : 'pb-1'}>
+      <View className={isLandscape ? 'flex-row items-center pb-1' : 'pb-1'}>
         <PartRail style={style} shownPart={part} />
-        <SectionChips />
+        <SectionChips isSegmented={!isLandscape} />
       </View>
     </>
   );
