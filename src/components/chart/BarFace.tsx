@@ -1,18 +1,21 @@
-import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import { formatSpelling } from '../../music/chordDisplay';
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
+import { clamp } from '../../music/units';
 import { hasDefaultBeats } from '../../song/barText';
 import type { ChordSlot } from '../../song/song';
 import { useTheme } from '../../theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../theme/typography';
-import { ChordSymbol } from './ChordSymbol';
-import { fitBarSymbols, measureSymbol, REPEAT_SPELLING, SYMBOL_GAP } from './symbolLayout';
+import { SymbolParts } from './ChordSymbol';
+import { layOutBar, REPEAT_SPELLING } from './symbolLayout';
 import type { ChordSpeller } from './useChordSpeller';
 
 const NUMBER_HEIGHT = 15;
 const BOTTOM_PADDING = 4;
+/** The largest size of chords that share a bar, as a fraction of a lone chord's. */
+const SHARED_BAR_SCALE = 0.84;
 
 export interface BarSize {
   width: number;
@@ -43,64 +46,57 @@ export function describeBar(
   return `Bar ${barNumber}: ${names.join(', ') || 'empty'}`;
 }
 
-/** The number and the chords of a bar. It fills a box of `size` that its parent draws. */
-export function BarFace({ barNumber, chords, timeSig, speller, size }: BarFaceProps): ReactElement {
+const styles = StyleSheet.create({
+  number: { position: 'absolute', top: 3, left: 7, fontFamily: FONT_FAMILIES.bold },
+  beats: { position: 'absolute', top: 3, right: 7, fontFamily: FONT_FAMILIES.bold },
+});
+
+/** The number and the chords of a bar, positioned in a parent of `size` with a 1 pt border. */
+export const BarFace = memo(function BarFace({
+  barNumber,
+  chords,
+  timeSig,
+  speller,
+  size,
+}: BarFaceProps): ReactElement {
   const { colors } = useTheme();
   const slots = chords.map(({ beat, chord }) => ({ beat, spelling: speller.spell(chord) }));
   if (slots[0]?.beat !== 0) slots.unshift({ beat: 0, spelling: REPEAT_SPELLING });
-  const items = slots.map((slot, index) => ({
-    ...slot,
-    beatCount: (slots[index + 1]?.beat ?? getMeter(timeSig).chordBeatCount) - slot.beat,
+  const timedSymbols = slots.map(({ beat, spelling }, index) => ({
+    spelling,
+    beatCount: (slots[index + 1]?.beat ?? getMeter(timeSig).chordBeatCount) - beat,
   }));
-  const padding = Math.round(size.width * (items.length > 1 ? 0.07 : 0.1));
+  const isShared = slots.length > 1;
+  const padding = Math.round(size.width * (isShared ? 0.07 : 0.1));
   const box = {
+    left: padding - 1,
+    top: NUMBER_HEIGHT - 1,
     width: size.width - 2 * padding,
     height: size.height - NUMBER_HEIGHT - BOTTOM_PADDING,
   };
-  const layout = fitBarSymbols(items, box, size.chordSize * (items.length > 1 ? 0.84 : 1));
-  const numberStyle = {
-    position: 'absolute',
-    top: 3,
-    fontFamily: FONT_FAMILIES.bold,
-    fontSize: Math.min(13, Math.max(10, size.chordSize * 0.3)),
+  const symbols = layOutBar(timedSymbols, box, size.chordSize * (isShared ? SHARED_BAR_SCALE : 1));
+  const cornerStyle = {
+    fontSize: clamp(size.chordSize * 0.3, 10, 13),
     color: colors.textSecondary,
-  } as const;
+  };
 
   return (
-    <View aria-hidden style={{ flex: 1, pointerEvents: 'none' }}>
-      <Text allowFontScaling={false} style={[numberStyle, { left: 7 }]}>
+    <>
+      <Text allowFontScaling={false} style={[styles.number, cornerStyle]}>
         {barNumber}
       </Text>
       {!hasDefaultBeats(chords, timeSig) && (
-        <Text allowFontScaling={false} style={[numberStyle, { right: 7 }]}>
+        <Text allowFontScaling={false} style={[styles.beats, cornerStyle]}>
           {`on ${chords.map(({ beat }) => beat + 1).join('·')}`}
         </Text>
       )}
-      <View
-        style={{
-          ...box,
-          marginLeft: padding - 1,
-          marginTop: NUMBER_HEIGHT - 1,
-          justifyContent: 'center',
-        }}
-      >
-        {layout.lines.map((line, lineIndex) => (
-          <View key={lineIndex} style={{ flexDirection: 'row', gap: layout.size * SYMBOL_GAP }}>
-            {line.map(({ beat, beatCount, spelling }) => (
-              <View key={beat} style={{ flexGrow: beatCount }}>
-                <ChordSymbol
-                  spelling={spelling}
-                  size={layout.size}
-                  maxWidth={
-                    line.length > 1 ? measureSymbol(spelling, true) * layout.size : box.width
-                  }
-                  color={spelling === REPEAT_SPELLING ? 'textSecondary' : 'textPrimary'}
-                />
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </View>
+      {symbols.map((symbol, index) => (
+        <SymbolParts
+          key={index}
+          symbol={symbol}
+          color={symbol.spelling === REPEAT_SPELLING ? 'textSecondary' : 'textPrimary'}
+        />
+      ))}
+    </>
   );
-}
+});

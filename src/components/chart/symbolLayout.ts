@@ -67,31 +67,78 @@ export function fitSymbol(
 }
 
 /** The space between two symbols of a bar, in ems. */
-export const SYMBOL_GAP = 0.3;
+const SYMBOL_GAP = 0.3;
 
 /** A bar keeps one line unless two lines make its symbols this much larger. */
 const TWO_LINE_MIN_GAIN = 1.08;
 
-/** Puts a bar's symbols on one or two lines, at the largest common size up to `maxSize`. */
-export function fitBarSymbols<Item extends { spelling: ChordSpelling }>(
-  items: readonly Item[],
-  box: { width: number; height: number },
-  maxSize: number,
-): { lines: (readonly Item[])[]; size: number } {
-  const measureLine = (line: readonly Item[]): number =>
-    line.reduce((width, item) => width + measureSymbol(item.spelling, true), 0) +
-    SYMBOL_GAP * (line.length - 1);
-  const fitLines = (lines: (readonly Item[])[]): { lines: typeof lines; size: number } => ({
-    lines,
-    size: Math.min(
-      maxSize,
-      box.height / (lines.length * SYMBOL_LINE_HEIGHT),
-      box.width / Math.max(...lines.map(measureLine)),
-    ),
+export interface PositionedSymbol {
+  spelling: ChordSpelling;
+  size: number;
+  isStacked: boolean;
+  left: number;
+  top: number;
+}
+
+/** A symbol with the number of beats that it lasts. */
+export interface TimedSymbol {
+  spelling: ChordSpelling;
+  beatCount: number;
+}
+
+interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+function measureLine(line: readonly TimedSymbol[], isStacked: boolean): number {
+  return line.reduce(
+    (width, { spelling }) => width + measureSymbol(spelling, isStacked) + SYMBOL_GAP,
+    -SYMBOL_GAP,
+  );
+}
+
+function fitLines(lines: readonly (readonly TimedSymbol[])[], box: Box, maxSize: number): number {
+  const lineEms = Math.max(...lines.map((line) => measureLine(line, true)));
+  return Math.min(maxSize, box.height / (lines.length * SYMBOL_LINE_HEIGHT), box.width / lineEms);
+}
+
+/** Each symbol is followed by a share of the spare width in proportion to its length. */
+function positionLine(
+  line: readonly TimedSymbol[],
+  box: Box,
+  size: number,
+  top: number,
+): PositionedSymbol[] {
+  const isStacked = measureLine(line, false) * size > box.width;
+  const spareWidth = box.width - measureLine(line, isStacked) * size;
+  const lineBeatCount = line.reduce((count, { beatCount }) => count + beatCount, 0);
+  let nextLeft = box.left;
+  return line.map(({ spelling, beatCount }) => {
+    const left = nextLeft;
+    nextLeft +=
+      (measureSymbol(spelling, isStacked) + SYMBOL_GAP) * size +
+      (spareWidth * beatCount) / lineBeatCount;
+    return { spelling, size, isStacked, left, top };
   });
-  const oneLine = fitLines([items]);
-  if (items.length < 2) return oneLine;
-  const splitIndex = Math.ceil(items.length / 2);
-  const twoLines = fitLines([items.slice(0, splitIndex), items.slice(splitIndex)]);
-  return twoLines.size > oneLine.size * TWO_LINE_MIN_GAIN ? twoLines : oneLine;
+}
+
+/** Puts a bar's symbols on one or two lines of `box`, at the largest common size up to `maxSize`. */
+export function layOutBar(
+  symbols: readonly TimedSymbol[],
+  box: Box,
+  maxSize: number,
+): PositionedSymbol[] {
+  const splitIndex = Math.ceil(symbols.length / 2);
+  const twoLines = [symbols.slice(0, splitIndex), symbols.slice(splitIndex)];
+  const hasTwoLines =
+    symbols.length > 1 &&
+    fitLines(twoLines, box, maxSize) > fitLines([symbols], box, maxSize) * TWO_LINE_MIN_GAIN;
+  const lines = hasTwoLines ? twoLines : [symbols];
+  const size = fitLines(lines, box, maxSize);
+  const lineHeight = size * SYMBOL_LINE_HEIGHT;
+  const top = box.top + (box.height - lines.length * lineHeight) / 2;
+  return lines.flatMap((line, index) => positionLine(line, box, size, top + index * lineHeight));
 }

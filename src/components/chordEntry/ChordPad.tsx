@@ -55,7 +55,7 @@ export function ChordPad({ target, width }: { target: EntryTarget; width: number
         ))}
       </KeyRow>
       <QualityKeys
-        key={`${target.barId}:${target.beat}`}
+        slotKey={target.slotKey}
         rowWidth={rowWidth}
         quality={form.chord?.quality}
         onSelect={form.selectQuality}

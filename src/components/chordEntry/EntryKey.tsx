@@ -1,4 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { usePane } from '../../hooks/usePane';
@@ -6,7 +14,7 @@ import { measureText } from '../chart/symbolLayout';
 import { Icon, type IconName } from '../Icon';
 import { joinClasses } from '../joinClasses';
 import { Text } from '../Text';
-import { Touchable, type TouchableProps } from '../Touchable';
+import { Touchable } from '../Touchable';
 
 export const KEY_GAP = 4;
 
@@ -14,7 +22,7 @@ const LABEL_SIZE = 16;
 const LABEL_PADDING = 10;
 const MAX_FONT_SCALE = 1.3;
 
-interface EntryKeyProps extends Omit<TouchableProps, 'children' | 'accessibilityLabel'> {
+interface EntryKeyProps {
   label?: string;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
@@ -24,6 +32,8 @@ interface EntryKeyProps extends Omit<TouchableProps, 'children' | 'accessibility
   width: number;
   labelSize?: number;
   isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
 }
 
 /** The width of each of `keyCount` keys that fill a row of `rowWidth`. */
@@ -31,15 +41,18 @@ export function getKeyWidth(rowWidth: number, keyCount: number): number {
   return (rowWidth - KEY_GAP * (keyCount - 1)) / keyCount;
 }
 
+/** It mounts empty and fills in a render that React can pause, so the sheet starts to rise at once. */
 export function KeyRow({ children }: { children: ReactNode }): ReactElement {
+  const { isShort } = usePane();
+  const hasKeys = useDeferredValue(true, false);
   return (
-    <View className="flex-row" style={{ gap: KEY_GAP }}>
-      {children}
+    <View className={joinClasses('flex-row', isShort ? 'h-10' : 'h-11')} style={{ gap: KEY_GAP }}>
+      {hasKeys && children}
     </View>
   );
 }
 
-export function EntryKey({
+const KeyButton = memo(function KeyButton({
   label = '',
   accessibilityLabel = label,
   caption,
@@ -49,7 +62,6 @@ export function EntryKey({
   isSelected,
   ...props
 }: EntryKeyProps): ReactElement {
-  const { isShort } = usePane();
   const fontScale = Math.min(caption ? 1 : MAX_FONT_SCALE, useWindowDimensions().fontScale);
   const fontSize = Math.min(labelSize * fontScale, (width - LABEL_PADDING) / measureText(label));
   const color = isSelected ? 'onPrimary' : 'textPrimary';
@@ -60,7 +72,6 @@ export function EntryKey({
       hitSlop={KEY_GAP / 2}
       className={joinClasses(
         'flex-1 items-center justify-center rounded-chip border',
-        isShort ? 'h-10' : 'h-11',
         isSelected ? 'border-primary bg-primary' : 'border-outline bg-surfaceActive',
       )}
       {...props}
@@ -83,4 +94,14 @@ export function EntryKey({
       )}
     </Touchable>
   );
+});
+
+/** A key of the chord pad. It keeps one press handler, so a tap redraws only the keys that change. */
+export function EntryKey({ onPress, ...props }: EntryKeyProps): ReactElement {
+  const onPressRef = useRef(onPress);
+  useLayoutEffect(() => {
+    onPressRef.current = onPress;
+  });
+  const handlePress = useCallback(() => onPressRef.current(), []);
+  return <KeyButton {...props} onPress={handlePress} />;
 }

@@ -16,18 +16,24 @@ const PAGES = [
 
 interface QualityKeysProps {
   rowWidth: number;
-  /** The page that holds it is shown first. */
+  /** A turned page stays for this slot only. Otherwise the page that holds `quality` is shown. */
+  slotKey: string;
   quality: ChordQuality | undefined;
   onSelect: (quality: ChordQuality) => void;
 }
 
-export function QualityKeys({ rowWidth, quality, onSelect }: QualityKeysProps): ReactElement {
-  const [pageIndex, setPageIndex] = useState(() =>
-    Math.max(
-      0,
-      PAGES.findIndex((page) => page.includes(quality ?? '')),
-    ),
+export function QualityKeys({
+  rowWidth,
+  slotKey,
+  quality,
+  onSelect,
+}: QualityKeysProps): ReactElement {
+  const [turnedPage, setTurnedPage] = useState({ slotKey: '', index: 0 });
+  const qualityPageIndex = Math.max(
+    0,
+    PAGES.findIndex((page) => page.includes(quality ?? '')),
   );
+  const pageIndex = turnedPage.slotKey === slotKey ? turnedPage.index : qualityPageIndex;
   const qualities = PAGES[pageIndex] ?? BASIC_QUALITIES;
   const columnCount = Math.ceil((qualities.length + 1) / 2);
   const width = getKeyWidth(rowWidth, columnCount);
@@ -56,7 +62,7 @@ export function QualityKeys({ rowWidth, quality, onSelect }: QualityKeysProps): 
           caption={pageIndex > 0 ? `${pageIndex} of ${PAGES.length - 1}` : undefined}
           width={width}
           labelSize={14}
-          onPress={() => setPageIndex((pageIndex + 1) % PAGES.length)}
+          onPress={() => setTurnedPage({ slotKey, index: (pageIndex + 1) % PAGES.length })}
         />
       </KeyRow>
     </>

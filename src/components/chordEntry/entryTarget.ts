@@ -6,6 +6,8 @@ import type { EntrySlot } from '../../store/editor/editorState';
 
 /** What the sheet shows of the slot that it writes to. */
 export interface EntryTarget extends EntrySlot {
+  /** Differs from slot to slot. */
+  slotKey: string;
   timeSig: TimeSignature;
   /** The written number, one-based. */
   barNumber: number;
@@ -27,6 +29,7 @@ export function findEntryTarget(song: Song, entry: EntrySlot): EntryTarget | nul
   const barStartTick = bar.barIndex * barTicks;
   return {
     ...entry,
+    slotKey: `${entry.barId}:${entry.beat}`,
     timeSig: song.timeSig,
     barNumber: bar.writtenIndex + 1,
     barStartTick,

@@ -33,7 +33,7 @@ export interface ChordForm {
 /** The keys of the chord pad. Each key writes to the song at once, so there is nothing to submit. */
 export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   const { editor } = useStores();
-  const slotKey = `${target.barId}:${target.beat}`;
+  const { slotKey } = target;
   const { control, setValue } = useForm<ChordFormValues>({ values: { field: 'root', slotKey } });
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
   const chord = target.slot?.chord ? toAbsoluteChord(target.slot.chord, writtenKey) : null;

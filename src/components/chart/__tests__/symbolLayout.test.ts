@@ -1,15 +1,9 @@
 import { BASIC_QUALITIES, FURTHER_QUALITIES } from '../../../music/chordQuality';
 import { CONCERT_DISPLAY, spellDisplayedChord } from '../../../music/chordDisplay';
 import { C_MAJOR } from '../../../music/key';
-import {
-  fitBarSymbols,
-  fitSymbol,
-  measureSymbol,
-  SYMBOL_GAP,
-  SYMBOL_LINE_HEIGHT,
-} from '../symbolLayout';
+import { fitSymbol, layOutBar, measureSymbol, SYMBOL_LINE_HEIGHT } from '../symbolLayout';
 
-const BOX = { width: 68, height: 39 };
+const BOX = { left: 0, top: 0, width: 68, height: 39 };
 const spell = (quality: string, bass: number | null = null) =>
   spellDisplayedChord(
     { root: 3, rootStep: 2, quality, bass, bassStep: bass && 6 },
@@ -29,22 +23,24 @@ test.each([1, 2, 3, 4])(
   '%i slash chords of any quality stay inside a bar of a small phone',
   (chordCount) => {
     for (const quality of [...BASIC_QUALITIES, ...FURTHER_QUALITIES]) {
-      const { lines, size } = fitBarSymbols(
-        Array(chordCount).fill({ spelling: spell(quality, 10) }),
+      const symbols = layOutBar(
+        Array(chordCount).fill({ spelling: spell(quality, 10), beatCount: 1 }),
         BOX,
         25,
       );
-      const lineEms =
-        lines[0].length * (measureSymbol(spell(quality, 10), true) + SYMBOL_GAP) - SYMBOL_GAP;
-      expect(lines.flat()).toHaveLength(chordCount);
-      expect(lineEms * size).toBeLessThan(BOX.width + 0.01);
-      expect(lines.length * size * SYMBOL_LINE_HEIGHT).toBeLessThan(BOX.height + 0.01);
+      expect(symbols).toHaveLength(chordCount);
+      for (const { spelling, size, isStacked, left, top } of symbols) {
+        expect(left + measureSymbol(spelling, isStacked) * size).toBeLessThan(BOX.width + 0.01);
+        expect(top + size * SYMBOL_LINE_HEIGHT).toBeLessThan(BOX.height + 0.01);
+      }
     }
   },
 );
 
 test('four chords take two lines in a narrow bar and one in a wide bar', () => {
-  const items = Array(4).fill({ spelling: spell('m7') });
-  expect(fitBarSymbols(items, BOX, 21).lines).toHaveLength(2);
-  expect(fitBarSymbols(items, { ...BOX, width: 220 }, 21).lines).toHaveLength(1);
+  const symbols = Array(4).fill({ spelling: spell('m7'), beatCount: 1 });
+  const countLines = (width: number) =>
+    new Set(layOutBar(symbols, { ...BOX, width }, 21).map(({ top }) => top)).size;
+  expect(countLines(68)).toBe(2);
+  expect(countLines(220)).toBe(1);
 });

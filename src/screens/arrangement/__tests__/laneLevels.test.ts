@@ -1,6 +1,6 @@
 import { createTestSong } from '../../../../test/createTestSong';
 import { BASS, createPlainStyle, DRUMS } from '../../../../test/playbackFixtures';
-import { getLaneLevel } from '../lanes/laneLevels';
+import { getBandSong, getLaneLevel } from '../lanes/laneLevels';
 
 const style = createPlainStyle();
 
@@ -19,4 +19,11 @@ test('the bass lane is empty during N.C., and the drum lane is not', () => {
 
 test('a song with more bars than columns is sampled', () => {
   expect(formatLane('C | C | N.C. | N.C. | G | G', BASS, 3)).toBe('#.#');
+});
+
+test('a mute needs no new arrangement, but a new key does', () => {
+  const song = createTestSong('C');
+  const bandSong = getBandSong(song);
+  expect(getBandSong({ ...song, mutedTrackIds: [BASS] })).toBe(bandSong);
+  expect(getBandSong({ ...song, key: 2 })).not.toBe(bandSong);
 });

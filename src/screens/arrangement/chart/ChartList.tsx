@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../../components/Button';
-import { BAR_GAP, getChartGrid } from '../../../components/chart/chartRows';
+import { getChartGrid } from '../../../components/chart/chartRows';
 import { useChordSpeller } from '../../../components/chart/useChordSpeller';
 import { usePane } from '../../../hooks/usePane';
 import { useAppStore, useOpenSong } from '../../../hooks/useStores';
@@ -18,7 +18,7 @@ import { BandHeading } from '../lanes/BandHeading';
 import { TrackLane } from '../lanes/TrackLane';
 import type { OpenOverlay } from '../overlays/Overlay';
 import { SongBanners } from '../SongBanners';
-import { BarCell } from './BarCell';
+import { BarLine } from './BarLine';
 import { ChartContext, useChartContext } from './ChartContext';
 import { GUTTER, listChartItems, listFormRows, type ChartItem } from './chartItems';
 import type { ChartListRef } from './listGeometry';
@@ -26,12 +26,6 @@ import { SectionHeader } from './SectionHeader';
 import { useChartScrolling } from './useChartScrolling';
 
 const DRAW_DISTANCE = 130;
-const ROW_STYLE = {
-  flexDirection: 'row',
-  gap: BAR_GAP,
-  paddingHorizontal: GUTTER,
-  paddingBottom: BAR_GAP,
-} as const;
 const CONTENT_STYLE = { paddingBottom: 16 };
 /** Reordering must not move the viewport along with the row that happened to be first. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -55,19 +49,7 @@ function renderItem({ item }: ListRenderItemInfo<ChartItem>): ReactElement {
     case 'section':
       return <SectionHeader span={item.span} />;
     case 'bars':
-      return (
-        <View style={ROW_STYLE}>
-          {item.barIds.map((barId, column) => (
-            // Keyed by column, so that a recycled row reuses its cells.
-            <BarCell
-              key={column}
-              barId={barId}
-              span={item.span}
-              indexInSection={item.firstIndex + column}
-            />
-          ))}
-        </View>
-      );
+      return <BarLine row={item} />;
     case 'addSection':
       return <AddSectionButton />;
     case 'bandHeading':

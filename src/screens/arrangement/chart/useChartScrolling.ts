@@ -9,8 +9,10 @@ import type { DragSession } from '../drag/useDragSession';
 import { findBarRowIndex, type FormRow } from './chartItems';
 import { getItemBounds, scrollListBy, type ChartListRef } from './listGeometry';
 
-/** Space kept above a revealed row for its section's header, and below it for the next row. */
-const MARGIN_ABOVE = 44;
+/** Space kept above a revealed row: its section's header where that fits, or else a gap. */
+const HEADER_HEIGHT = 44;
+const MIN_MARGIN = 4;
+/** Space kept below a revealed row, for the row that comes next. */
 const MARGIN_BELOW = 110;
 /** After the user has scrolled, the chart stays where it is for this long. */
 const FOLLOW_PAUSE_MS = 4000;
@@ -39,8 +41,9 @@ export function useChartScrolling({
       const bounds = list && index >= 0 && getItemBounds(list, index);
       if (!list || !bounds || viewportHeight === 0) return;
       const spareHeight = Math.max(0, viewportHeight - (bounds.bottom - bounds.top));
-      const lowestTop = Math.max(0, spareHeight - MARGIN_BELOW);
-      const highestTop = Math.min(MARGIN_ABOVE, lowestTop);
+      const highestTop =
+        spareHeight >= HEADER_HEIGHT ? HEADER_HEIGHT : Math.min(MIN_MARGIN, spareHeight);
+      const lowestTop = Math.max(highestTop, spareHeight - MARGIN_BELOW);
       if (bounds.top >= highestTop - 1 && bounds.top <= lowestTop + 1) return;
       const top = alignment === 'top' ? highestTop : clamp(bounds.top, highestTop, lowestTop);
       // An animated jump would mount every row on the way.

@@ -18,7 +18,6 @@ export function useLongPressGesture({
   return useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('chart-drag')
         .maxPointers(1)
         .activateAfterLongPress(LONG_PRESS_MS)
         .onStart(({ x, y }) => {

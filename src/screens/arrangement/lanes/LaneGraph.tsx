@@ -1,4 +1,5 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useAppStore, useOpenSong } from '../../../hooks/useStores';
@@ -7,7 +8,7 @@ import type { Song } from '../../../song/song';
 import type { Style } from '../../../song/style';
 import { getTimeline } from '../../../song/timeline';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { getLaneLevel } from './laneLevels';
+import { getBandSong, getLaneLevel } from './laneLevels';
 
 const MIN_COLUMN_PITCH = 4;
 const COLUMN_FILL = 0.62;
@@ -79,9 +80,17 @@ const LaneContent = memo(function LaneContent(props: LaneContentProps): ReactEle
   );
 });
 
-/** What the arranger plays on one track through the whole song. It follows edits at low priority. */
+function selectLaneSong(song: Song, trackId: string): Song {
+  return song.tracks[trackId] ? song : getBandSong(song);
+}
+
+/** What one track plays through the song. It follows edits at low priority, and not while covered. */
 export function LaneGraph({ trackId, ...props }: LaneGraphProps): ReactElement | null {
-  const song = useDeferredValue<Song | null>(useOpenSong(), null);
+  const isFocused = useIsFocused();
+  const visibleSong = useOpenSong((song) => (isFocused ? selectLaneSong(song, trackId) : null));
+  const [lastSong, setLastSong] = useState(visibleSong);
+  if (visibleSong && visibleSong !== lastSong) setLastSong(visibleSong);
+  const song = useDeferredValue(lastSong, null);
   const style = useDeferredValue(useAppStore('band', (band) => band.style));
   const deferredTrackId = useDeferredValue(trackId);
   return (

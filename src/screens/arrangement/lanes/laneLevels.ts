@@ -1,8 +1,11 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { arrangeBars } from '../../../arranger/arrangeBars';
 import type { ArrangeContext } from '../../../arranger/types';
-import type { TrackNoteEvent } from '../../../music/noteEvent';
+import type { NoteEvent, TrackNoteEvent } from '../../../music/noteEvent';
 import { getMeter } from '../../../music/timeSignature';
 import { MAX_MIDI_VALUE, type Ticks } from '../../../music/units';
+import { listSongNotes } from '../../../song/recordedNotes';
 import type { Song } from '../../../song/song';
 import type { Style } from '../../../song/style';
 import { getSongTicks } from '../../../song/timeline';
@@ -17,7 +20,29 @@ interface Arrangement {
   notesByBar: Map<number, readonly TrackNoteEvent[]>;
 }
 
-/** All lanes draw from one arrangement of the song. */
+const NON_BAND_FIELDS = {
+  title: '',
+  updatedAt: '',
+  partSettings: {},
+  trackOrder: [],
+  tracks: {},
+  notes: {},
+  mutedTrackIds: [],
+  soloedTrackIds: [],
+} satisfies Partial<Song>;
+
+const bandSongs = new WeakMap<Song['bars'], Song>();
+
+/** `song` without its recordings and mix. It keeps its identity until the band's notes can change. */
+export function getBandSong(song: Song): Song {
+  const bandSong = { ...song, ...NON_BAND_FIELDS };
+  const cachedSong = bandSongs.get(song.bars);
+  if (cachedSong && shallow(cachedSong, bandSong)) return cachedSong;
+  bandSongs.set(song.bars, bandSong);
+  return bandSong;
+}
+
+/** All style lanes draw from one arrangement of the song. */
 const arrangements = new WeakMap<Song, Arrangement>();
 
 function listBarNotes(song: Song, style: Style, barIndex: number): readonly TrackNoteEvent[] {
@@ -34,8 +59,19 @@ function listBarNotes(song: Song, style: Style, barIndex: number): readonly Trac
   return notes;
 }
 
+function listTrackNotes(
+  song: Song,
+  style: Style,
+  trackId: string,
+  barIndex: number,
+): readonly NoteEvent[] {
+  if (song.tracks[trackId])
+    return listSongNotes(song, trackId, { startBar: barIndex, endBar: barIndex + 1 });
+  return listBarNotes(song, style, barIndex).filter((note) => note.trackId === trackId);
+}
+
 function getNoteLevel(
-  { tick, duration, velocity }: TrackNoteEvent,
+  { tick, duration, velocity }: NoteEvent,
   startTick: Ticks,
   endTick: Ticks,
 ): number {
@@ -63,8 +99,8 @@ export function getLaneLevel(
   let level = 0;
   const searchStart = isSampled ? firstBar : Math.max(0, firstBar - LOOK_BACK_BAR_COUNT);
   for (let barIndex = searchStart; barIndex * barTicks < endTick; barIndex++) {
-    for (const note of listBarNotes(song, style, barIndex)) {
-      if (note.trackId === trackId) level = Math.max(level, getNoteLevel(note, startTick, endTick));
+    for (const note of listTrackNotes(song, style, trackId, barIndex)) {
+      level = Math.max(level, getNoteLevel(note, startTick, endTick));
     }
   }
   return level;
