@@ -1,7 +1,6 @@
 import {
   memo,
   useCallback,
-  useDeferredValue,
   useLayoutEffect,
   useRef,
   type ReactElement,
@@ -41,13 +40,11 @@ export function getKeyWidth(rowWidth: number, keyCount: number): number {
   return (rowWidth - KEY_GAP * (keyCount - 1)) / keyCount;
 }
 
-/** It mounts empty and fills in a render that React can pause, so the sheet starts to rise at once. */
 export function KeyRow({ children }: { children: ReactNode }): ReactElement {
   const { isShort } = usePane();
-  const hasKeys = useDeferredValue(true, false);
   return (
     <View className={joinClasses('flex-row', isShort ? 'h-10' : 'h-11')} style={{ gap: KEY_GAP }}>
-      {hasKeys && children}
+      {children}
     </View>
   );
 }
