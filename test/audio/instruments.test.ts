@@ -7,7 +7,7 @@ import { MIDDLE_C, TICKS_PER_QUARTER } from '../../src/music/units';
 import { readZoneMap, type StereoAudio } from './core/createCoreEngine';
 import { renderWithFluidsynth } from './support/fluidsynth';
 import { createNote, startEngine } from './support/playNotes';
-import { getLevel, measureClick, sliceAudio } from './support/signal';
+import { CLICK_THRESHOLD, getLevel, measureClick, sliceAudio } from './support/signal';
 import { measurePitchOffset } from './support/spectrum';
 
 const VELOCITY = 100;
@@ -81,6 +81,14 @@ beforeAll(() => {
   references = renderWithFluidsynth(createReferenceMidi(), options).audio;
 });
 
+test('the click measure finds a seam that skips one frame of a tone', () => {
+  const frames = Float32Array.from({ length: 9600 }, (_, index) =>
+    Math.sin((index + (index < 4800 ? 0 : 1)) / 30),
+  );
+  const audio = { sampleRate: 48000, left: frames, right: frames };
+  expect(measureClick(audio, 0.1)).toBeGreaterThan(CLICK_THRESHOLD);
+});
+
 describe.each(cases)('$name at pitch $pitch', ({ instrument, pitch, index }) => {
   const seamTimes = listSeamTimes(instrument, pitch);
   let audio: StereoAudio;
@@ -115,7 +123,7 @@ describe.each(cases)('$name at pitch $pitch', ({ instrument, pitch, index }) => 
 
   for (const time of new Set(seamTimes)) {
     test(`does not click at its loop seam at ${time.toFixed(3)} s`, () => {
-      expect(measureClick(audio, time)).toBeLessThan(1.5);
+      expect(measureClick(audio, time)).toBeLessThan(CLICK_THRESHOLD);
     });
   }
 });

@@ -2,6 +2,7 @@ import type { Mix } from '../../src/audio/strip';
 import { PIANO } from '../../src/music/instruments';
 import { createNote, startEngine } from './support/playNotes';
 import {
+  CLICK_THRESHOLD,
   INAUDIBLE_AMPLITUDE,
   findOnsets,
   getLevel,
@@ -109,7 +110,7 @@ test('a fader acts on a sounding note without a click', async () => {
     Float32Array.from([...before[channel], ...after[channel]]);
   expect(
     measureClick({ ...before, left: join('left'), right: join('right') }, changeTime),
-  ).toBeLessThan(1.5);
+  ).toBeLessThan(CLICK_THRESHOLD);
   expect(getPeak(sliceAudio(after, 0.1))).toBeLessThan(INAUDIBLE_AMPLITUDE);
 });
 

@@ -120,6 +120,8 @@ test('the node count is flat over an hour of playback', async () => {
   const nodeCounts: number[] = [];
   while (context.currentTime < 3600) {
     expect(getLevel(await render(getSongDuration(bandSong) * 10))).toBeGreaterThan(-40);
+    // A collection that completes an incremental one keeps what that had already marked.
+    await collectGarbage();
     await collectGarbage();
     await render(0.05);
     // The library destroys nodes on a thread of its own.

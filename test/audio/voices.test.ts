@@ -3,6 +3,7 @@ import { PIANO } from '../../src/music/instruments';
 import { TICKS_PER_QUARTER } from '../../src/music/units';
 import { createNote, startEngine } from './support/playNotes';
 import {
+  CLICK_THRESHOLD,
   INAUDIBLE_AMPLITUDE,
   findOnsets,
   getLevel,
@@ -81,7 +82,7 @@ test('a note released during a slow attack fades from where it is', async () => 
   const { engine, render } = await startEngine({ strings: SLOW_STRINGS });
   engine.schedule([createNote('strings', 60, 0.1, 0.1)], 0);
   const audio = await render(0.6);
-  expect(measureClick(audio, 0.2)).toBeLessThan(1.5);
+  expect(measureClick(audio, 0.2)).toBeLessThan(CLICK_THRESHOLD);
   expect(getLevel(sliceAudio(audio, 0.2, 0.25))).toBeGreaterThan(
     getLevel(sliceAudio(audio, 0.15, 0.2)) - 3,
   );

@@ -4,6 +4,9 @@ import type { StereoAudio } from '../core/createCoreEngine';
 /** −100 dB. */
 export const INAUDIBLE_AMPLITUDE = 1e-5;
 
+/** A `measureClick` result above this is a click. */
+export const CLICK_THRESHOLD = 1.5;
+
 // Reading a global is slow inside jest's sandbox.
 const { max } = Math;
 
