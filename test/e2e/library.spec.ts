@@ -51,7 +51,7 @@ test('rotating between the phone and tablet layouts keeps the song playing', asy
   await app.tap('Play');
   await app.page.waitForFunction(() => barline.stores.transport.getState().status === 'playing');
 
-  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.page.setViewportSize({ width: 1180, height: 820 });
   await expect(app.getControl('Open Turn')).toBeVisible();
   await app.page.setViewportSize({ width: 390, height: 844 });
   await expect(app.getControl('Open Turn')).toBeHidden();

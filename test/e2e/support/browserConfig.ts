@@ -38,7 +38,7 @@ export const browserConfig = {
   webServer: runningServerUrl
     ? undefined
     : {
-        command: `npx expo export dev --platform web && npx expo serve dev --port ${PREVIEW_PORT}`,
+        command: `npx expo export dev --platform web && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
         cwd: path.join(__dirname, '../../..'),
         port: PREVIEW_PORT,
         timeout: 600_000,
