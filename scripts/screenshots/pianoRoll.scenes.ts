@@ -29,6 +29,7 @@ function createSong() {
 defineScene('pianoRoll', async (app, capture) => {
   await app.openSong(createSong());
   await app.tap('Keyboard and pads');
+  await app.page.evaluate(() => barline.stores.performance.getState().armTrack('Melody'));
   await capture('over-chart');
 
   await app.navigate('PianoRoll', { trackId: 'Melody' });

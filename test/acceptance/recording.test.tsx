@@ -22,7 +22,7 @@ it('acceptance 8: four notes recorded in step mode, one dragged in the Piano Rol
   ];
   expect(listNotes()).toEqual(recordedNotes);
 
-  await press('Melody lane');
+  await press('Edit the notes of Melody');
   await layOutRoll();
   await dragInRoll(getRollPoint(600), getRollPoint(1080, 5));
   expect(listNotes()).toEqual([

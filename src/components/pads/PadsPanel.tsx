@@ -12,7 +12,7 @@ import { countWhiteKeys } from './keyZones';
 import { PadsToolbar } from './PadsToolbar';
 
 const GUTTER = 8;
-const SIDE_TOOLBAR_WIDTH = 152;
+const SIDE_TOOLBAR_WIDTH = 164;
 
 function getKeysHeight(windowHeight: number, isShort: boolean, hasBigKeys: boolean): number {
   if (isShort) return 80;
@@ -41,7 +41,10 @@ function OpenPanel(): ReactElement {
   const whiteKeyCount = countWhiteKeys(width, hasBigKeys);
   return (
     <View
-      className={joinClasses('gap-2 bg-background py-2', pane.isShort && 'flex-row')}
+      className={joinClasses(
+        'gap-2 border-t border-outline bg-background py-2',
+        pane.isShort && 'flex-row',
+      )}
       style={{ paddingLeft: insets.left + GUTTER, paddingRight: insets.right + GUTTER }}
     >
       <View className="gap-2" style={pane.isShort && { width: SIDE_TOOLBAR_WIDTH }}>

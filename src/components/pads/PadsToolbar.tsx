@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { RecordOptionsSheet } from '../recording/RecordOptionsSheet';
 import { Text } from '../Text';
 import { shiftKeyboard } from './keyZones';
 
-const MODE_LABEL_MIN_WIDTH = 350;
+const MODE_LABEL_MIN_WIDTH = 380;
 
 const LAYOUT_OPTIONS = [
   { value: 'keys', label: 'Keys' },
@@ -52,13 +53,18 @@ function OctaveShift({ whiteKeyCount }: { whiteKeyCount: number }): ReactElement
 export function PadsToolbar({ whiteKeyCount, hasLayoutChoice }: PadsToolbarProps): ReactElement {
   const { setOptions, armTrackOfKind } = useStores().performance.getState();
   const { isShort, isWide, width } = usePane();
-  const isNarrow = width / useWindowDimensions().fontScale < MODE_LABEL_MIN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const navigation = useNavigation();
+  const isInPianoRoll = useRoute().name === 'PianoRoll';
   const layout = useAppStore('performance', ({ padsLayout }) => padsLayout);
   const recordMode = useAppStore('performance', (state) => state.recordMode);
   const armedTrackId = useAppStore('performance', (state) => state.armedTrackId);
   const track = useOpenSong(({ tracks }) => tracks[armedTrackId ?? '']);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
+  const editableTrack = isInPianoRoll ? undefined : track;
+  const hasModeLabel =
+    !isShort && (isWide || (!editableTrack && width / fontScale >= MODE_LABEL_MIN_WIDTH));
   const modeName = recordMode === 'live' ? 'Live' : 'Step';
   const optionsProps = {
     icon: 'tune-variant',
@@ -66,18 +72,28 @@ export function PadsToolbar({ whiteKeyCount, hasLayoutChoice }: PadsToolbarProps
     onPress: () => setAreOptionsOpen(true),
   } as const;
   return (
-    <View className={joinClasses('gap-2', !isShort && 'flex-row items-center')}>
+    <View className={isShort ? 'gap-2' : 'flex-row items-center gap-1.5'}>
       {hasLayoutChoice && (
-        <ChipGroup
-          accessibilityLabel="Instrument on screen"
-          options={LAYOUT_OPTIONS}
-          value={layout}
-          isSegmented={isShort}
-          onChange={(padsLayout) => setOptions({ padsLayout })}
-        />
+        <View className="flex-row gap-1.5">
+          <ChipGroup
+            className={isShort ? 'flex-1' : undefined}
+            accessibilityLabel="Instrument on screen"
+            options={LAYOUT_OPTIONS}
+            value={layout}
+            isSegmented={isShort}
+            onChange={(padsLayout) => setOptions({ padsLayout })}
+          />
+          {editableTrack && (
+            <IconChip
+              icon="pencil-outline"
+              accessibilityLabel={`Edit the notes of ${editableTrack.part}`}
+              onPress={() => navigation.navigate('PianoRoll', { trackId: editableTrack.id })}
+            />
+          )}
+        </View>
       )}
-      <View className={joinClasses('flex-row justify-between gap-2', !isShort && 'flex-1')}>
-        {isShort || isNarrow ? (
+      <View className={joinClasses('flex-row justify-between gap-1.5', !isShort && 'flex-1')}>
+        {!hasModeLabel ? (
           <IconChip {...optionsProps} />
         ) : (
           <Chip
