@@ -31,7 +31,7 @@ function LoopCard(): ReactElement {
   return (
     <Card isList>
       <SwitchRow
-        title="Repeat"
+        title="Loop"
         description={range ? describeRange(song, range) : 'The song without its intro and ending'}
         value={isLooping}
         onChange={commands.loop}

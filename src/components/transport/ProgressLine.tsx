@@ -1,5 +1,5 @@
-import { useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,19 +8,25 @@ import { usePlayheadTick } from '../../hooks/usePlayheadTick';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { getMeter } from '../../music/timeSignature';
 import { getSectionName } from '../../song/song';
-import { findPlayedBar, getTimeline } from '../../song/timeline';
+import { findPlayedBar, getTimeline, type BarRange } from '../../song/timeline';
 import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../Text';
 
 const THUMB_SIZE = 12;
+/** A section's name is left out where it would have less width than this, in points. */
+const MIN_NAME_WIDTH = 30;
 /** With more sections than this, the gaps would be wider than the sections. */
 const MAX_GAPPED_SECTION_COUNT = 32;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-function toPercent(fraction: number): `${number}%` {
-  return `${fraction * 100}%`;
+function getRangeBounds({ startBar, endBar }: BarRange, barCount: number): ViewStyle {
+  return {
+    left: `${(100 * startBar) / barCount}%`,
+    width: `${(100 * (endBar - startBar)) / barCount}%`,
+  };
 }
 
-/** The song's sections in their colours, with the playhead. A tap or a drag seeks to a bar. */
+/** The song's sections, named and in their colours, with the playhead. A tap or a drag seeks to a bar. */
 export function ProgressLine(): ReactElement {
   const { transport, commands } = useStores();
   const { colors, sectionColors } = useTheme();
@@ -33,7 +39,7 @@ export function ProgressLine(): ReactElement {
   );
   const loopRange = useAppStore('transport', (state) => state.loopRange);
   const playheadTick = usePlayheadTick();
-  const width = useSharedValue(0);
+  const [width, setWidth] = useState(0);
   const draggedTick = useSharedValue<number | null>(null);
 
   const gesture = useMemo(() => {
@@ -43,7 +49,7 @@ export function ProgressLine(): ReactElement {
     }
     function getBarTick(x: number): number {
       'worklet';
-      const barIndex = Math.floor((x / Math.max(1, width.get())) * barCount);
+      const barIndex = Math.floor((x / Math.max(1, width)) * barCount);
       return Math.min(barCount - 1, Math.max(0, barIndex)) * barTicks;
     }
     const drag = Gesture.Pan()
@@ -61,9 +67,9 @@ export function ProgressLine(): ReactElement {
 
   const thumbStyle = useAnimatedStyle(() => {
     const fraction = (draggedTick.get() ?? playheadTick.get()) / (barCount * barTicks);
-    const translateX = Math.min(1, fraction) * width.get() - THUMB_SIZE / 2;
+    const translateX = Math.min(1, fraction) * width - THUMB_SIZE / 2;
     return { transform: [{ translateX }, { scale: draggedTick.get() === null ? 1 : 1.5 }] };
-  }, [barCount, barTicks]);
+  }, [barCount, barTicks, width]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -77,21 +83,33 @@ export function ProgressLine(): ReactElement {
           actionName === 'increment' ? commands.cursorRight() : commands.cursorLeft()
         }
         collapsable={false}
-        className="h-6 justify-center"
-        onLayout={({ nativeEvent }) => width.set(nativeEvent.layout.width)}
+        className="h-11 justify-center pt-2"
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {spans.map((span) => (
           <View
             key={span.section.id}
-            className="absolute h-1"
+            className="absolute inset-y-0"
             style={{
-              left: toPercent(span.startBar / barCount),
-              width: toPercent((span.endBar - span.startBar) / barCount),
+              ...getRangeBounds(span, barCount),
               paddingHorizontal: spans.length > MAX_GAPPED_SECTION_COUNT ? 0 : 1,
             }}
           >
+            <View className="h-6 justify-center pt-0.5">
+              {((span.endBar - span.startBar) / barCount) * width >= MIN_NAME_WIDTH && (
+                <Text
+                  variant="caption"
+                  color={span === currentSpan ? 'textPrimary' : 'textSecondary'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1}
+                  className="text-[10px]"
+                >
+                  {getSectionName(span.section)}
+                </Text>
+              )}
+            </View>
             <View
-              className="flex-1 rounded-full"
+              className="h-1 rounded-full"
               style={{
                 backgroundColor: sectionColors[span.section.type],
                 opacity: span === currentSpan ? 1 : 0.42,
@@ -101,11 +119,8 @@ export function ProgressLine(): ReactElement {
         ))}
         {loopRange && (
           <View
-            className="absolute h-2.5 min-w-1 rounded-full border border-primary/50"
-            style={{
-              left: toPercent(loopRange.startBar / barCount),
-              width: toPercent((loopRange.endBar - loopRange.startBar) / barCount),
-            }}
+            className="absolute top-[21px] h-2.5 min-w-1 rounded-full border border-primary/50"
+            style={getRangeBounds(loopRange, barCount)}
           />
         )}
         <Animated.View

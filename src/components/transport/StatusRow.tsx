@@ -6,6 +6,7 @@ import { transposeKey } from '../../music/key';
 import { COMMAND_LABELS } from '../../store/commands';
 import { Chip } from '../Chip';
 import { Icon } from '../Icon';
+import { joinClasses } from '../joinClasses';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { formatKey, KEY_CYCLE_LABELS } from './transportLabels';
@@ -46,17 +47,17 @@ function TrainerChip(): ReactElement {
   );
 }
 
-/** Above the controls, and only when there is something to say: a trainer, a jump or a pause. */
-export function StatusRow(): ReactElement | null {
+/** Shows an active trainer, a pending jump or an interruption. Renders nothing otherwise. */
+export function StatusRow({ className }: { className?: string }): ReactElement | null {
   const { commands } = useStores();
   const isTraining = useAppStore('transport', (state) => !!(state.speedTrainer ?? state.keyCycle));
   const pendingCommand = useAppStore('transport', (state) => state.pendingCommand);
   const isInterrupted = useAppStore('transport', ({ status }) => status === 'interrupted');
   if (isInterrupted) {
     return (
-      <View role="alert" className="flex-row items-center gap-2 pb-1 pt-1.5">
+      <View role="alert" className={joinClasses('flex-row items-center gap-2 py-1', className)}>
         <Icon name="pause-circle" size={18} color="warning" />
-        <Text variant="meta" color="textPrimary" className="flex-1">
+        <Text variant="meta" color="textPrimary" className="shrink">
           Paused by a call, another app or your headphones. Play carries on from this bar.
         </Text>
       </View>
@@ -65,7 +66,7 @@ export function StatusRow(): ReactElement | null {
   if (!isTraining && !pendingCommand) return null;
   const commandName = pendingCommand === 'finish' ? 'finishAfterPass' : 'nextSection';
   return (
-    <View className="flex-row gap-2 py-1">
+    <View className={joinClasses('flex-row gap-2 py-1', className)}>
       {isTraining && <TrainerChip />}
       {pendingCommand && (
         <Chip

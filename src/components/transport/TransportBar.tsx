@@ -16,9 +16,6 @@ import { TempoSettings } from './TempoSettings';
 import { TransportControls, type TransportSheetName } from './TransportControls';
 import { TransportTools } from './TransportTools';
 
-/** The narrowest bar, inside its safe areas, that holds everything in one row. */
-const MIN_SINGLE_ROW_WIDTH = 700;
-
 interface TransportBarProps {
   /** Only the row of tiles, for a screen that needs the height and shows the position itself. */
   isCompact?: boolean;
@@ -36,24 +33,31 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
   const closeSheet = (): void => setSheetName(null);
   const openPractice = (): void => setSheetName('practice');
   const tools = <TransportTools onOpenPractice={openPractice} />;
-  const edgeProgressLine = (
-    <View className="-mb-1.5 -mt-1">
-      <ProgressLine />
-    </View>
-  );
 
   function renderRows(): ReactElement {
     if (isCompact) {
-      return <TransportControls isSpacious={isWide} className="pt-1" onOpenSheet={setSheetName} />;
-    }
-    if (isShort && safeWidth >= MIN_SINGLE_ROW_WIDTH) {
       return (
         <>
-          {edgeProgressLine}
-          <View className="flex-row items-center gap-2">
-            <ChordReadout />
+          <StatusRow />
+          <TransportControls isSpacious={isWide} className="pt-1" onOpenSheet={setSheetName} />
+        </>
+      );
+    }
+    if (isShort) {
+      return (
+        <>
+          <View className="flex-row items-center gap-3 pl-1">
+            <View className="w-[132px] flex-row">
+              <ChordReadout />
+            </View>
+            <View className="min-w-[120px] flex-1">
+              <ProgressLine />
+            </View>
+            <StatusRow className="max-w-[45%] shrink" />
             <PositionDisplay />
-            <TransportControls className="w-[356px]" onOpenSheet={setSheetName} />
+          </View>
+          <View className="flex-row items-center gap-2">
+            <TransportControls isSpacious={isWide} className="flex-1" onOpenSheet={setSheetName} />
             {tools}
           </View>
         </>
@@ -61,13 +65,13 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
     }
     return (
       <>
-        {isShort && edgeProgressLine}
+        <StatusRow />
         <View className="flex-row items-center gap-1 pl-1">
           <ChordReadout />
           <PositionDisplay />
           {tools}
         </View>
-        {!isShort && <ProgressLine />}
+        <ProgressLine />
         <TransportControls isSpacious={isWide} onOpenSheet={setSheetName} />
       </>
     );
@@ -87,7 +91,6 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
           paddingBottom: Math.max(insets.bottom, isShort ? 6 : 12),
         }}
       >
-        <StatusRow />
         {renderRows()}
       </View>
       <Sheet isOpen={sheetName === 'tempo'} title="Tempo" maxWidth={480} onClose={closeSheet}>

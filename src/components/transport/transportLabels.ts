@@ -30,13 +30,13 @@ export function describeCountIn(barCount: number): string {
   return barCount === 0 ? 'off' : `${barCount} ${barCount === 1 ? 'bar' : 'bars'}`;
 }
 
-/** A section's name, or the bar numbers that the chart shows. */
+/** The bar numbers that the chart shows, after the section's name if `range` is one section. */
 export function describeRange(song: Song, range: BarRange): string {
   const timeline = getTimeline(song);
   const span = timeline.spans.find((candidate) => isSameRange(candidate, range));
-  if (span) return getSectionName(span.section);
   const [first, last] = [range.startBar, range.endBar - 1].map(
     (barIndex) => (findPlayedBar(timeline, barIndex)?.writtenIndex ?? 0) + 1,
   );
-  return first === last ? `Bar ${first}` : `Bars ${first}–${last}`;
+  const barsText = first === last ? `Bar ${first}` : `Bars ${first}–${last}`;
+  return span ? `${getSectionName(span.section)} · ${barsText.toLowerCase()}` : barsText;
 }
