@@ -1,9 +1,10 @@
 import { getFormRange } from '../../playback/loopRanges';
+import { findStartTick } from '../../playback/segment';
 import { listKeyShifts } from '../../playback/trainers';
 import type { JumpCommand } from '../../playback/types';
 import type { BarRange } from '../../song/timeline';
 import type { TransportContext } from './TransportContext';
-import type { TransportActions } from './transportState';
+import { isActiveStatus, type TransportActions } from './transportState';
 
 type PracticeActions = Pick<
   TransportActions,
@@ -20,15 +21,21 @@ type PracticeActions = Pick<
 export function createPracticeActions(context: TransportContext): PracticeActions {
   const { get, set, controller, getSongPlan, setPlanValues } = context;
 
-  function setLoop(loopRange: BarRange | null): void {
-    setPlanValues({ loopRange, isLoopingForm: false });
+  /** While stopped, a cursor outside the loop moves to the tick at which Play would start. */
+  function setLoop(loopRange: BarRange | null, isLoopingForm = false): void {
+    setPlanValues({ loopRange, isLoopingForm });
+    const plan = getSongPlan();
+    const { status, cursorTick, seek } = get();
+    if (!plan || isActiveStatus(status)) return;
+    const startTick = findStartTick(plan, cursorTick);
+    if (startTick !== cursorTick) seek(startTick);
   }
 
   function turnOnLoop(): void {
     const { selection, loopRange } = get();
     const song = getSongPlan()?.song;
     if (loopRange || !song) return;
-    setPlanValues({ loopRange: selection ?? getFormRange(song), isLoopingForm: !selection });
+    setLoop(selection ?? getFormRange(song), !selection);
   }
 
   function toggleCommand(command: JumpCommand): void {
@@ -45,7 +52,7 @@ export function createPracticeActions(context: TransportContext): PracticeAction
       if (selection && get().loopRange) setLoop(selection);
     },
     toggleLoop: () => (get().loopRange ? setLoop(null) : turnOnLoop()),
-    setLoop,
+    setLoop: (range) => setLoop(range),
 
     finishAfterPass() {
       if (get().loopRange && !get().hasLeftLoop) toggleCommand('finish');

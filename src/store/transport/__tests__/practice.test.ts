@@ -26,6 +26,12 @@ describe('loop', () => {
     expect(formatBarRoots(engine)).toBe('A F A F');
   });
 
+  it('moves a stopped cursor that is outside it to its first bar', async () => {
+    const { getTransport } = await startTestTransport();
+    getTransport().setLoop(chorus);
+    expect(getTransport().positionTick).toBe(chorus.startBar * BAR_TICKS);
+  });
+
   it('goes off when playback is sent outside it', async () => {
     const { getTransport } = await startTestTransport();
     getTransport().setLoop(chorus);
