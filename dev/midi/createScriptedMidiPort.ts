@@ -13,7 +13,7 @@ export const USB_KEYBOARD: MidiDevice = {
   connection: 'usb',
 };
 
-const BLUETOOTH_PEDAL: MidiDevice = {
+export const BLUETOOTH_PEDAL: MidiDevice = {
   id: 'bluetooth-pedal',
   name: 'Air Pedal Duo',
   connection: 'bluetooth',

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** The screens that a store action can lead to. */
-export type RequestedScreen = 'Arrangement' | 'Import' | 'Paywall';
+export type RequestedScreen = 'Arrangement' | 'Import' | 'MidiDevices' | 'Paywall';
 
 export interface NavigationState {
   /** The latest request, which the navigator carries out. Each call sets a new object. */

@@ -21,6 +21,8 @@ const TRANSPORT_ACTIONS: TransportAction[] = [
   'play',
   'record',
   'loop',
+  'nextSection',
+  'finishAfterPass',
   'undo',
   'cursorLeft',
   'cursorRight',
@@ -28,8 +30,6 @@ const TRANSPORT_ACTIONS: TransportAction[] = [
 
 const FURTHER_ACTIONS: TransportAction[] = [
   'goToStart',
-  'nextSection',
-  'finishAfterPass',
   'tempoUp',
   'tempoDown',
   'keyUp',
@@ -101,9 +101,9 @@ export function MidiLearnScreen({ navigation }: ScreenProps<'MidiLearn'>): React
           )}
           <SectionHeading title="Transport" />
           <ActionList actions={TRANSPORT_ACTIONS} />
-          <MixerSection />
           <SectionHeading title="More" className="mt-2" />
           <ActionList actions={FURTHER_ACTIONS} />
+          <MixerSection />
           <ReplacementDialog />
         </>
       )}

@@ -5,6 +5,7 @@ import type { MidiMessage } from '../../services/midi/MidiPort';
 import type { Services } from '../../services/Services';
 import { getSongKey } from '../../song/song';
 import type { EditorStore } from '../editor/editorState';
+import type { NavigationStore } from '../navigationStore';
 import type { PerformanceStore } from '../performance/performanceState';
 import type { TransportStore } from '../transport/transportState';
 import { createBindingRunner, type BindingRunnerDependencies } from './createBindingRunner';
@@ -21,6 +22,7 @@ export interface MidiStores {
 
 interface Dependencies extends BindingRunnerDependencies {
   editor: EditorStore;
+  navigation: NavigationStore;
   performance: PerformanceStore;
   transport: TransportStore;
 }
@@ -37,7 +39,7 @@ function enterPlayedChord(pitches: Pitch[], stores: Dependencies): void {
 export function createMidiStores(services: Services, stores: Dependencies): MidiStores {
   const { midiPort, clock } = services;
   const { access, editor, notices, performance } = stores;
-  const midiDevices = createMidiDeviceStore(services, notices);
+  const midiDevices = createMidiDeviceStore(services, stores);
   const midiBindings = createMidiBindingStore(services, { access, notices, midiDevices });
   const runner = createBindingRunner(services, stores);
   const { startNote, stopNote } = performance.getState();

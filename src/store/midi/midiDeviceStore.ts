@@ -6,7 +6,7 @@ import type {
   MidiMessage,
 } from '../../services/midi/MidiPort';
 import type { Services } from '../../services/Services';
-import type { NoticeStore } from '../noticeStore';
+import type { CoreStores } from '../createCoreStores';
 
 const ACTIVITY_DURATION_MS = 150;
 
@@ -35,7 +35,7 @@ export type MidiDeviceStore = StoreApi<MidiDeviceState>;
 
 export function createMidiDeviceStore(
   { midiPort, appLifecycle }: Pick<Services, 'midiPort' | 'appLifecycle'>,
-  notices: NoticeStore,
+  { navigation, notices }: Pick<CoreStores, 'navigation' | 'notices'>,
 ): MidiDeviceStore {
   const { showNotice } = notices.getState();
 
@@ -97,6 +97,11 @@ export function createMidiDeviceStore(
     store.setState(({ activity }) => ({ activity: { ...activity, [deviceId]: message } }));
   }
 
+  function showScan(): void {
+    navigation.getState().requestScreen('MidiDevices');
+    void store.getState().startScan();
+  }
+
   midiPort.onMessage((message) => {
     if (store.getState().activity[message.deviceId]) return;
     setActivity(message.deviceId, message);
@@ -111,8 +116,12 @@ export function createMidiDeviceStore(
 
   midiPort.onDisconnect((device) => {
     putDevice(device, false);
-    const message = 'Reconnect it to carry on.';
-    showNotice({ kind: 'info', title: `${device.name} disconnected`, message });
+    showNotice({
+      kind: 'info',
+      title: `${device.name} disconnected`,
+      message: 'Its controls work again when it is back.',
+      action: device.connection === 'bluetooth' ? { label: 'Reconnect', run: showScan } : undefined,
+    });
   });
 
   // The user may have changed a permission or turned Bluetooth on in the system's settings.

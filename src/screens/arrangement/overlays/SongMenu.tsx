@@ -45,6 +45,11 @@ export function SongMenu({ openOverlay, onClose }: SongMenuProps): ReactElement 
           onPress: () => navigation.navigate('ReadingView'),
         },
         {
+          label: 'MIDI devices',
+          icon: 'midi-port',
+          onPress: () => navigation.navigate('MidiDevices'),
+        },
+        {
           label: 'Export MIDI',
           icon: 'export-variant',
           onPress: () => navigation.navigate('Export'),

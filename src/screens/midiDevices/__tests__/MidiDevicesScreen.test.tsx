@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { BLUETOOTH_PEDAL } from '../../../../dev/midi/createScriptedMidiPort';
 import { createMidiController } from '../../../../test/createMidiController';
 import { press, renderApp, runAndSettle } from '../../../../test/renderApp';
 
@@ -31,6 +32,15 @@ test('a scan finds a Bluetooth device, which moves to the inputs once connected'
   await press('Connect Air Pedal Duo');
   expect(screen.getByText('Connected')).toBeOnTheScreen();
   expect(screen.queryByText('Nearby')).toBeNull();
+});
+
+test("Reconnect on a Bluetooth disconnection's toast opens this screen and scans", async () => {
+  const { midiPort } = (await renderApp()).services;
+  await runAndSettle(() => midiPort.connect(BLUETOOTH_PEDAL));
+  await runAndSettle(() => midiPort.disconnect(BLUETOOTH_PEDAL));
+  await press('Reconnect');
+  await press('Connect Air Pedal Duo');
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
 });
 
 test('a failed connection is reported and can be tried again', async () => {
