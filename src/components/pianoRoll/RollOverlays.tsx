@@ -7,7 +7,7 @@ import Animated, {
 
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
-import type { PanAction } from './usePanGesture';
+import type { PanAction } from './useRollPan';
 import { countRows, isTickVisible, revealTick, toPercent, type Viewport } from './viewport';
 
 interface OverlayProps {

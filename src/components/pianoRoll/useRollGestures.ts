@@ -9,8 +9,8 @@ import { findNoteAt, findRegion, findStemAt, getDragDelta, grabNote } from './hi
 import { listNotesInArea } from './noteOperations';
 import type { NoteDelta, RollNote } from './rollTypes';
 import type { NoteEditor } from './useNoteEditor';
-import { DRAG_THRESHOLD, usePanGesture, type Marquee, type PanAction } from './usePanGesture';
-import { usePinchGesture } from './usePinchGesture';
+import { DRAG_THRESHOLD, useRollPan, type Marquee, type PanAction } from './useRollPan';
+import { useRollPinch } from './useRollPinch';
 import { getPitchAt, getTickAt, type Point, type Viewport } from './viewport';
 
 const KEY_VELOCITY = 96;
@@ -81,7 +81,7 @@ export function useRollGestures(options: RollGestureOptions): RollGestures {
     else options.onSeek(Math.min(snapTick(grid, tick), findAdjacentLine(grid, frame.endTick, -1)));
   }
 
-  const pan = usePanGesture({
+  const pan = useRollPan({
     viewport,
     grid,
     laneHeight,
@@ -96,7 +96,7 @@ export function useRollGestures(options: RollGestureOptions): RollGestures {
     onDrop: (grabbedNote, delta) => editor.shift(delta, { grabbedNote }),
     onMarquee: selectMarquee,
   });
-  const pinch = usePinchGesture(viewport, pan.action);
+  const pinch = useRollPinch(viewport, pan.action);
   const tap = Gesture.Tap()
     .withTestId('piano-roll-tap')
     .maxDistance(DRAG_THRESHOLD)

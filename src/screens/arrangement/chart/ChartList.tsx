@@ -12,7 +12,7 @@ import { usePane } from '../../../hooks/usePane';
 import { useAppStore, useOpenSong } from '../../../hooks/useStores';
 import { getTimeline } from '../../../song/timeline';
 import { DragOverlay } from '../drag/DragOverlay';
-import { useLongPressGesture } from '../drag/useDragGestures';
+import { usePickUpGesture } from '../drag/useDragGestures';
 import { useDragSession } from '../drag/useDragSession';
 import { BandHeading } from '../lanes/BandHeading';
 import { TrackLane } from '../lanes/TrackLane';
@@ -85,7 +85,7 @@ export const ChartList = memo(function ChartList({
   const rows = useMemo(() => listFormRows(timeline, grid.columnCount), [timeline, grid]);
   const items = useMemo(() => listChartItems(rows, trackIds), [rows, trackIds]);
   const drag = useDragSession({ listRef, rows, grid, viewportHeight, openOverlay });
-  const longPressGesture = useLongPressGesture(drag);
+  const pickUpGesture = usePickUpGesture(drag);
   const handleUserScroll = useChartScrolling({ listRef, rows, viewportHeight, drag });
   const context = useMemo(
     () => ({ grid, speller, timeSig, drag, openOverlay }),
@@ -94,7 +94,7 @@ export const ChartList = memo(function ChartList({
 
   return (
     <ChartContext value={context}>
-      <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+      <GestureDetector gesture={pickUpGesture} touchAction="pan-y">
         <View
           testID="chart"
           collapsable={false}

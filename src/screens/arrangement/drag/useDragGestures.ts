@@ -10,11 +10,7 @@ const HANDLE_ACTIVATION_DISTANCE = 4;
  * Picks up the bar or section under a resting finger. One gesture serves the whole list, because a
  * gesture on a bar would end when scrolling recycles that bar's row.
  */
-export function useLongPressGesture({
-  translation,
-  startAtPoint,
-  finish,
-}: DragSession): PanGesture {
+export function usePickUpGesture({ translation, startAtPoint, finish }: DragSession): PanGesture {
   return useMemo(
     () =>
       Gesture.Pan()

@@ -74,7 +74,7 @@ function getEdgeDirection(position: number, start: number, length: number): numb
 }
 
 /** One finger: scrolls, drags notes or draws a selection, on the UI thread until it lifts. */
-export function usePanGesture(options: PanOptions): Pan {
+export function useRollPan(options: PanOptions): Pan {
   const { viewport, grid, laneHeight, notes, selectedIds, isSelecting } = options;
   const { onAudition, onPickUp, onDrop, onMarquee } = options;
   const action = useSharedValue<PanAction>(null);

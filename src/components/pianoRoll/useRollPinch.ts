@@ -1,7 +1,7 @@
 import { Gesture, State, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
-import type { PanAction } from './usePanGesture';
+import type { PanAction } from './useRollPan';
 import { scrollBy, zoomBy, type Point, type Viewport } from './viewport';
 
 /** Closer fingers would make the scale jump. */
@@ -24,10 +24,7 @@ function measurePair(first: TouchData, second: TouchData): FingerPair {
  * Two fingers side by side zoom time, and one above the other zoom pitch. Moved together, they
  * scroll, which `Gesture.Pinch` would not report until their distance had changed.
  */
-export function usePinchGesture(
-  viewport: Viewport,
-  panAction: SharedValue<PanAction>,
-): ManualGesture {
+export function useRollPinch(viewport: Viewport, panAction: SharedValue<PanAction>): ManualGesture {
   const isVertical = useSharedValue(false);
   const previousPair = useSharedValue<FingerPair | null>(null);
 
