@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,12 +7,22 @@ const JOB_COUNT = 2;
 
 export const ADDON_PATH = path.join(BUILD_DIRECTORY, 'audio_core.node');
 
-/** Compiles what has changed since the last call: about two minutes at first, then nothing. */
+function runCmake(...parameters: string[]): void {
+  const { status, error, stdout, stderr } = spawnSync('cmake', parameters, {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+  if (status !== 0) {
+    throw new Error(
+      `cmake failed; docs/audio.md lists the packages that it needs.\n${error?.message ?? stdout + stderr}`,
+    );
+  }
+}
+
+/** Compiles whatever has changed since the last call. */
 export function compileAddon(): void {
-  const runCmake = (...parameters: string[]): void => {
-    execFileSync('cmake', parameters, { stdio: 'inherit' });
-  };
-  if (!existsSync(path.join(BUILD_DIRECTORY, 'build.ninja'))) {
+  if (!existsSync(ADDON_PATH)) {
+    console.log("Compiling react-native-audio-api's core, which takes a minute or two.");
     const includeDirectory = path.resolve(process.execPath, '../../include/node');
     runCmake(
       '-GNinja',
@@ -21,5 +31,5 @@ export function compileAddon(): void {
       `-DNODE_INCLUDE_DIRECTORY=${includeDirectory}`,
     );
   }
-  runCmake('--build', BUILD_DIRECTORY, '--parallel', String(JOB_COUNT), '--', '--quiet');
+  runCmake('--build', BUILD_DIRECTORY, '--parallel', String(JOB_COUNT));
 }
