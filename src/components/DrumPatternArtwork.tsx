@@ -54,6 +54,18 @@ function createLevelPaths(rows: number[][], width: number, height: number): stri
   return paths;
 }
 
+const pathCache = new WeakMap<Style, Map<string, string[]>>();
+
+/** A list recycles its rows while scrolling, so each style's paths are built once for each size. */
+function getLevelPaths(style: Style, width: number, height: number): string[] {
+  const pathsBySize = pathCache.get(style) ?? new Map<string, string[]>();
+  const size = `${width}x${height}`;
+  const paths =
+    pathsBySize.get(size) ?? createLevelPaths(fitRows(getStyleGrid(style), width), width, height);
+  pathCache.set(style, pathsBySize.set(size, paths));
+  return paths;
+}
+
 interface DrumPatternArtworkProps {
   style: Style;
   width: number;
@@ -69,7 +81,7 @@ export const DrumPatternArtwork = memo(function DrumPatternArtwork({
   const color = useTheme().genreColors[style.genre];
   const gridWidth = width - 2 * PADDING;
   const gridHeight = height - 2 * PADDING;
-  const paths = createLevelPaths(fitRows(getStyleGrid(style), gridWidth), gridWidth, gridHeight);
+  const paths = getLevelPaths(style, gridWidth, gridHeight);
   return (
     <View
       aria-hidden

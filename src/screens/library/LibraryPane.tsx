@@ -1,5 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -16,10 +16,10 @@ import { SongList } from './SongList';
 export function LibraryPane(): ReactElement {
   const navigation = useNavigation();
   const { isShort, hasLibraryPane } = usePane();
-  const isFocused = useIsFocused();
   const { query, setQuery } = useLibraryView();
+  const deferredQuery = useDeferredValue(query ?? '');
   const isSearching = query !== null;
-  useAndroidBack(isSearching && isFocused && !hasLibraryPane, () => setQuery(null));
+  useAndroidBack(isSearching && !hasLibraryPane, () => setQuery(null));
 
   const actions = (
     <>
@@ -63,7 +63,7 @@ export function LibraryPane(): ReactElement {
         </View>
       )}
       <SongList
-        query={query ?? ''}
+        query={deferredQuery}
         header={isShort && !isSearching ? <LibraryActions /> : undefined}
       />
     </Screen>

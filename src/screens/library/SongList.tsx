@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  memo,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -80,8 +89,9 @@ interface SongListProps {
   header?: ReactElement;
 }
 
-export function SongList({ query, header }: SongListProps): ReactElement {
-  const items = useLibraryItems(query);
+export const SongList = memo(function SongList({ query, header }: SongListProps): ReactElement {
+  // Deferred, so that a new order renders in slices.
+  const items = useDeferredValue(useLibraryItems(query));
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const [menuSong, setMenuSong] = useState<ListedSong | null>(null);
@@ -115,4 +125,4 @@ export function SongList({ query, header }: SongListProps): ReactElement {
       {menuSong && <SongMenu item={menuSong} onClose={() => setMenuSong(null)} />}
     </>
   );
-}
+});

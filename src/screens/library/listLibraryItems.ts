@@ -22,13 +22,18 @@ interface LibraryContent {
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
+/** ISO timestamps in UTC sort as text, which is much faster than parsing them. */
+function compareTimestamps(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
+
 function sortSongs(
   songs: SongSummary[],
   { sortOrder, getStyleName }: LibraryContent,
 ): SongSummary[] {
   const comparators: Record<SortOrder, (first: SongSummary, second: SongSummary) => number> = {
-    updated: (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-    created: (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    updated: (first, second) => compareTimestamps(second.updatedAt, first.updatedAt),
+    created: (first, second) => compareTimestamps(second.createdAt, first.createdAt),
     title: (first, second) => collator.compare(first.title, second.title),
     style: (first, second) =>
       collator.compare(getStyleName(first.styleId), getStyleName(second.styleId)),
