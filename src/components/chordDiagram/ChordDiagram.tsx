@@ -64,7 +64,11 @@ export function ChordDiagram({
       style={{ width, height, padding: PADDING - 1 }}
     >
       <View
-        className={isGuitar ? 'gap-1 self-start' : 'flex-row-reverse items-center justify-between'}
+        className={
+          isGuitar
+            ? 'justify-between self-stretch'
+            : 'flex-row-reverse items-center justify-between'
+        }
       >
         <Text variant="eyebrow" allowFontScaling={false}>
           {title}

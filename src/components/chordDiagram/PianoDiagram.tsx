@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
 import { MODE_SCALES } from '../../music/key';
+import { createAccentColors } from '../../theme/accents';
 import { useTheme } from '../../theme/ThemeProvider';
 import { PIANO_KEY_COUNT } from './pianoKeys';
 
@@ -9,6 +10,8 @@ const WHITE_WIDTH = 12;
 const BLACK_WIDTH = 8;
 const VIEW_HEIGHT = 64;
 const BLACK_HEIGHT = 39;
+/** The bright shade in every theme, because the dark one is too near the black keys. */
+const PRESSED_COLOR = createAccentColors(true).partColors.Piano;
 
 const ALL_KEYS = Array.from({ length: PIANO_KEY_COUNT }, (_, pianoKey) => pianoKey);
 const WHITE_KEYS = ALL_KEYS.filter((pianoKey) => MODE_SCALES.major.includes(pianoKey % 12));
@@ -22,9 +25,9 @@ interface PianoDiagramProps {
 }
 
 export function PianoDiagram({ pressedKeys, width, height }: PianoDiagramProps): ReactElement {
-  const { colors, partColors } = useTheme();
+  const { colors } = useTheme();
   const getFill = (pianoKey: number, idleColor: string): string =>
-    pressedKeys.includes(pianoKey) ? partColors.Piano : idleColor;
+    pressedKeys.includes(pianoKey) ? PRESSED_COLOR : idleColor;
   return (
     <Svg width={width} height={height} viewBox={`-1 -1 ${VIEW_WIDTH + 2} ${VIEW_HEIGHT + 2}`}>
       {WHITE_KEYS.map((pianoKey, index) => (

@@ -7,6 +7,7 @@ import { useStores } from '../../hooks/useStores';
 import { describeKey } from '../../music/key';
 import { parseTypedBars, type TypedBars } from '../../store/editor/parseTypedBars';
 import { Button } from '../Button';
+import { formatBarCount } from '../chart/chartRows';
 import { useChordSpeller } from '../chart/useChordSpeller';
 import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
@@ -26,12 +27,21 @@ const SYMBOL_KEYS = [
   { label: '%', name: 'repeat sign', text: '%' },
 ];
 
-function describeBars(firstBarNumber: number, barCount: number): string {
-  const lastBarNumber = firstBarNumber + barCount - 1;
+/** What entering `barCount` bars would do: fill the section's bars, and then add bars to it. */
+function describeBars(target: EntryTarget, firstBarNumber: number, barCount: number): string {
+  const { sectionName, laterBarCount, isAfterBar } = target;
+  const availableCount = laterBarCount + (isAfterBar ? 0 : 1);
+  if (availableCount === 0)
+    return `Adds ${barCount === 0 ? 'bars' : formatBarCount(barCount)} to ${sectionName}`;
   if (barCount === 0) return `From bar ${firstBarNumber}, with | between bars`;
-  return barCount === 1
-    ? `Fills bar ${firstBarNumber}`
-    : `Fills bars ${firstBarNumber}–${lastBarNumber}`;
+  const filledCount = Math.min(barCount, availableCount);
+  const filledBars =
+    filledCount === 1
+      ? `bar ${firstBarNumber}`
+      : `bars ${firstBarNumber}–${firstBarNumber + filledCount - 1}`;
+  const addedBars =
+    barCount > filledCount ? `, adds ${barCount - filledCount} to ${sectionName}` : '';
+  return `Fills ${filledBars}${addedBars}`;
 }
 
 /** Typing mode: `C | Am | F G` fills successive bars. */
@@ -85,7 +95,11 @@ export function ChordTyping({
 
   const submit = (): void => void handleSubmit(({ text }) => submitText(text))();
   const typedBars = parseText(value);
-  const hint = describeBars(firstBarNumber, 'bars' in typedBars ? typedBars.bars.length : 0);
+  const hint = describeBars(
+    target,
+    firstBarNumber,
+    'bars' in typedBars ? typedBars.bars.length : 0,
+  );
   const renderKey = ({ label, name, text }: (typeof SYMBOL_KEYS)[number]): ReactElement => (
     <EntryKey
       key={label}

@@ -22,6 +22,7 @@ export function EntryNavigation({
 }: EntryNavigationProps): ReactElement {
   const { editor, transport } = useStores();
   const isPlaying = useAppStore('transport', ({ status }) => isActiveStatus(status));
+  const isLastInSection = target.laterBarCount === 0;
 
   function togglePlayback(): void {
     if (isPlaying) transport.getState().stop();
@@ -56,8 +57,8 @@ export function EntryNavigation({
       <Button
         label="Next bar"
         variant="primary"
-        trailingIcon={target.isLastInSection ? 'plus' : 'chevron-right'}
-        accessibilityHint={target.isLastInSection ? 'Adds a bar to this section' : undefined}
+        trailingIcon={isLastInSection ? 'plus' : 'chevron-right'}
+        accessibilityHint={isLastInSection ? 'Adds a bar to this section' : undefined}
         className={isStacked ? undefined : 'flex-1'}
         onPress={() => editor.getState().moveToNextBar()}
       />

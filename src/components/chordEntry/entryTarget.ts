@@ -13,7 +13,8 @@ export interface EntryTarget extends EntrySlot {
   barNumber: number;
   barStartTick: number;
   sectionName: string;
-  isLastInSection: boolean;
+  /** The bars of the section that follow this one. */
+  laterBarCount: number;
   chords: ChordSlot[];
   /** `undefined` while the slot is empty. */
   slot: ChordSlot | undefined;
@@ -34,7 +35,7 @@ export function findEntryTarget(song: Song, entry: EntrySlot): EntryTarget | nul
     barNumber: bar.writtenIndex + 1,
     barStartTick,
     sectionName: getSectionName(bar.span.section),
-    isLastInSection: bar.indexInSection === bar.span.section.barIds.length - 1,
+    laterBarCount: bar.span.section.barIds.length - 1 - bar.indexInSection,
     chords,
     slot: chords.find(({ beat }) => beat === entry.beat),
     soundingChord: findChordAtTick(song, barStartTick + entry.beat * chordBeatTicks),

@@ -81,3 +81,12 @@ test('keys and typed text are read in the chord display’s key', async () => {
   expect(screen.getByLabelText('Bar 3: F, G on beat 3')).toBeTruthy();
   expect(screen.getByText('B♭ instrument')).toBeTruthy();
 });
+
+test('typing says which bars it fills, and when it lengthens the section', async () => {
+  await renderEntry([{ label: 'A', bars: '% | %' }, { bars: 'G' }]);
+  await press('Type chords');
+  await enterText('Chords', 'C | Am | F');
+  expect(screen.getByText('Fills bars 1–2, adds 1 to A · C major')).toBeTruthy();
+  await press('Enter');
+  expect(screen.getByText('Adds bars to A · C major')).toBeTruthy();
+});

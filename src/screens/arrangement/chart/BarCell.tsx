@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -14,14 +14,10 @@ import type { SectionSpan } from '../../../song/timeline';
 import { isBarInRange } from '../../../store/editor/writtenRange';
 import { applyOpacity } from '../../../theme/color';
 import { useTheme } from '../../../theme/ThemeProvider';
-import { LONG_PRESS_MS } from '../drag/useDragSession';
 import { useChartContext } from './ChartContext';
 
 const NO_CHORDS: ChordSlot[] = [];
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Bar options' }];
-
-/** The chart's drag gesture handles a long press. With a handler, its release is not also a tap. */
-function ignoreLongPress(): void {}
 
 interface BarCellProps {
   barId: string;
@@ -58,6 +54,12 @@ export const BarCell = memo(function BarCell({
   const barNumber = span.firstWrittenIndex + indexInSection + 1;
   const sectionColor = sectionColors[span.section.type];
 
+  // The release of a press that picked the bar up is not also a tap.
+  const wasPickedUpRef = useRef(false);
+  useLayoutEffect(() => {
+    if (isDragged) wasPickedUpRef.current = true;
+  }, [isDragged]);
+
   function getStateStyle(): ViewStyle {
     if (isSelected)
       return { borderColor: sectionColor, backgroundColor: applyOpacity(sectionColor, 0.16) };
@@ -74,6 +76,9 @@ export const BarCell = memo(function BarCell({
   }
 
   function handlePress(): void {
+    const wasPickedUp = wasPickedUpRef.current;
+    wasPickedUpRef.current = false;
+    if (wasPickedUp) return;
     if (transport.getState().selection) editor.getState().extendSelection(barId);
     else editor.getState().openEntry(barId);
   }
@@ -85,8 +90,9 @@ export const BarCell = memo(function BarCell({
       aria-selected={isSelected || isEdited}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={() => openOverlay({ kind: 'barMenu', barId })}
-      delayLongPress={LONG_PRESS_MS}
-      onLongPress={ignoreLongPress}
+      onPressIn={() => {
+        wasPickedUpRef.current = false;
+      }}
       onPress={handlePress}
       className="overflow-hidden rounded-chip border active:opacity-60"
       style={[

@@ -1,10 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 
 import { getBarIndex } from '../../../components/chart/position';
 import { useStores } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
-import { clamp } from '../../../music/units';
-import { findPlayedBar, getTimeline } from '../../../song/timeline';
+import { clamp, type Ticks } from '../../../music/units';
+import { findPlayedBar, getTimeline, type PlayedBar } from '../../../song/timeline';
 import type { DragSession } from '../drag/useDragSession';
 import { findBarRowIndex, type FormRow } from './chartItems';
 import { getItemBounds, scrollListBy, type ChartListRef } from './listGeometry';
@@ -32,6 +33,7 @@ export function useChartScrolling({
   drag,
 }: ChartScrollingOptions): () => void {
   const { editor, song, transport } = useStores();
+  const isFocused = useIsFocused();
   const userScrollTimeRef = useRef(-Infinity);
 
   const revealBar = useCallback(
@@ -59,24 +61,36 @@ export function useChartScrolling({
     });
   }, [editor, revealBar]);
 
-  useEffect(
-    () =>
-      transport.subscribe(({ positionTick, status }, previous) => {
-        const openSong = song.getState().song;
-        const { entry, isChartVisible } = editor.getState();
-        if (!openSong || !isChartVisible || entry || drag.store.getState().item) return;
-        const { barTicks } = getMeter(openSong.timeSig);
-        const barIndex = getBarIndex(positionTick, barTicks);
-        const hasStarted = status === 'playing' && previous.status !== 'playing';
-        const hasMoved = barIndex !== getBarIndex(previous.positionTick, barTicks);
-        const isPaused =
-          status === 'playing' && Date.now() - userScrollTimeRef.current < FOLLOW_PAUSE_MS;
-        if (hasStarted || (hasMoved && !isPaused)) {
-          revealBar(findPlayedBar(getTimeline(openSong), barIndex)?.barId, 'top');
-        }
-      }),
-    [editor, song, transport, drag, revealBar],
-  );
+  useEffect(() => {
+    function findPositionBar(positionTick: Ticks): PlayedBar | null {
+      const openSong = song.getState().song;
+      return (
+        openSong &&
+        findPlayedBar(
+          getTimeline(openSong),
+          getBarIndex(positionTick, getMeter(openSong.timeSig).barTicks),
+        )
+      );
+    }
+
+    function revealPosition(): void {
+      const { status, positionTick } = transport.getState();
+      const isPaused =
+        status === 'playing' && Date.now() - userScrollTimeRef.current < FOLLOW_PAUSE_MS;
+      if (!isFocused || isPaused || editor.getState().entry || drag.store.getState().item) return;
+      revealBar(findPositionBar(positionTick)?.barId, 'top');
+    }
+
+    if (transport.getState().status === 'playing') revealPosition();
+    return transport.subscribe(({ positionTick, status }, previous) => {
+      const hasStarted = status === 'playing' && previous.status !== 'playing';
+      const hasMoved =
+        findPositionBar(positionTick)?.barIndex !==
+        findPositionBar(previous.positionTick)?.barIndex;
+      if (hasStarted) userScrollTimeRef.current = -Infinity;
+      if (hasStarted || hasMoved) revealPosition();
+    });
+  }, [editor, song, transport, drag, isFocused, revealBar]);
 
   return () => {
     userScrollTimeRef.current = Date.now();

@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { LONG_PRESS_MS, type DragSession } from './useDragSession';
+import type { DragSession } from './useDragSession';
 
+const LONG_PRESS_MS = 350;
 const HANDLE_ACTIVATION_DISTANCE = 4;
 
 /**

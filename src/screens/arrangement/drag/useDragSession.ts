@@ -10,8 +10,6 @@ import {
   type Point,
 } from './createDragController';
 
-export const LONG_PRESS_MS = 350;
-
 export interface DragSession extends DragController {
   /** How far the finger has moved since the item was picked up. Gestures set it on the UI thread. */
   translation: SharedValue<Point>;
