@@ -34,10 +34,30 @@ interface QualityParts {
   modifiers: string[];
 }
 
+/** Regional and informal spellings, rewritten in this order to ones that `HEAD_PATTERN` reads. */
+const SPELLING_REWRITES: readonly (readonly [RegExp, string])[] = [
+  [/(\d[Mb#+-]?)\/(?=[b#+-]?\d)/g, '$1,'], // 7/9
+  [/([,(])(5|9|11|13)([b#+-])(?=[,)]|$)/g, '$1$3$2'], // m7(5-)
+  [/^(m?)\(?7(?:M|[Mm]aj?)(?![a-z])/, '$1maj7'], // 7M
+  [/^m\(?[#♮]7/, 'mmaj7'],
+  [/^j(?=\d)/, 'maj'],
+  [/^dom(?=\d)/, ''],
+  [/^(m?)\((9|11|13)\)$/, '$1add$2'], // (9) has no seventh
+  [/^(?:7[,(]4|4[,(]7)/, '7sus4'],
+  [/^m7[,(]4/, 'm7add4'],
+  [/^9,6/, '69'],
+  [/^sus(7|9|13)/, '$1sus'],
+  [/^2sus$/, 'sus2'],
+  [/^5[+#]$/, 'aug'],
+  [/#4/, '#11'],
+  [/3rd/, '3'],
+  [/5th/, '5'],
+];
+
 const HEAD_PATTERN =
   /^(?:([Mm]in(?:or)?|MIN|[Mm]i|MI|m(?!a)|m(?=add|aug|alt)|-)|([Dd]im|DIM|o(?!mit))|(h)|([Aa]ug|AUG|\+))?(?:\/(?=[Mm^]))?([Mm]aj(?:or)?|MAJ|[Mm]a(?!dd)|MA|M|\^)?(6\/?9|11|13|[245679])?(.*)$/;
 const MODIFIER_PATTERN =
-  /^(?:sus[24]?|add[b#]?(?:11|13|[23469])|[b#+-](?:11|13|[569])|(?:no|omit)[35]|aug|\+|alt|7$|9$|11$|13$)/;
+  /^(?:sus[24]?|add[b#]?(?:11|13|[23469])|[b#+-](?:11|13|[569])|(?:no|omit)[35]|aug|\+|alt|11|13|[679])/;
 
 const MODIFIER_SYNONYMS: Record<string, string> = {
   sus: 'sus4',
@@ -101,7 +121,11 @@ function splitModifiers(text: string): string[] | null {
 }
 
 function splitQuality(text: string): QualityParts | null {
-  const head = HEAD_PATTERN.exec(text.replace(/[(),]/g, ''));
+  const usualText = SPELLING_REWRITES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+  const head = HEAD_PATTERN.exec(usualText.replace(/[(),]/g, ''));
   const tokens = splitModifiers(head?.[7] ?? '');
   if (!head || !tokens) return null;
   const [, minor, diminished, halfDiminished, augmented, majorMark] = head;
@@ -109,7 +133,7 @@ function splitQuality(text: string): QualityParts | null {
   let triad: Triad = minor || halfDiminished ? 'm' : diminished ? 'dim' : '';
   const modifiers = new Set(tokens);
 
-  // A trailing number is the seventh in `sus7` and an added tone in `m7(11)`.
+  // A trailing number is the seventh in `sus4(7)` and an added tone in `m7(11)`.
   for (const number of tokens.filter((token) => /^\d/.test(token))) {
     modifiers.delete(number);
     if (extension === '' && number === '7') extension = number;
