@@ -1,5 +1,7 @@
 import { summarizeSong, type SongStore } from '../src/database/SongStore';
+import type { MidiBinding } from '../src/song/midiBinding';
 import { DEFAULT_SETTINGS } from '../src/song/settings';
+import { replaceStyle } from '../src/song/undoRing';
 
 export interface MemorySongStore extends SongStore {
   /** While true, every write rejects, as on full storage. */
@@ -7,15 +9,15 @@ export interface MemorySongStore extends SongStore {
   saveSongCount: number;
 }
 
-const clone = (value) => JSON.parse(JSON.stringify(value));
+const clone = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value));
 
 export function createMemorySongStore(): MemorySongStore {
   const documents = new Map();
   const styles = new Map();
-  let bindings = [];
+  let bindings: MidiBinding[] = [];
   let settings = DEFAULT_SETTINGS;
 
-  async function write(change) {
+  async function write(change: () => unknown) {
     if (store.isFull) throw new Error('database or disk is full');
     change();
   }
@@ -39,12 +41,12 @@ export function createMemorySongStore(): MemorySongStore {
     deleteStyle: (styleId, replacementStyleId) =>
       write(() => {
         styles.delete(styleId);
-        for (const { song } of documents.values()) {
-          if (song.styleId === styleId) song.styleId = replacementStyleId;
+        for (const [songId, document] of documents) {
+          documents.set(songId, replaceStyle(document, styleId, replacementStyleId));
         }
       }),
     listBindings: async () => clone(bindings),
-    saveBindings: (newBindings) => write(() => (bindings = clone(newBindings))),
+    saveBindings: (newBindings) => write(() => (bindings = clone([...newBindings]))),
     loadSettings: async () => clone(settings),
     saveSettings: (newSettings) => write(() => (settings = clone(newSettings))),
   };

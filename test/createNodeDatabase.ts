@@ -4,6 +4,8 @@ import type { SqlDatabase } from '../src/database/SqlDatabase';
 export interface NodeDatabase extends SqlDatabase {
   /** The number of write statements that succeed before one fails. */
   writesUntilFailure: number;
+  /** While true, every query rejects. */
+  isUnreadable: boolean;
   /** The parameters of every write statement so far. */
   writtenValues: unknown[];
 }
@@ -18,6 +20,7 @@ export function createNodeDatabase(): NodeDatabase {
 
   const nodeDatabase: NodeDatabase = {
     writesUntilFailure: Infinity,
+    isUnreadable: false,
     writtenValues: [],
     execAsync: async (source) => database.exec(source),
     async runAsync(source, parameters) {
@@ -25,7 +28,10 @@ export function createNodeDatabase(): NodeDatabase {
       nodeDatabase.writtenValues.push(...parameters);
       return database.run(source, parameters);
     },
-    getAllAsync: async (source, parameters) => database.all(source, parameters) as never,
+    async getAllAsync(source, parameters) {
+      if (nodeDatabase.isUnreadable) throw new Error('disk I/O error');
+      return database.all(source, parameters) as never;
+    },
     async withTransactionAsync(task) {
       try {
         database.exec('BEGIN');

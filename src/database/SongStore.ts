@@ -34,7 +34,7 @@ export interface SongStore {
   /** User styles, in the order of their creation. Unreadable ones are skipped. */
   listStyles(): Promise<Style[]>;
   saveStyle(style: Style): Promise<void>;
-  /** Also moves the songs that use the style to `replacementStyleId`. */
+  /** Also moves the songs and undo entries that use the style to `replacementStyleId`. */
   deleteStyle(styleId: string, replacementStyleId: string): Promise<void>;
 
   listBindings(): Promise<MidiBinding[]>;

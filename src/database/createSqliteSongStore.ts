@@ -1,8 +1,9 @@
 import type { MidiBinding } from '../song/midiBinding';
 import { settingsSchema } from '../song/settings';
 import type { Style } from '../song/style';
+import { createTaskQueue } from './createTaskQueue';
 import { migrateDatabase } from './migrations';
-import { readSongRows, readSongSummaries, writeSongRows } from './songRows';
+import { readSongRows, readSongSummaries, replaceStyleInRows, writeSongRows } from './songRows';
 import type { SongStore } from './SongStore';
 import type { SqlDatabase } from './SqlDatabase';
 
@@ -11,7 +12,7 @@ type Task<Result> = (database: SqlDatabase) => Promise<Result>;
 /** The database is opened and migrated on first use, and again on the next call if that fails. */
 export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>): SongStore {
   let connection: SqlDatabase | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = createTaskQueue();
 
   async function connect(): Promise<SqlDatabase> {
     const database = await openDatabase();
@@ -22,9 +23,7 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
 
   // `withTransactionAsync` does not isolate concurrent queries, so tasks run one at a time.
   function enqueue<Result>(task: Task<Result>): Promise<Result> {
-    const result = queue.then(async () => task((connection ??= await connect())));
-    queue = result.catch(() => undefined);
-    return result;
+    return queue(async () => task((connection ??= await connect())));
   }
 
   function write(task: Task<unknown>): Promise<void> {
@@ -79,10 +78,7 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
       ),
     deleteStyle: (styleId, replacementStyleId) =>
       write(async (database) => {
-        await database.runAsync('UPDATE songs SET style_id = ? WHERE style_id = ?', [
-          replacementStyleId,
-          styleId,
-        ]);
+        await replaceStyleInRows(database, styleId, replacementStyleId);
         await database.runAsync('DELETE FROM styles WHERE id = ?', [styleId]);
       }),
 

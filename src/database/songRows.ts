@@ -1,5 +1,5 @@
 import { getRecord, listSections, type NotesByBarId, type Song } from '../song/song';
-import type { SongDocument, UndoEntry } from '../song/undoRing';
+import { formatStyleReference, type SongDocument, type UndoEntry } from '../song/undoRing';
 import type { SongSummary } from './SongStore';
 import type { SqlDatabase } from './SqlDatabase';
 
@@ -112,6 +112,20 @@ export async function writeSongRows(
     await writeCollection(database, id, name, collections[name], savedCollections[name]);
   }
   await writeUndoEntries(database, id, undoEntries, savedDocument?.undoEntries ?? []);
+}
+
+/** Does to every stored song what `replaceStyle` does to a document. Call it in a transaction. */
+export async function replaceStyleInRows(
+  database: SqlDatabase,
+  styleId: string,
+  replacementStyleId: string,
+): Promise<void> {
+  const styleIds = [styleId, replacementStyleId];
+  await database.runAsync('UPDATE songs SET style_id = ?2 WHERE style_id = ?1', styleIds);
+  await database.runAsync(
+    'UPDATE undo_entries SET patch = replace(patch, ?1, ?2), inverse_patch = replace(inverse_patch, ?1, ?2) WHERE instr(patch, ?1) OR instr(inverse_patch, ?1)',
+    styleIds.map(formatStyleReference),
+  );
 }
 
 export function readSongSummaries(database: SqlDatabase): Promise<SongSummary[]> {

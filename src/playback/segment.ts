@@ -166,7 +166,6 @@ export function locateInSegment(segment: Segment, time: Seconds): PlaybackLocati
   return {
     tick: transportTick - getTickShift(segment),
     transportTick,
-    isCountIn: entryOffset !== null,
     entryTick: entryOffset === null ? null : point.barIndex * meter.barTicks + entryOffset,
     loopPass: point.pass.index,
     jumpTick: (context.jump ? context.jump.fromBar + 1 : getEndBar(plan)) * meter.barTicks,

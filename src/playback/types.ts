@@ -40,7 +40,6 @@ export interface PlaybackLocation {
   tick: Ticks;
   /** Only increases while playing, so a difference is a duration even across a loop's end. */
   transportTick: Ticks;
-  isCountIn: boolean;
   /** During a count-in, the song tick at which the band enters. Otherwise `null`. */
   entryTick: Ticks | null;
   /** Zero-based. */

@@ -47,7 +47,15 @@ export function applyPatches(song: Song, patches: readonly Patch[]): Song {
   return immer.applyPatches(song, patches);
 }
 
-const PERFORMANCE_FIELDS = ['tempo', 'key', 'keyLetter', 'pitchOffset', 'styleId', 'partSettings'];
+const PERFORMANCE_FIELDS = [
+  'tempo',
+  'key',
+  'keyLetter',
+  'unusualTonic',
+  'pitchOffset',
+  'styleId',
+  'partSettings',
+];
 const PERFORMANCE_TRACK_FIELDS = ['instrument', 'volume', 'pan', 'reverb', 'chorus'];
 
 /** False when the edit changes nothing, or only how the song is performed: tempo, key, style or mixer. */

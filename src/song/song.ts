@@ -1,6 +1,7 @@
 import type { Chord } from '../music/chord';
 import type { Key, Mode } from '../music/key';
 import type { NoteEvent } from '../music/noteEvent';
+import type { SpelledNote } from '../music/noteName';
 import type { TimeSignature } from '../music/timeSignature';
 
 export const SECTION_TYPES = ['intro', 'verse', 'chorus', 'fill', 'ending'] as const;
@@ -73,6 +74,8 @@ export interface Song {
   /** Letter of the tonic, which tells F♯ from G♭. */
   keyLetter: number;
   mode: Mode;
+  /** A tonic such as G♭ that transposing has left, so that it is not spelled F♯ on return. */
+  unusualTonic?: SpelledNote;
   /** Counted beats per minute. */
   tempo: number;
   timeSig: TimeSignature;
@@ -99,10 +102,12 @@ export function getSongKey(song: Pick<Song, 'key' | 'keyLetter' | 'mode'>): Key 
   return { pitchClass: song.key, letter: song.keyLetter, mode: song.mode };
 }
 
-/** Returns `records[id]`. A missing record is a broken invariant, so it throws. */
+export class MissingRecordError extends RangeError {}
+
+/** Returns `records[id]`, or throws `MissingRecordError`. */
 export function getRecord<Value>(records: Record<string, Value>, id: string): Value {
   const record = records[id];
-  if (record === undefined) throw new RangeError(`no record has id "${id}"`);
+  if (record === undefined) throw new MissingRecordError(`no record has id "${id}"`);
   return record;
 }
 

@@ -115,3 +115,32 @@ export function redoEdit(document: SongDocument, timestamp: string): SongDocumen
   const entry = document.undoEntries[document.undoCount];
   return entry ? replayPatch(document, entry.patch, document.undoCount + 1, timestamp) : document;
 }
+
+/** The part of a patch's JSON text that sets the song's style to `styleId`. */
+export function formatStyleReference(styleId: string): string {
+  return JSON.stringify({ path: ['styleId'], value: styleId }).slice(1, -1);
+}
+
+/** Replaces a style in the song and in its undo ring. Returns `document` itself if neither uses it. */
+export function replaceStyle(
+  document: SongDocument,
+  styleId: string,
+  replacementStyleId: string,
+): SongDocument {
+  const reference = formatStyleReference(styleId);
+  const replaceReference = (text: string): string =>
+    text.split(reference).join(formatStyleReference(replacementStyleId));
+  const hasReference = ({ patch, inversePatch }: UndoEntry): boolean =>
+    patch.includes(reference) || inversePatch.includes(reference);
+  const { song, undoEntries, undoCount } = document;
+  if (song.styleId !== styleId && !undoEntries.some(hasReference)) return document;
+  return {
+    song: song.styleId === styleId ? { ...song, styleId: replacementStyleId } : song,
+    undoEntries: undoEntries.map(({ seq, patch, inversePatch }) => ({
+      seq,
+      patch: replaceReference(patch),
+      inversePatch: replaceReference(inversePatch),
+    })),
+    undoCount,
+  };
+}

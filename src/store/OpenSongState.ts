@@ -35,12 +35,19 @@ export interface OpenSongState {
   redo(): void;
   toggleMute(trackId: string): void;
   toggleSolo(trackId: string): void;
-  /** Saves `changes` without an undo step, and keeps redo. */
-  updateWithoutUndo(
-    changes: Partial<Pick<Song, 'styleId' | 'mutedTrackIds' | 'soloedTrackIds'>>,
-  ): void;
+  /** Replaces a deleted style in the song and its undo ring. It takes no undo step and keeps redo. */
+  replaceStyle(styleId: string, replacementStyleId: string): void;
   /** Resolves when every edit so far is written, or has failed and been reverted. */
   flushSaves(): Promise<void>;
+  /**
+   * Runs `task` after the saves so far, while no song is being opened, deleted or used by another
+   * task. `task` must not await an action of this store.
+   */
+  runStorageTask<Result>(task: () => Promise<Result>): Promise<Result>;
+  /** Closes the song if it is open, and deletes it. A failure shows a notice. */
+  deleteSong(songId: string): Promise<void>;
+  /** `listener` runs before the open song closes, while it can still be edited. */
+  subscribeToClose(listener: () => void): void;
 }
 
 export type OpenSongStore = StoreApi<OpenSongState>;

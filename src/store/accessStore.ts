@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { StyleSummary } from '../song/style';
 import type { EntitlementStore } from './entitlementStore';
 import type { NavigationStore } from './navigationStore';
+import type { NoticeStore } from './noticeStore';
 import type { SongIndexStore } from './songIndexStore';
 
 export const FREE_SONG_LIMIT = 3;
@@ -38,12 +39,14 @@ interface Dependencies {
   entitlement: EntitlementStore;
   songIndex: SongIndexStore;
   navigation: NavigationStore;
+  notices: NoticeStore;
 }
 
 export function createAccessStore({
   entitlement,
   songIndex,
   navigation,
+  notices,
 }: Dependencies): AccessStore {
   let pendingAction: (() => void) | null = null;
 
@@ -68,11 +71,22 @@ export function createAccessStore({
     navigation.getState().requestScreen('Paywall');
   }
 
+  /** The free limit cannot be checked against a list of songs that has not been read. */
+  async function retryAfterCounting(action: () => void): Promise<void> {
+    await songIndex.getState().loadSongs();
+    if (songIndex.getState().status === 'ready') store.getState().requireFeature('newSong', action);
+    else notices.getState().showReadError();
+  }
+
   const store = createStore<AccessState>((_, get) => ({
     ...decideAccess(),
     paywallReason: null,
 
     requireFeature(feature, action) {
+      if (feature === 'newSong' && !get().isPro && songIndex.getState().status !== 'ready') {
+        void retryAfterCounting(action);
+        return false;
+      }
       const isAllowed = get().allowed[feature];
       if (isAllowed) action();
       else showPaywall(feature, action);

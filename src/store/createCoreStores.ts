@@ -31,7 +31,7 @@ export function createCoreStores(services: Services): CoreStores {
   const settings = createSettingsStore(services, notices);
   const entitlement = createEntitlementStore(services);
   const songIndex = createSongIndexStore(services);
-  const access = createAccessStore({ entitlement, songIndex, navigation });
+  const access = createAccessStore({ entitlement, songIndex, navigation, notices });
   const song = createOpenSongStore(services, { notices, songIndex, access });
   const styles = createStyleStore(services, { notices, songIndex, song });
   const band = createBandStore(services, { notices, access, song, styles });
@@ -57,20 +57,24 @@ export function createCoreStores(services: Services): CoreStores {
   };
 }
 
+/** Resolves to whether the settings and the user styles have been read. */
+async function loadSettingsAndStyles({ settings, styles }: CoreStores): Promise<boolean> {
+  const reads = [settings.getState().loadSettings(), styles.getState().loadUserStyles()];
+  return (await Promise.allSettled(reads)).every(({ status }) => status === 'fulfilled');
+}
+
 /** Reads the stored state. Unreadable storage gives a notice and leaves the defaults. */
 export async function loadCoreStores(stores: CoreStores): Promise<void> {
-  const results = await Promise.allSettled([
-    stores.entitlement.getState().initialize(),
-    stores.settings.getState().loadSettings(),
-    stores.styles.getState().loadUserStyles(),
-    stores.songIndex.getState().loadSongs(),
+  const { entitlement, songIndex, song, notices } = stores;
+  const [isLoaded] = await Promise.all([
+    loadSettingsAndStyles(stores),
+    entitlement.getState().initialize(),
+    songIndex.getState().loadSongs(),
   ]);
-  const hasFailed = results.some(({ status }) => status === 'rejected');
-  if (hasFailed || stores.songIndex.getState().status === 'error') {
-    stores.notices.getState().showNotice({
-      kind: 'error',
-      title: 'Your songs could not be read',
-      message: 'Nothing has been changed. Free up some storage and try again.',
-    });
-  }
+  if (!isLoaded || songIndex.getState().status === 'error') notices.getState().showReadError();
+  if (isLoaded) return;
+  // Both events follow a read of the storage, which may have recovered.
+  const retryLoading = (): void => void loadSettingsAndStyles(stores);
+  songIndex.subscribe(({ status }, previous) => status !== previous.status && retryLoading());
+  song.subscribe(({ openCount }, previous) => openCount !== previous.openCount && retryLoading());
 }

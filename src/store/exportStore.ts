@@ -41,6 +41,8 @@ export function createExportStore(
   async function createJsonFile(songId: string): Promise<OutputFile | null> {
     const storedSong = await library.getState().readSong(songId);
     if (!storedSong) return null;
+    // A backup without its user style would look complete.
+    await styles.getState().loadUserStyles();
     const userStyle = styles.getState().userStyles.find(({ id }) => id === storedSong.styleId);
     const text = await runTaskInSlices(writeSongJson(storedSong, userStyle ?? null));
     const bytes = new TextEncoder().encode(text);

@@ -69,14 +69,22 @@ export function createLibraryStore(
   function storeNewSong(newSong: Song, onStored: () => void): void {
     access.getState().requireFeature('newSong', () => {
       songIndex.getState().putSong(newSong);
-      songStore.saveSong(createDocument(newSong), null).then(onStored, () => {
+      const saving = song.getState().runStorageTask(async () => {
+        await songStore.saveSong(createDocument(newSong), null);
+        // A list of songs that was being read has replaced the index without this one.
+        songIndex.getState().putSong(newSong);
+      });
+      saving.then(onStored, () => {
         songIndex.getState().removeSong(newSong.id);
         notices.getState().showSaveError();
       });
     });
   }
 
-  async function renameStoredSong(songId: string, title: string): Promise<void> {
+  /** The song may have opened while this waited for its turn. */
+  async function writeTitle(songId: string, title: string): Promise<void> {
+    const { song: openSong, editSong } = song.getState();
+    if (openSong?.id === songId) return void editSong(updateDetails({ title }));
     const document = await songStore.loadSong(songId);
     const result = tryEdit(document.song, updateDetails({ title }), notices);
     if (!result) return;
@@ -131,21 +139,14 @@ export function createLibraryStore(
       });
     },
 
-    async renameSong(songId, title) {
-      if (song.getState().song?.id === songId) song.getState().editSong(updateDetails({ title }));
-      else await renameStoredSong(songId, title).catch(notices.getState().showSaveError);
+    renameSong(songId, title) {
+      const { song: openSong, runStorageTask } = song.getState();
+      const rename = (): Promise<void> => writeTitle(songId, title);
+      const renaming = openSong?.id === songId ? rename() : runStorageTask(rename);
+      return renaming.catch(notices.getState().showSaveError);
     },
 
-    async deleteSong(songId) {
-      await song.getState().flushSaves();
-      try {
-        await songStore.deleteSong(songId);
-      } catch {
-        return notices.getState().showSaveError();
-      }
-      if (song.getState().songId === songId) await song.getState().closeSong();
-      songIndex.getState().removeSong(songId);
-    },
+    deleteSong: song.getState().deleteSong,
 
     async readSong(songId) {
       const loadedSong = [song.getState().song, ...get().demos].find(
@@ -153,8 +154,7 @@ export function createLibraryStore(
       );
       if (loadedSong) return loadedSong;
       try {
-        await song.getState().flushSaves();
-        return (await songStore.loadSong(songId)).song;
+        return (await song.getState().runStorageTask(() => songStore.loadSong(songId))).song;
       } catch {
         notices.getState().showNotice({ kind: 'error', title: 'This song could not be read' });
         return null;

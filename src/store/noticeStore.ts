@@ -14,6 +14,8 @@ export interface NoticeState {
   showNotice(notice: Notice): void;
   /** Reports a failed write, after which the last saved state is shown. */
   showSaveError(): void;
+  /** Reports that the list of songs, the user styles or the settings could not be read. */
+  showReadError(): void;
 }
 
 export type NoticeStore = StoreApi<NoticeState>;
@@ -27,6 +29,12 @@ export function createNoticeStore(): NoticeStore {
         kind: 'error',
         title: 'That change could not be saved',
         message: 'Your earlier work is safe. Free up some storage and try again.',
+      }),
+    showReadError: () =>
+      get().showNotice({
+        kind: 'error',
+        title: 'Your songs could not be read',
+        message: 'Nothing has been changed. Free up some storage and try again.',
       }),
   }));
 }

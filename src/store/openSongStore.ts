@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
+import { createTaskQueue } from '../database/createTaskQueue';
 import { listDemoSongs } from '../formats/demos';
+import { createEmitter } from '../services/createEmitter';
 import type { Services } from '../services/Services';
 import { changesContent, type EditResult } from '../song/applyEdit';
 import { copySong } from '../song/createSong';
@@ -8,6 +10,7 @@ import {
   createDocument,
   recordEdit,
   redoEdit,
+  replaceStyle,
   undoEdit,
   type SongDocument,
 } from '../song/undoRing';
@@ -28,10 +31,6 @@ interface Dependencies {
   access: AccessStore;
 }
 
-function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-}
-
 export function createOpenSongStore(
   { songStore, clock, createId, appLifecycle }: Services,
   { notices, songIndex, access }: Dependencies,
@@ -39,7 +38,8 @@ export function createOpenSongStore(
   let document: SongDocument | null = null;
   /** `null` while a demo is open: its changes are temporary. */
   let saver: SongSaver | null = null;
-  let closingWrites = Promise.resolve();
+  const enqueue = createTaskQueue();
+  const closeEmitter = createEmitter();
   const mergeTracker = createMergeTracker(clock);
 
   function showDocument(newDocument: SongDocument): void {
@@ -74,6 +74,11 @@ export function createOpenSongStore(
     return newSaver;
   }
 
+  function flushSaves(): Promise<void> {
+    const writes = saver?.flush();
+    return enqueue(async () => writes);
+  }
+
   function editDemoCopy(
     demoDocument: SongDocument,
     result: EditResult,
@@ -81,17 +86,20 @@ export function createOpenSongStore(
   ): void {
     const timestamp = getTimestamp(clock);
     const song = copySong(result.song, result.song.title, createId, timestamp);
-    const revertCopy = (): void => {
-      songIndex.getState().removeSong(song.id);
+    const returnToDemo = (): void => {
       if (document?.song.id !== song.id) return;
       saver = null;
       showDocument(demoDocument);
     };
-    const copySaver = attachSaver(null, revertCopy);
     const deleteCopy = (): void => {
-      const deletion = copySaver.flush().then(() => songStore.deleteSong(song.id));
-      deletion.then(revertCopy, notices.getState().showSaveError);
+      void flushSaves();
+      returnToDemo();
+      void store.getState().deleteSong(song.id);
     };
+    attachSaver(null, () => {
+      songIndex.getState().removeSong(song.id);
+      returnToDemo();
+    });
     songIndex.getState().putSong(song);
     const edited = recordEdit(createDocument(song), { ...result, song }, timestamp);
     mergeTracker.trackEdit(edited, options);
@@ -114,23 +122,50 @@ export function createOpenSongStore(
     if (options.isNoteEdit || current.song.notes === edited.song.notes) return;
     const deletedCount = countSongNotes(current.song) - countSongNotes(edited.song);
     if (deletedCount <= 0) return;
+    const isLastStep = (): boolean =>
+      document?.undoEntries[document.undoCount - 1] === edited.undoEntries.at(-1);
     notices.getState().showNotice({
       kind: 'info',
       title: `${deletedCount} recorded ${deletedCount === 1 ? 'note' : 'notes'} deleted`,
-      action: { label: 'Undo', run: () => document === edited && store.getState().undo() },
+      action: { label: 'Undo', run: () => isLastStep() && store.getState().undo() },
     });
   }
 
   function closeDocument(state: Pick<OpenSongState, 'status' | 'songId'>): Promise<void> {
-    if (saver) closingWrites = saver.flush();
+    closeEmitter.emit();
+    const writes = flushSaves();
     document = null;
     saver = null;
     const openCount = store.getState().openCount + 1;
     store.setState({ ...state, song: null, openCount, canUndo: false, canRedo: false });
-    return closingWrites;
+    return writes;
   }
 
-  const store = createStore<OpenSongState>((set, get) => ({
+  async function loadDocument(songId: string, openCount: number): Promise<void> {
+    const storedDocument = await songStore.loadSong(songId).catch(() => null);
+    if (store.getState().openCount !== openCount) return;
+    if (storedDocument) {
+      attachSaver(storedDocument);
+      return showDocument(storedDocument);
+    }
+    store.setState({ status: 'error' });
+    notices.getState().showNotice({
+      kind: 'error',
+      title: 'This song could not be read',
+      message: 'It is still stored, and your other songs are not affected.',
+    });
+  }
+
+  function toggleTrackId(field: 'mutedTrackIds' | 'soloedTrackIds', trackId: string): void {
+    if (!document) return;
+    const oldIds = document.song[field];
+    const ids = oldIds.includes(trackId)
+      ? oldIds.filter((id) => id !== trackId)
+      : [...oldIds, trackId];
+    commitDocument({ ...document, song: { ...document.song, [field]: ids } });
+  }
+
+  const store = createStore<OpenSongState>((_, get) => ({
     status: 'closed',
     song: null,
     songId: null,
@@ -140,25 +175,12 @@ export function createOpenSongStore(
 
     async openSong(songId) {
       if (get().song?.id === songId) return;
-      const writes = closeDocument({ status: 'loading', songId });
+      void closeDocument({ status: 'loading', songId });
       const demo = listDemoSongs().find(({ id }) => id === songId);
       if (demo) return showDocument(createDocument(demo));
 
       const { openCount } = get();
-      await writes;
-      const storedDocument = await songStore.loadSong(songId).catch(() => null);
-      if (get().openCount !== openCount) return;
-      if (storedDocument) {
-        attachSaver(storedDocument);
-        showDocument(storedDocument);
-      } else {
-        set({ status: 'error' });
-        notices.getState().showNotice({
-          kind: 'error',
-          title: 'This song could not be read',
-          message: 'It is still stored, and your other songs are not affected.',
-        });
-      }
+      await enqueue(() => loadDocument(songId, openCount));
     },
 
     closeSong: () => closeDocument({ status: 'closed', songId: null }),
@@ -191,26 +213,35 @@ export function createOpenSongStore(
       if (document) commitDocument(redoEdit(document, getTimestamp(clock)));
     },
 
-    toggleMute: (trackId) =>
-      get().updateWithoutUndo({
-        mutedTrackIds: toggleId(get().song?.mutedTrackIds ?? [], trackId),
-      }),
+    toggleMute: (trackId) => toggleTrackId('mutedTrackIds', trackId),
+    toggleSolo: (trackId) => toggleTrackId('soloedTrackIds', trackId),
 
-    toggleSolo: (trackId) =>
-      get().updateWithoutUndo({
-        soloedTrackIds: toggleId(get().song?.soloedTrackIds ?? [], trackId),
-      }),
-
-    updateWithoutUndo(changes) {
-      if (document) commitDocument({ ...document, song: { ...document.song, ...changes } });
+    replaceStyle(styleId, replacementStyleId) {
+      if (document) commitDocument(replaceStyle(document, styleId, replacementStyleId));
     },
 
-    flushSaves: () => saver?.flush() ?? closingWrites,
+    flushSaves,
+    subscribeToClose: closeEmitter.subscribe,
+
+    runStorageTask(task) {
+      void flushSaves();
+      return enqueue(task);
+    },
+
+    deleteSong(songId) {
+      const closeIfOpen = (): void => void (get().songId === songId && get().closeSong());
+      closeIfOpen();
+      return enqueue(async () => {
+        await songStore.deleteSong(songId);
+        closeIfOpen();
+        songIndex.getState().removeSong(songId);
+      }).catch(notices.getState().showSaveError);
+    },
   }));
 
   // Android stops timers in the background, so a delayed save could otherwise be lost.
   appLifecycle.subscribe((isForeground) => {
-    if (!isForeground) void store.getState().flushSaves();
+    if (!isForeground) void flushSaves();
   });
   return store;
 }

@@ -1,10 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '../services/Services';
 import { DEFAULT_SETTINGS, type Settings } from '../song/settings';
+import { createStoredValue } from './createStoredValue';
 import type { NoticeStore } from './noticeStore';
 
 export interface SettingsState {
   settings: Settings;
+  /** Does nothing once the settings have been read. Rejects if they cannot be. */
   loadSettings(): Promise<void>;
   updateSettings(changes: Partial<Settings>): void;
 }
@@ -12,26 +14,23 @@ export interface SettingsState {
 export type SettingsStore = StoreApi<SettingsState>;
 
 export function createSettingsStore({ songStore }: Services, notices: NoticeStore): SettingsStore {
-  let savedSettings = DEFAULT_SETTINGS;
-
-  return createStore<SettingsState>((set, get) => ({
-    settings: DEFAULT_SETTINGS,
-
-    async loadSettings() {
-      savedSettings = await songStore.loadSettings();
-      set({ settings: savedSettings });
-    },
-
-    updateSettings(changes) {
-      const settings = { ...get().settings, ...changes };
-      set({ settings });
-      songStore.saveSettings(settings).then(
-        () => (savedSettings = settings),
-        () => {
-          if (get().settings === settings) set({ settings: savedSettings });
-          notices.getState().showSaveError();
-        },
-      );
-    },
-  }));
+  return createStore<SettingsState>((set) => {
+    const storedSettings = createStoredValue(
+      {
+        initialValue: DEFAULT_SETTINGS,
+        read: () => songStore.loadSettings(),
+        show: (settings) => set({ settings }),
+      },
+      notices,
+    );
+    return {
+      settings: DEFAULT_SETTINGS,
+      loadSettings: storedSettings.load,
+      updateSettings: (changes) =>
+        void storedSettings.update(
+          (settings) => ({ ...settings, ...changes }),
+          (settings) => songStore.saveSettings(settings),
+        ),
+    };
+  });
 }

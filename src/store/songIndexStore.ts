@@ -7,28 +7,37 @@ import type { Song } from '../song/song';
 export interface SongIndexState {
   status: 'loading' | 'ready' | 'error';
   songs: SongSummary[];
+  /** A call during a read shares that read. Never rejects: see `status`. */
   loadSongs(): Promise<void>;
   putSong(song: Song): void;
   removeSong(songId: string): void;
+  replaceStyle(styleId: string, replacementStyleId: string): void;
 }
 
 export type SongIndexStore = StoreApi<SongIndexState>;
 
 export function createSongIndexStore({ songStore }: Services): SongIndexStore {
+  let reading: Promise<void> | null = null;
   return createStore<SongIndexState>((set, get) => ({
     status: 'loading',
     songs: [],
 
-    async loadSongs() {
-      try {
-        set({ status: 'ready', songs: await songStore.listSongs() });
-      } catch {
-        set({ status: 'error' });
-      }
-    },
-
+    loadSongs: () =>
+      (reading ??= songStore
+        .listSongs()
+        .then(
+          (songs) => set({ status: 'ready', songs }),
+          () => set({ status: 'error' }),
+        )
+        .finally(() => (reading = null))),
     putSong: (song) =>
       set({ songs: [summarizeSong(song), ...get().songs.filter(({ id }) => id !== song.id)] }),
     removeSong: (songId) => set({ songs: get().songs.filter(({ id }) => id !== songId) }),
+    replaceStyle: (styleId, replacementStyleId) =>
+      set({
+        songs: get().songs.map((song) =>
+          song.styleId === styleId ? { ...song, styleId: replacementStyleId } : song,
+        ),
+      }),
   }));
 }

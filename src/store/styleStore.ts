@@ -6,6 +6,7 @@ import {
 } from '../formats/style/builtInStyles';
 import type { Services } from '../services/Services';
 import type { Style, StyleSummary } from '../song/style';
+import { createStoredValue } from './createStoredValue';
 import type { NoticeStore } from './noticeStore';
 import type { OpenSongStore } from './OpenSongState';
 import type { SongIndexStore } from './songIndexStore';
@@ -13,6 +14,7 @@ import type { SongIndexStore } from './songIndexStore';
 /** The stored user styles, and look-ups over user and built-in styles. */
 export interface StyleState {
   userStyles: Style[];
+  /** Does nothing once the styles have been read. Rejects if they cannot be. */
   loadUserStyles(): Promise<void>;
   findStyle(styleId: string): Style | undefined;
   /** Like `findStyle`, but compiles no built-in style. */
@@ -36,61 +38,60 @@ function putStyle(styles: readonly Style[], style: Style): Style[] {
   return styles.map((other) => (other.id === style.id ? style : other));
 }
 
+/** The built-in style that takes over the songs of the user style `style` when it is deleted. */
+export function getBaseStyle(style: Style): Style {
+  return findBuiltInStyle(style.baseStyleId ?? '') ?? getFallbackStyle(style.genre);
+}
+
 export function createStyleStore(
   { songStore }: Services,
   { notices, songIndex, song }: Dependencies,
 ): StyleStore {
-  let savedStyles: Style[] = [];
+  function deleteStoredStyle(styleId: string, baseStyleId: string): Promise<void> {
+    return song.getState().runStorageTask(async () => {
+      // A song that has opened since the request would otherwise save the style's id again.
+      song.getState().replaceStyle(styleId, baseStyleId);
+      await songStore.deleteStyle(styleId, baseStyleId);
+      songIndex.getState().replaceStyle(styleId, baseStyleId);
+    });
+  }
 
   return createStore<StyleState>((set, get) => {
+    const storedStyles = createStoredValue<Style[]>(
+      {
+        initialValue: [],
+        read: () => songStore.listStyles(),
+        show: (userStyles) => set({ userStyles }),
+      },
+      notices,
+    );
     const findUserStyle = (styleId: string): Style | undefined =>
       get().userStyles.find(({ id }) => id === styleId);
 
-    /** Resolves to whether `write` succeeded. If it did not, the stored styles are shown again. */
-    async function runWrite(write: Promise<void>): Promise<boolean> {
-      try {
-        await write;
-        return true;
-      } catch {
-        set({ userStyles: savedStyles });
-        notices.getState().showSaveError();
-        return false;
-      }
-    }
-
     return {
       userStyles: [],
-
-      async loadUserStyles() {
-        savedStyles = await songStore.listStyles();
-        set({ userStyles: savedStyles });
-      },
+      loadUserStyles: storedStyles.load,
 
       findStyle: (styleId) => findUserStyle(styleId) ?? findBuiltInStyle(styleId),
 
       findStyleSummary: (styleId) =>
         findUserStyle(styleId) ?? listBuiltInStyles().find(({ id }) => id === styleId),
 
-      async saveUserStyle(style) {
-        set({ userStyles: putStyle(get().userStyles, style) });
-        if (!(await runWrite(songStore.saveStyle(style)))) return false;
-        savedStyles = putStyle(savedStyles, style);
-        return true;
-      },
+      saveUserStyle: (style) =>
+        storedStyles.update(
+          (styles) => putStyle(styles, style),
+          () => songStore.saveStyle(style),
+        ),
 
       async deleteUserStyle(styleId) {
         const style = findUserStyle(styleId);
         if (!style) return true;
-        const baseStyle =
-          findBuiltInStyle(style.baseStyleId ?? '') ?? getFallbackStyle(style.genre);
-        await song.getState().flushSaves();
-        if (!(await runWrite(songStore.deleteStyle(styleId, baseStyle.id)))) return false;
-        if (song.getState().song?.styleId === styleId)
-          song.getState().updateWithoutUndo({ styleId: baseStyle.id });
-        savedStyles = savedStyles.filter(({ id }) => id !== styleId);
-        set({ userStyles: get().userStyles.filter(({ id }) => id !== styleId) });
-        await songIndex.getState().loadSongs();
-        return true;
+        const baseStyleId = getBaseStyle(style).id;
+        song.getState().replaceStyle(styleId, baseStyleId);
+        return storedStyles.update(
+          (styles) => styles.filter(({ id }) => id !== styleId),
+          () => deleteStoredStyle(styleId, baseStyleId),
+        );
       },
     };
   });

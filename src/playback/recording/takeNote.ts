@@ -18,8 +18,6 @@ export interface PlayedNote {
 }
 
 export interface TakeContext {
-  /** The song tick at which the count-in ends. */
-  startTick: Ticks;
   barTicks: Ticks;
   isDrumKit: boolean;
 }
@@ -30,7 +28,7 @@ export interface TakeContext {
  */
 export function createTakeNote(
   { pitch, velocity, start, end }: PlayedNote,
-  { startTick, barTicks, isDrumKit }: TakeContext,
+  { barTicks, isDrumKit }: TakeContext,
 ): NoteEvent | null {
   const heldTicks = end.transportTick - start.transportTick;
   const ticksToJump = start.jumpTick - start.tick;
@@ -43,9 +41,10 @@ export function createTakeNote(
     jumpTick = end.jumpTick;
   }
   const endTick = Math.min(tick + heldTicks, jumpTick);
-  if (start.isCountIn && tick < startTick - TICKS_PER_SIXTEENTH) {
-    if (isDrumKit || endTick < startTick + TICKS_PER_SIXTEENTH) return null;
-    tick = startTick;
+  const { entryTick } = start;
+  if (entryTick !== null && tick < entryTick - TICKS_PER_SIXTEENTH) {
+    if (isDrumKit || endTick < entryTick + TICKS_PER_SIXTEENTH) return null;
+    tick = entryTick;
   }
   if (tick >= jumpTick) return null;
 

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { findBuiltInStyle, getFallbackStyle } from '../../formats/style/builtInStyles';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { Style } from '../../song/style';
+import { getBaseStyle } from '../../store/styleStore';
 import { RenameStyleDialog } from './RenameStyleDialog';
 import { useSongTitles } from './useSongTitles';
 
@@ -16,7 +16,7 @@ interface DeleteStyleDialogProps {
 function DeleteStyleDialog({ style, onClose }: DeleteStyleDialogProps): ReactElement {
   const { deleteUserStyle } = useStores().styles.getState();
   const songTitles = useSongTitles(style.id);
-  const baseStyle = findBuiltInStyle(style.baseStyleId ?? '') ?? getFallbackStyle(style.genre);
+  const baseStyle = getBaseStyle(style);
   const users =
     songTitles.length === 1 ? `“${songTitles[0]}” uses` : `${songTitles.length} songs use`;
   const usage =

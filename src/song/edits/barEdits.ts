@@ -3,6 +3,7 @@ import { getChordCapacity } from '../barText';
 import {
   getRecord,
   listSections,
+  MissingRecordError,
   type ChordSlot,
   type CreateId,
   type Section,
@@ -33,7 +34,7 @@ export interface BarClipboard {
 
 export function getSectionOfBar(song: Song, barId: string): Section {
   const section = listSections(song).find(({ barIds }) => barIds.includes(barId));
-  if (!section) throw new RangeError(`no section holds barId "${barId}"`);
+  if (!section) throw new MissingRecordError(`no section holds barId "${barId}"`);
   return section;
 }
 

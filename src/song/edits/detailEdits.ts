@@ -1,6 +1,6 @@
 import { current } from 'immer';
 import { rebaseChord } from '../../music/chord';
-import { transposeKey, type Key } from '../../music/key';
+import { createKey, transposeKey, type Key } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
 import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../limits';
 import { getSongKey, hasChords, type Song } from '../song';
@@ -26,6 +26,7 @@ function correctKey(draft: Song, song: Song, key: Key): void {
   const oldKey = getSongKey(song);
   writeKey(draft, key);
   if (key.pitchClass === oldKey.pitchClass && key.letter === oldKey.letter) return;
+  delete draft.unusualTonic;
   // Replacing the whole collection is much faster than drafting every bar.
   const bars: Song['bars'] = {};
   for (const { id, chords } of Object.values(current(draft.bars))) {
@@ -60,7 +61,12 @@ export function updateDetails({ title, key, tempo, timeSig }: SongDetails): Song
 /** Moves the key, and with it every chord and every pitched recording. */
 export function transposeSong(semitones: number): SongEdit {
   return (draft, song) => {
-    writeKey(draft, transposeKey(getSongKey(song), semitones));
+    const oldKey = getSongKey(song);
+    const { pitchClass, letter, mode } = oldKey;
+    if (letter !== createKey(pitchClass, mode).letter) draft.unusualTonic = { pitchClass, letter };
+    const key = transposeKey(oldKey, semitones);
+    const isReturning = song.unusualTonic?.pitchClass === key.pitchClass;
+    writeKey(draft, isReturning ? { ...key, ...song.unusualTonic } : key);
     draft.pitchOffset = song.pitchOffset + semitones;
   };
 }

@@ -55,7 +55,7 @@ export function renameTrack(trackId: string, name: string): SongEdit {
 /** `toIndex` is the track's index among the recorded tracks after the move. */
 export function moveTrack(trackId: string, toIndex: number): SongEdit {
   return (draft, song) => {
-    draft.trackOrder = moveItem(song.trackOrder, trackId, toIndex);
+    draft.trackOrder = moveItem(song.trackOrder, getRecord(song.tracks, trackId).id, toIndex);
   };
 }
 

@@ -4,7 +4,8 @@ import { addTestTrack } from '../../../test/editTestSong';
 import { deleteBars, setBarChords } from '../../song/edits/barEdits';
 import { setTempo, transposeSong } from '../../song/edits/detailEdits';
 import { changeNotes } from '../../song/edits/noteEdits';
-import { setTrackLevel } from '../../song/edits/trackEdits';
+import { moveSection } from '../../song/edits/sectionEdits';
+import { moveTrack, setTrackLevel } from '../../song/edits/trackEdits';
 import { listBarIds } from '../../song/timeline';
 
 beforeEach(() => jest.useFakeTimers());
@@ -36,6 +37,13 @@ describe('an own song', () => {
     expect(formatChart(app.getState().song)).toBe('A | F#m | G');
     app.editSong(transposeSong(3));
     expect(formatChart(app.getState().song)).toBe('C | Am | Bb');
+  });
+
+  it('keeps an unusual key spelling through a transposition and back', async () => {
+    const { stores } = await launch({ openSong: createTestSong('Gb | Cb | Db7', { key: 'Gb' }) });
+    stores.commands.keyUp();
+    stores.commands.keyDown();
+    expect(formatChart(stores.song.getState().song)).toBe('Gb | Cb | Db7');
   });
 
   it('clears redo on a new edit', () => {
@@ -105,6 +113,22 @@ describe('an own song', () => {
   it('says when deleting a bar deletes notes', () => {
     app.editSong(deleteBars([listBarIds(song)[0]]));
     expect(app.getNotice().title).toBe('1 recorded note deleted');
+  });
+
+  it('restores deleted notes from the notice after a mute', () => {
+    app.editSong(deleteBars([listBarIds(song)[0]]));
+    app.toggleMute('part:Bass');
+    app.getNotice().action.run();
+    expect(app.getState().song.notes).toEqual(song.notes);
+  });
+
+  it.each([
+    ['a chord', setBarChords('deleted', [])],
+    ['a level', setTrackLevel('deleted', 'pan', 0)],
+    ['a section move', moveSection('deleted', 0)],
+    ['a track move', moveTrack('deleted', 0)],
+  ])('refuses %s for a record that is no longer in the song', (_, edit) => {
+    expect([app.editSong(edit), app.getState().song]).toEqual([false, song]);
   });
 
   it('names the limit when it refuses an edit', () => {

@@ -1,6 +1,6 @@
 import type { Clock } from '../../services/Services';
 import { setTrackLevel } from '../../song/edits/trackEdits';
-import type { Track } from '../../song/tracks';
+import { findPartName, type Track } from '../../song/tracks';
 import type { OpenSongStore } from '../OpenSongState';
 
 /** A fader can send a thousand messages a second, so its edits are limited to this interval. */
@@ -27,7 +27,9 @@ export function createLevelWriter(song: OpenSongStore, clock: Clock): LevelWrite
     const levels = [...pendingLevels.values()];
     pendingLevels.clear();
     for (const { trackId, level, value } of levels) {
-      song.getState().editSong(setTrackLevel(trackId, level, value), { mergeKey: 'midiLevels' });
+      const { song: openSong, editSong } = song.getState();
+      const isDeleted = findPartName(trackId) === null && !openSong?.tracks[trackId];
+      if (!isDeleted) editSong(setTrackLevel(trackId, level, value), { mergeKey: 'midiLevels' });
     }
   }
 

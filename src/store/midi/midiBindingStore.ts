@@ -3,6 +3,7 @@ import type { MidiMessage } from '../../services/midi/MidiPort';
 import type { Services } from '../../services/Services';
 import type { ControlMode, MidiBinding, MidiControl, MidiTarget } from '../../song/midiBinding';
 import type { AccessStore } from '../accessStore';
+import { createStoredValue } from '../createStoredValue';
 import type { NoticeStore } from '../noticeStore';
 import { detectControlMode, isLevelAction } from './controlModes';
 import { isSameControl, isSameTarget } from './matchBindings';
@@ -50,28 +51,27 @@ export function createMidiBindingStore(
   { songStore, createId }: Pick<Services, 'songStore' | 'createId'>,
   { notices, access, midiDevices }: Dependencies,
 ): MidiBindingStore {
-  let savedBindings: MidiBinding[] = [];
   let observedValues: number[] = [];
   let detectionTimer: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<MidiBindingState>((set, get) => {
-    /** A failed write shows the stored bindings again. */
-    async function saveBindings(bindings: MidiBinding[]): Promise<void> {
-      set({ bindings });
-      try {
-        await songStore.saveBindings(bindings);
-        savedBindings = bindings;
-      } catch {
-        if (get().bindings === bindings) set({ bindings: savedBindings });
-        notices.getState().showSaveError();
-      }
+    const storedBindings = createStoredValue<MidiBinding[]>(
+      {
+        initialValue: [],
+        read: () => songStore.listBindings(),
+        show: (bindings) => set({ bindings }),
+      },
+      notices,
+    );
+
+    function updateBindings(change: (bindings: MidiBinding[]) => MidiBinding[]): void {
+      void storedBindings.update(change, (bindings) => songStore.saveBindings(bindings));
     }
 
     function putBinding(binding: MidiBinding): void {
-      const otherBindings = get().bindings.filter(
-        (other) => !isSameControl(other, binding) && !isSameTarget(other, binding),
-      );
-      void saveBindings([...otherBindings, binding]);
+      const isUnaffected = (other: MidiBinding): boolean =>
+        !isSameControl(other, binding) && !isSameTarget(other, binding);
+      updateBindings((bindings) => [...bindings.filter(isUnaffected), binding]);
     }
 
     function finishLearning(target: MidiTarget, control: MidiControl): void {
@@ -97,8 +97,8 @@ export function createMidiBindingStore(
 
       async loadBindings() {
         try {
-          savedBindings = await songStore.listBindings();
-          set({ status: 'ready', bindings: savedBindings });
+          await storedBindings.load();
+          set({ status: 'ready' });
         } catch {
           set({ status: 'error' });
         }
@@ -106,7 +106,7 @@ export function createMidiBindingStore(
 
       startLearning(target) {
         get().cancelLearning();
-        // Saving writes the whole list, which would drop bindings that could not be read.
+        // A binding that has not been read would be replaced without confirmation.
         if (get().status !== 'ready') return;
         const startListening = (): void => set({ learning: { target, control: null } });
         if (target.stripIndex === null) startListening();
@@ -152,7 +152,7 @@ export function createMidiBindingStore(
       },
 
       clearBinding(bindingId) {
-        void saveBindings(get().bindings.filter(({ id }) => id !== bindingId));
+        updateBindings((bindings) => bindings.filter(({ id }) => id !== bindingId));
       },
     };
   });

@@ -1,19 +1,17 @@
 import { getMeter } from '../../music/timeSignature';
-import type { Ticks } from '../../music/units';
 import { createTakeNote, type PlayedNote } from '../../playback/recording/takeNote';
 import type { PlaybackLocation } from '../../playback/types';
 import type { Services } from '../../services/Services';
 import { changeNotes } from '../../song/edits/noteEdits';
 import type { SongEdit } from '../../song/edits/songEdit';
 import { quantizeNotes, type Grid } from '../../song/grid';
-import { listSongNotes } from '../../song/recordedNotes';
+import { listSongNotes, type SongNote } from '../../song/recordedNotes';
+import type { Song } from '../../song/song';
 import { getSongTicks } from '../../song/timeline';
 import type { PerformanceDependencies, Recorder } from './performanceState';
 
 interface LiveRecorderOptions {
   trackId: string;
-  /** The song tick at which the count-in ends. */
-  startTick: Ticks;
   getGrid(): Grid | null;
   shouldQuantize(): boolean;
   /** Called when the song refuses a note, as at the note limit. */
@@ -27,7 +25,7 @@ interface LiveRecorderOptions {
 export function createLiveRecorder(
   { audioEngine, clock, createId }: Services,
   { song, transport, settings, notices }: PerformanceDependencies,
-  { trackId, startTick, getGrid, shouldQuantize, onRefused }: LiveRecorderOptions,
+  { trackId, getGrid, shouldQuantize, onRefused }: LiveRecorderOptions,
 ): Recorder {
   const editOptions = { mergeKey: `take ${createId()}`, mergeWindowMs: Infinity, isNoteEdit: true };
   const heldNotes = new Map<string, Omit<PlayedNote, 'end'>>();
@@ -49,7 +47,7 @@ export function createLiveRecorder(
 
     const note = createTakeNote(
       { ...heldNote, end: locateTimestamp(timestampMs) ?? heldNote.start },
-      { startTick, barTicks: getMeter(openSong.timeSig).barTicks, isDrumKit: track.isDrumKit },
+      { barTicks: getMeter(openSong.timeSig).barTicks, isDrumKit: track.isDrumKit },
     );
     if (!note) return;
     const id = createId();
@@ -59,10 +57,16 @@ export function createLiveRecorder(
     else noteIds.add(id);
   }
 
+  /** Undo or an edit during the take may have removed some of its notes. */
+  function listTakeNotes(openSong: Song | null): SongNote[] {
+    if (!openSong?.tracks[trackId]) return [];
+    return listSongNotes(openSong, trackId).filter(({ id }) => noteIds.has(id));
+  }
+
   const quantizeTake: SongEdit = (draft, editedSong) => {
     const grid = getGrid();
-    if (!grid || !editedSong.tracks[trackId]) return;
-    const notes = listSongNotes(editedSong, trackId).filter(({ id }) => noteIds.has(id));
+    const notes = listTakeNotes(editedSong);
+    if (!grid || notes.length === 0) return;
     const addedNotes = quantizeNotes(notes, grid, getSongTicks(editedSong));
     changeNotes(trackId, { removedIds: [...noteIds], addedNotes })(draft, editedSong);
   };
@@ -77,7 +81,8 @@ export function createLiveRecorder(
 
     finish() {
       [...heldNotes.keys()].forEach((sourceId) => stopNote(sourceId, clock.now()));
-      if (noteIds.size === 0 || !song.getState().song?.tracks[trackId]) return;
+      const noteCount = listTakeNotes(song.getState().song).length;
+      if (noteCount === 0) return;
       const isQuantized = shouldQuantize() && song.getState().editSong(quantizeTake, editOptions);
       void song.getState().flushSaves();
       // The notice of a refusal stays on screen.
@@ -85,7 +90,7 @@ export function createLiveRecorder(
       const run = (): void => void song.getState().editSong(quantizeTake, { isNoteEdit: true });
       notices.getState().showNotice({
         kind: 'success',
-        title: `${noteIds.size} ${noteIds.size === 1 ? 'note' : 'notes'} recorded`,
+        title: `${noteCount} ${noteCount === 1 ? 'note' : 'notes'} recorded`,
         action: isQuantized ? undefined : { label: 'Quantize', run },
       });
     },

@@ -41,10 +41,9 @@ export function createPerformanceStore(
   }
 
   function startLiveRecording(trackId: string): void {
-    const { status, cursorTick, play } = transport.getState();
+    const { status, play } = transport.getState();
     recorder = createLiveRecorder(services, dependencies, {
       trackId,
-      startTick: cursorTick,
       getGrid,
       shouldQuantize: () => store.getState().shouldQuantizeTakes,
       onRefused: finishRecording,
@@ -159,6 +158,7 @@ export function createPerformanceStore(
   }));
 
   transport.getState().subscribeToStop(finishRecording);
+  song.getState().subscribeToClose(finishRecording);
   transport.subscribe(({ status }) => {
     if (store.getState().recordMode === 'step' && isActiveStatus(status)) finishRecording();
   });

@@ -102,6 +102,9 @@ export function createTransportStore(
       set(INITIAL_VALUES);
     }
     followedSong = newSong;
+    // The trainer's tempo would hide one that is set in the details or by Undo.
+    if (oldSong && oldSong.tempo !== newSong?.tempo)
+      set({ speedTrainer: null, trainerTempo: null });
     setPlanValues(oldSong && newSong ? followSongEdit(get(), oldSong, newSong) : {});
     if (newSong && !oldSong) liveSound.loadPiano();
   }

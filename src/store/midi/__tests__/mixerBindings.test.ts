@@ -105,3 +105,16 @@ test('1,000 messages a second leave playback on time, as one undo step and one s
   expect(getTrack().volume).toBe(initialVolume);
   expect(stores.song.getState().canUndo).toBe(false);
 });
+
+test("a fader's last value is dropped if its track is deleted first", async () => {
+  const { stores, controller, advanceTime, learn } = await launchWithController({ isPro: true });
+  stores.band.getState().addRecordedTrack(false);
+  const stripIndex = stores.band.getState().tracks.length - 1;
+  await learn('volume', () => controller.sendControlChanges(7, [10, 11, 12]), stripIndex);
+  controller.sendControlChanges(7, [50, 40]);
+  stores.commands.undo();
+  stores.commands.undo();
+  await advanceTime(100);
+  expect(stores.song.getState()).toMatchObject({ song: { trackOrder: [] }, canRedo: true });
+  expect(stores.notices.getState().notice.kind).not.toBe('error');
+});

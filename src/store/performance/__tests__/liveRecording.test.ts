@@ -198,3 +198,35 @@ describe('live recording', () => {
     expect(stores.performance.getState().isRecording).toBe(false);
   });
 });
+
+describe('a take', () => {
+  it('leaves out the count-in when the cursor is before the loop', async () => {
+    const app = await launch();
+    app.stores.transport.getState().setLoop({ startBar: 2, endBar: 4 });
+    app.stores.commands.goToStart();
+    await app.toggleRecord();
+    app.playNote(-960, 60);
+    app.playNote(0, 64);
+    expect(app.listNotes()).toEqual([[3840, 64, 240]]);
+  });
+
+  it('keeps its held note when the song closes', async () => {
+    const openSong = createSong();
+    const app = await startTake(openSong);
+    app.advanceToTick(0);
+    app.pressKey(60);
+    app.advanceToTick(480);
+    await app.stores.song.getState().closeSong();
+    await app.stores.song.getState().openSong(openSong.id);
+    expect(app.listNotes()).toEqual([[0, 60, 480]]);
+  });
+
+  it('reports only the notes played after an undo', async () => {
+    const app = await startTake();
+    app.playNote(0, 60);
+    app.stores.commands.undo();
+    app.playNote(480, 64);
+    await app.toggleRecord();
+    expect(app.stores.notices.getState().notice.title).toBe('1 note recorded');
+  });
+});

@@ -46,7 +46,8 @@ describe('copying a style', () => {
   it('plays the same notes as each built-in style, after a restart', async () => {
     const { stores, services } = await createTestStores({ isPro: true });
     for (const { id } of listBuiltInStyles()) stores.myStyles.getState().copyStyle(id);
-    await flushPromises();
+    // A load waits for the writes before it.
+    await stores.styles.getState().loadUserStyles();
     const { userStyles } = (await createTestStores({ services })).stores.styles.getState();
     expect(userStyles).toHaveLength(listBuiltInStyles().length);
     for (const copy of userStyles) {
@@ -166,6 +167,7 @@ describe('the Style Editor', () => {
     for (const tempo of [90, 91, 92]) editStyle(setStyleFeel({ tempo }), 'tempo');
     expect(stores.styleEditor.getState().undoRevisions).toHaveLength(1);
     closeStyle();
+    await flushPromises();
     expect(await services.songStore.listStyles()).toMatchObject([{ tempo: 92 }]);
   });
 

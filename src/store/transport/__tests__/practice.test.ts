@@ -1,6 +1,7 @@
 import { createTestId, createTestSong } from '../../../../test/createTestSong';
 import { formatBarRoots } from '../../../../test/playbackFixtures';
 import { deleteBars, insertBars } from '../../../song/edits/barEdits';
+import { updateDetails } from '../../../song/edits/detailEdits';
 import { deleteSection, moveSection, updateSection } from '../../../song/edits/sectionEdits';
 import type { Song } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
@@ -143,4 +144,11 @@ describe('trainers', () => {
     });
     expect(getTransport()).toMatchObject({ trainerTempo: null, keyShift: 0 });
   });
+});
+
+it('a tempo set in the song details ends the speed trainer', async () => {
+  const { stores, getTransport } = await startTestTransport();
+  getTransport().setSpeedTrainer({ startTempo: 60, targetTempo: 100, step: 5, passesPerStep: 1 });
+  stores.song.getState().editSong(updateDetails({ tempo: 90 }));
+  expect(getTransport()).toMatchObject({ speedTrainer: null, trainerTempo: null });
 });
