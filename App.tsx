@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,8 +11,8 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { Toasts } from './src/components/Toasts';
 import { StoresContext } from './src/hooks/useStores';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { useAppSession } from './src/navigation/useAppSession';
 import type { Services } from './src/services/Services';
-import { createStores, loadStores } from './src/store/createStores';
 import { FONT_SOURCES } from './src/theme/fonts';
 import { THEME_PRESETS } from './src/theme/presets';
 import { ThemeProvider } from './src/theme/ThemeProvider';
@@ -26,15 +26,10 @@ interface AppProps {
 }
 
 export function App({ services, children }: AppProps): ReactElement | null {
-  const [stores] = useState(() => createStores(services));
-  const [areStoresLoaded, setAreStoresLoaded] = useState(false);
+  const { stores, isLoaded: areStoresLoaded } = useAppSession(services);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const themeId = useStore(stores.theme, (state) => state.value);
   const isReady = areStoresLoaded && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    void loadStores(stores).then(() => setAreStoresLoaded(true));
-  }, [stores]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

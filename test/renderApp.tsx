@@ -80,11 +80,14 @@ export async function renderApp(options: RenderAppOptions = {}) {
   await resizeWindow(options.window ?? PHONE_WINDOW);
 
   let handles: AppHandles | undefined;
-  const { unmount } = render(
-    <App services={services}>
+  // `App` keeps one set of stores for each services object, and a launch needs a new set.
+  const launchServices = { ...services };
+  const element = (
+    <App services={launchServices}>
       <HandleProbe onReady={(readyHandles) => void (handles = readyHandles)} />
-    </App>,
+    </App>
   );
+  const { unmount } = render(element);
   await runAndSettle();
   if (!handles) throw new Error('the app did not reach its first screen');
   const { stores, navigation } = handles;
@@ -94,6 +97,13 @@ export async function renderApp(options: RenderAppOptions = {}) {
     services,
     stores,
     unmount,
+    /** Mounts the app again in the same runtime, as Android does for a new activity. */
+    async remount() {
+      screen.unmount();
+      render(element);
+      await runAndSettle();
+      return handles!.stores;
+    },
     getRouteName: () => navigation.getState().routes.at(-1)!.name,
     navigate: <Name extends RouteName>(name: Name, params?: RouteParameters[Name]) =>
       runAndSettle(() => navigation.dispatch({ type: 'NAVIGATE', payload: { name, params } })),

@@ -70,5 +70,4 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.librarySortOrder.getState().load(),
     stores.chordDisplay.getState().load(),
   ]);
-  stores.importer.getState().receiveIncomingFiles();
 }

@@ -28,7 +28,7 @@ interface ImportState {
   /** Drops the preview, and the result of a read that is still running. */
   discardImport(): void;
   /** Starts to preview the files that other apps send. Call once the user's data is loaded. */
-  receiveIncomingFiles(): void;
+  receiveIncomingFiles(): () => void;
 }
 
 export type ImportStore = StoreApi<ImportState>;
@@ -79,7 +79,7 @@ export function createImportStore(
     discardImport: () => set({ step: { status: 'choosing' } }),
 
     receiveIncomingFiles() {
-      files.subscribeToIncomingFiles((file) => {
+      return files.subscribeToIncomingFiles((file) => {
         void startPreview(() => readSourceFile(file));
         navigation.getState().requestScreen('Import');
       });

@@ -45,3 +45,15 @@ test('a rendering error offers a restart, and a pending edit is saved', async ()
   expect(screen.getByLabelText('Restart')).toBeOnTheScreen();
   expect((await app.services.songStore.loadSong(song.id)).song.tempo).toBe(90);
 });
+
+test('a new Android activity keeps the stores, stops the band and starts at the Library', async () => {
+  const app = await renderApp({ openSong: createTestSong('C | G') });
+  await runAndSettle(() => app.stores.transport.getState().play());
+
+  const stores = await app.remount();
+
+  expect(stores).toBe(app.stores);
+  expect(stores.transport.getState().status).toBe('stopped');
+  expect(screen.getByLabelText('New song')).toBeVisible();
+  expect(screen.queryByLabelText('Bar 1: C')).toBeNull();
+});

@@ -6,14 +6,6 @@ import type { FileService, SourceFile } from './FileService';
 /** The URL by which expo-sharing announces a share on Android. */
 const SHARE_URL_PATTERN = /^[a-z]+:\/\/expo-sharing/;
 
-/** Android attaches a `text/plain` file in a way that expo-sharing does not report. */
-const UNREADABLE_SHARE: SourceFile = {
-  name: null,
-  byteCount: null,
-  readBytes: () => Promise.reject(new Error('the share has no payload')),
-  release: () => {},
-};
-
 /** iOS copies a picked or opened file into one of the app's own `Inbox` directories. */
 function isInboxCopy(uri: string): boolean {
   return Platform.OS === 'ios' && /Inbox\/[^/]+$/.test(uri);
@@ -37,10 +29,11 @@ function openFile(uri: string): SourceFile {
 }
 
 /** Call on Android only: without the share extension, expo-sharing's receiver throws on iOS. */
-function takeSharedFile(): SourceFile {
+function takeSharedFile(): SourceFile | null {
   const [payload] = getSharedPayloads();
   clearSharedPayloads();
-  if (!payload) return UNREADABLE_SHARE;
+  // A recreated activity announces the share that launched it again, after it has been taken.
+  if (!payload) return null;
   if (/^(?:content|file):/.test(payload.value)) return openFile(payload.value);
   const bytes = new TextEncoder().encode(payload.value);
   return { name: null, byteCount: bytes.length, readBytes: async () => bytes, release: () => {} };
@@ -52,9 +45,6 @@ function findIncomingFile(url: string): SourceFile | null {
 }
 
 export function createNativeFileService(): FileService {
-  // Android reports the launch URL again whenever it recreates the activity.
-  let hasReadLaunchUrl = false;
-
   return {
     async pickFile() {
       // Senders label song files inconsistently, and ChordPro has no registered type.
@@ -67,8 +57,7 @@ export function createNativeFileService(): FileService {
         const file = url && findIncomingFile(url);
         if (file) listener(file);
       };
-      if (!hasReadLaunchUrl) void Linking.getInitialURL().then(handleUrl);
-      hasReadLaunchUrl = true;
+      void Linking.getInitialURL().then(handleUrl);
       const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
       return () => subscription.remove();
     },

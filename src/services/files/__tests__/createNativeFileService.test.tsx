@@ -48,14 +48,26 @@ beforeEach(() => {
 });
 
 describe('the native file service', () => {
-  it('reports the file that launched the app once', async () => {
+  it('reports the file that launched the app', async () => {
     mockBytesByUri.set('file:///Documents/Inbox/Song.json', BYTES);
-    const { service, files } = await launchService('file:///Documents/Inbox/Song.json');
-    service.subscribeToIncomingFiles((file) => files.push(file));
-    await flushPromises();
+    const { files } = await launchService('file:///Documents/Inbox/Song.json');
 
     expect(files).toMatchObject([{ name: 'Song.json', byteCount: 3 }]);
     expect(await files[0].readBytes()).toEqual(BYTES);
+  });
+
+  it('reports the file that launched a later activity in the same runtime', async () => {
+    const { service, files } = await launchService(null);
+    Linking.getInitialURL.mockResolvedValue('content://provider/42');
+    service.subscribeToIncomingFiles((file) => files.push(file));
+    await flushPromises();
+
+    expect(files).toHaveLength(1);
+  });
+
+  it('ignores a share whose payload has already been taken', async () => {
+    getSharedPayloads.mockReturnValue([]);
+    expect((await launchService(SHARE_URL)).files).toEqual([]);
   });
 
   it('gives a content URI no name, and ignores other links', async () => {
