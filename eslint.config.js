@@ -1,6 +1,8 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const workletCalls = require('./scripts/eslint/workletCalls');
+
 /** The directories of src/, top layer first. A directory imports only from its layer and below. */
 const LAYERS = [
   ['navigation'],
@@ -116,8 +118,10 @@ module.exports = defineConfig([
   {
     files: ['src/**/*.{ts,tsx}', 'App.tsx', 'index.ts'],
     ignores: TEST_FILES,
+    plugins: { barline: { rules: { 'worklet-calls': workletCalls } } },
     rules: {
       ...PHONE_RULES,
+      'barline/worklet-calls': 'error',
       'no-restricted-imports': ['error', { patterns: [TOOLING_IMPORTS] }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'max-lines': ['error', 300],
