@@ -13,7 +13,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
@@ -124,6 +124,8 @@ function OpenSheet({
   useLayoutEffect(() => {
     const modal = modalRef.current;
     isMountedRef.current = true;
+    // A keyboard that belongs to a field behind the sheet would cover the sheet.
+    Keyboard.dismiss();
     modal?.present();
     return () => {
       isMountedRef.current = false;

@@ -73,6 +73,8 @@ export function Slider({
           aria-valuemax={max}
           aria-valuenow={value}
           aria-valuetext={formatValue(value)}
+          // Only `View` translates the `aria-value` props on a phone, and the slider is not one.
+          accessibilityValue={{ text: formatValue(value) }}
           // The library reads a value of 0 as none, so its scale starts at 0 whatever `min` is.
           value={value - min}
           minimumValue={0}

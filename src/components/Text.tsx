@@ -22,6 +22,8 @@ const VARIANT_CLASSES: Record<TextVariant, string> = {
   eyebrow: 'type-eyebrow',
 };
 
+/** Android would otherwise pad each text to the font's tallest glyph, 0.24 em more than iOS. */
+const BASE_STYLE: TextStyle = { includeFontPadding: false };
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 const MAX_FONT_SCALE = 1.6;
 
@@ -45,7 +47,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={joinClasses(VARIANT_CLASSES[variant], className)}
-      style={[color && { color: colors[color] }, isTabular && TABULAR_STYLE, style]}
+      style={[BASE_STYLE, color && { color: colors[color] }, isTabular && TABULAR_STYLE, style]}
       {...props}
     />
   );

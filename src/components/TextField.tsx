@@ -75,7 +75,12 @@ export function TextField({
           }}
           style={[
             { flex: 1, minWidth: 0, minHeight: 44, paddingVertical: 10, paddingHorizontal: 0 },
-            { color: colors.textPrimary, fontFamily: FONT_FAMILIES.medium, fontSize: 16 },
+            {
+              color: colors.textPrimary,
+              fontFamily: FONT_FAMILIES.medium,
+              fontSize: 16,
+              includeFontPadding: false,
+            },
             style,
           ]}
           {...props}

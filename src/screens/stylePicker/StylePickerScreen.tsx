@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
 import { SongScreen } from '../../components/SongScreen';
 import { listBuiltInStyles } from '../../formats/style/builtInStyles';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { usePane } from '../../hooks/usePane';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
@@ -42,6 +43,7 @@ export function StylePickerScreen({ navigation }: ScreenProps<'StylePicker'>): R
   const [tab, setTab] = useState(initialStyle ? getStyleTab(initialStyle) : GENRES[0]);
   const [query, setQuery] = useState<string | null>(null);
   const isSearching = query !== null;
+  useAndroidBack(isSearching, () => setQuery(null));
   const styles = useMemo(
     () => listPickerStyles([...listBuiltInStyles(), ...userStyles], { tab, query, timeSig }),
     [userStyles, tab, query, timeSig],
