@@ -23,7 +23,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   // Haptics.
   'VIBRATE',
-  // A development build loads its bundle over the network.
+  // A development build loads its bundle over the network. A release build's manifest removes it.
   'INTERNET',
 ].map((name) => `android.permission.${name}`);
 

@@ -1,8 +1,18 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import { PlaybackNotificationManager } from 'react-native-audio-api';
 import type { MediaSession, NowPlaying } from '../MediaSession';
 
 const KEEP_AWAKE_TAG = 'playback';
+
+/** The library enables these on iOS, where the lock screen would show them without any effect. */
+const UNUSED_CONTROLS = [
+  'nextTrack',
+  'previousTrack',
+  'skipForward',
+  'skipBackward',
+  'seekTo',
+] as const;
 
 function reportError(error: unknown): void {
   console.error('The media session could not be updated', error);
@@ -36,6 +46,11 @@ export function createDeviceMediaSession(): MediaSession {
     areControlsShown = true;
     await PlaybackNotificationManager.enableControl('play', true);
     await PlaybackNotificationManager.enableControl('pause', true);
+    // Android posts the notification again for each call, and limits the rate of posts.
+    if (Platform.OS !== 'ios') return;
+    for (const control of UNUSED_CONTROLS) {
+      await PlaybackNotificationManager.enableControl(control, false);
+    }
   }
 
   return {

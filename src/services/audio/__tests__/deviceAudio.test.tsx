@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 import { AudioContext, AudioManager, PlaybackNotificationManager } from 'react-native-audio-api';
 import { createDeviceAudioEngine } from '../createDeviceAudioEngine';
 import { createDeviceMediaSession } from '../createDeviceMediaSession';
@@ -43,6 +44,14 @@ jest.mock('react-native-audio-api', () => {
     },
   };
 });
+
+const IOS_DEFAULT_CONTROLS = [
+  'nextTrack',
+  'previousTrack',
+  'skipForward',
+  'skipBackward',
+  'seekTo',
+];
 
 const flushPromises = () => new Promise(setImmediate);
 
@@ -101,7 +110,7 @@ describe('the audio engine', () => {
 describe('the media session', () => {
   const nowPlaying = { title: 'Late Train Home', styleName: 'Medium Swing', isPlaying: true };
 
-  test('shows play and pause controls, and keeps the screen awake while playing', async () => {
+  test('shows only play and pause controls, and keeps the screen awake while playing', async () => {
     createDeviceMediaSession().setNowPlaying(nowPlaying);
     await flushPromises();
     expect(PlaybackNotificationManager.show).toHaveBeenCalledWith(
@@ -114,6 +123,7 @@ describe('the media session', () => {
     expect(jest.mocked(PlaybackNotificationManager.enableControl).mock.calls).toEqual([
       ['play', true],
       ['pause', true],
+      ...(Platform.OS === 'ios' ? IOS_DEFAULT_CONTROLS.map((control) => [control, false]) : []),
     ]);
     expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
     expect(deactivateKeepAwake).not.toHaveBeenCalled();
