@@ -17,7 +17,7 @@ export interface Pane extends PaneBounds {
   isWide: boolean;
   /** The window is a phone in landscape. */
   isShort: boolean;
-  /** The window is wide enough for the Library to stay beside the song screens. */
+  /** The window is wide and tall enough for the Library to stay beside the song screens. */
   hasLibraryPane: boolean;
 }
 
@@ -28,12 +28,13 @@ export const PaneContext = createContext<PaneBounds | null>(null);
 export function usePane(): Pane {
   const { width: windowWidth, height } = useWindowDimensions();
   const { left, width } = useContext(PaneContext) ?? { left: 0, width: windowWidth };
+  const isShort = height < SHORT_WINDOW_MAX_HEIGHT;
   return {
     left,
     width,
     height,
     isWide: width >= WIDE_PANE_MIN_WIDTH,
-    isShort: height < SHORT_WINDOW_MAX_HEIGHT,
-    hasLibraryPane: windowWidth >= LIBRARY_PANE_MIN_WINDOW_WIDTH,
+    isShort,
+    hasLibraryPane: windowWidth >= LIBRARY_PANE_MIN_WINDOW_WIDTH && !isShort,
   };
 }

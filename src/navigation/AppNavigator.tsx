@@ -7,7 +7,6 @@ import {
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { usePane } from '../hooks/usePane';
-import { useAppStore } from '../hooks/useStores';
 import { LibraryPane } from '../screens/library/LibraryPane';
 import { LibraryProvider } from '../screens/library/LibraryProvider';
 import { useTheme } from '../theme/ThemeProvider';
@@ -39,8 +38,7 @@ function needsWholeWindow(routeName: RouteName, windowWidth: number): boolean {
 /** The screens, with the Library pane and the host of all sheets. `children` are drawn over them. */
 export function AppNavigator({ children }: { children?: ReactNode }): ReactElement {
   const { colors, isDark } = useTheme();
-  const { width, isShort } = usePane();
-  const isEnteringChords = useAppStore('editor', ({ entry }) => entry !== null);
+  const { width } = usePane();
   const navigation = useNavigationContainerRef<RouteParameters>();
   const [isReady, setIsReady] = useState(false);
   const [routeName, setRouteName] = useState<RouteName>('Library');
@@ -64,10 +62,7 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
     >
       <BottomSheetModalProvider>
         <LibraryProvider>
-          <SplitView
-            sidebar={<LibraryPane />}
-            isSidebarHidden={needsWholeWindow(routeName, width) || (isShort && isEnteringChords)}
-          >
+          <SplitView sidebar={<LibraryPane />} isSidebarHidden={needsWholeWindow(routeName, width)}>
             <RootStack />
           </SplitView>
         </LibraryProvider>

@@ -61,7 +61,7 @@ export function ArrangementHeader({
   const tempo = useOpenSong((song) => song.tempo);
   const timeSig = useOpenSong((song) => song.timeSig);
   const hasOneRow = isShort || width >= ONE_ROW_MIN_WIDTH;
-  // A phone in landscape, beside the Library. What its header leaves out is in the song menu.
+  // A small phone in landscape. What its header leaves out is in the song menu.
   const isCrowded = isShort && width < ONE_ROW_MIN_WIDTH;
   const { concertKey } = speller;
 

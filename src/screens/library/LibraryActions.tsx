@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { joinClasses } from '../../components/joinClasses';
 import { useStores } from '../../hooks/useStores';
 import { useLibraryView } from './libraryView';
 
 /** New song and Import. At the free limit, both lead to the Paywall before anything is typed. */
-export function LibraryActions(): ReactElement {
+export function LibraryActions({ className }: { className?: string }): ReactElement {
   const navigation = useNavigation();
   const { requireFeature } = useStores().access.getState();
   const { openDialog } = useLibraryView();
   return (
-    <View className="flex-row gap-2">
+    <View className={joinClasses('flex-row gap-2', className)}>
       <Button
         variant="primary"
         size="large"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -17,7 +17,6 @@ export function LibraryPane(): ReactElement {
   const navigation = useNavigation();
   const { isShort, hasLibraryPane } = usePane();
   const { query, setQuery } = useLibraryView();
-  const deferredQuery = useDeferredValue(query ?? '');
   const isSearching = query !== null;
   useAndroidBack(isSearching && !hasLibraryPane, () => setQuery(null));
 
@@ -63,8 +62,8 @@ export function LibraryPane(): ReactElement {
         </View>
       )}
       <SongList
-        query={deferredQuery}
-        header={isShort && !isSearching ? <LibraryActions /> : undefined}
+        query={query ?? ''}
+        header={isShort && !isSearching ? <LibraryActions className="pt-1.5" /> : undefined}
       />
     </Screen>
   );
