@@ -80,6 +80,11 @@ const PHONE_RULES = {
       message: 'Hermes decodes only UTF-8.',
     },
     {
+      selector:
+        "ImportDeclaration[source.value='@shopify/flash-list'] ~ ImportDeclaration > ImportSpecifier[imported.name=/^(useDeferredValue|(use|start)Transition)$/]",
+      message: 'FlashList mutates its layout while rendering, so an interrupted render crashes it.',
+    },
+    {
       selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
       message: 'The browser is only a preview. Hand stand-ins in from dev/index.tsx instead.',
     },

@@ -1,14 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useDeferredValue,
-  memo,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useCallback, memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -90,8 +81,7 @@ interface SongListProps {
 }
 
 export const SongList = memo(function SongList({ query, header }: SongListProps): ReactElement {
-  // Deferred, so that a new order renders in slices.
-  const items = useDeferredValue(useLibraryItems(query));
+  const items = useLibraryItems(query);
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const [menuSong, setMenuSong] = useState<ListedSong | null>(null);
