@@ -9,6 +9,8 @@ import { Text } from '../Text';
 
 const GAP = 10;
 const MIN_NEXT_WIDTH = 40;
+/** Below this width, as in a tablet's narrowest split view, only the current chord is shown. */
+const MIN_TWO_CHORD_WIDTH = 90;
 
 /** The chord at the position and the next one, in whatever width is left. */
 export function ChordReadout(): ReactElement {
@@ -19,7 +21,7 @@ export function ChordReadout(): ReactElement {
   const { spell } = useChordSpeller();
   const nextSpeller = useChordSpeller(next?.keyShift);
   const [width, setWidth] = useState(110);
-  const nextWidth = Math.max(MIN_NEXT_WIDTH, 0.4 * (width - GAP));
+  const nextWidth = width < MIN_TWO_CHORD_WIDTH ? 0 : Math.max(MIN_NEXT_WIDTH, 0.4 * (width - GAP));
 
   return (
     <View
@@ -38,7 +40,8 @@ export function ChordReadout(): ReactElement {
           {isLoading ? 'Loading sounds' : 'Count-in'}
         </Text>
       ) : (
-        next && (
+        next &&
+        nextWidth > 0 && (
           <View>
             <Text variant="eyebrow" maxFontSizeMultiplier={1} className="text-[10px]">
               Next

@@ -13,8 +13,10 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 
 const THUMB_SIZE = 12;
-/** A section's name is left out where it would have less width than this, in points. */
-const MIN_NAME_WIDTH = 30;
+/** The mean advance of a character in a section's name, in points. */
+const NAME_CHARACTER_WIDTH = 6.2;
+/** A name is hidden, not truncated, where fewer of its characters than this would fit. */
+const MIN_NAME_CHARACTER_COUNT = 7;
 /** With more sections than this, the gaps would be wider than the sections. */
 const MAX_GAPPED_SECTION_COUNT = 32;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -24,6 +26,10 @@ function getRangeBounds({ startBar, endBar }: BarRange, barCount: number): ViewS
     left: `${(100 * startBar) / barCount}%`,
     width: `${(100 * (endBar - startBar)) / barCount}%`,
   };
+}
+
+function fitsName(name: string, width: number): boolean {
+  return width >= Math.min(name.length, MIN_NAME_CHARACTER_COUNT) * NAME_CHARACTER_WIDTH;
 }
 
 /** The song's sections, named and in their colours, with the playhead. A tap or a drag seeks to a bar. */
@@ -96,7 +102,10 @@ export function ProgressLine(): ReactElement {
             }}
           >
             <View className="h-6 justify-center pt-0.5">
-              {((span.endBar - span.startBar) / barCount) * width >= MIN_NAME_WIDTH && (
+              {fitsName(
+                getSectionName(span.section),
+                ((span.endBar - span.startBar) / barCount) * width - 2,
+              ) && (
                 <Text
                   variant="caption"
                   color={span === currentSpan ? 'textPrimary' : 'textSecondary'}

@@ -25,8 +25,8 @@ function TrainerChip(): ReactElement {
   const nextKeyText =
     comingSemitones !== null && `Next key ${formatKey(transposeKey(key, comingSemitones))}`;
   const text = [
-    targetTempo && (tempo === targetTempo ? `At ${tempo}` : `${tempo} to ${targetTempo}`),
     keyCycle && (nextKeyText || `Keys: ${KEY_CYCLE_LABELS[keyCycle].toLowerCase()}`),
+    targetTempo && (tempo === targetTempo ? `At ${tempo}` : `${tempo} to ${targetTempo}`),
   ]
     .filter(Boolean)
     .join(' · ');

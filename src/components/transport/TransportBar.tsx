@@ -53,7 +53,7 @@ export function TransportBar({ isCompact = false }: TransportBarProps): ReactEle
             <View className="min-w-[120px] flex-1">
               <ProgressLine />
             </View>
-            <StatusRow className="max-w-[45%] shrink" />
+            <StatusRow className="max-w-[52%] shrink" />
             <PositionDisplay />
           </View>
           <View className="flex-row items-center gap-2">
