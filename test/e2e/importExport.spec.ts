@@ -4,14 +4,8 @@ import { parseMidi } from 'midi-file';
 import { formatChart } from '../createTestSong';
 import type { AppPage } from './support/AppPage';
 import { chooseFile } from './support/chooseFile';
+import { downloadFile } from './support/downloadFile';
 import { expect, test } from './support/fixtures';
-
-async function downloadFile(app: AppPage, buttonLabel: string) {
-  const downloading = app.page.waitForEvent('download');
-  await app.tap(buttonLabel);
-  const download = await downloading;
-  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
-}
 
 async function confirmImport(app: AppPage) {
   await app.tap('Add to my songs');

@@ -4,7 +4,7 @@ import { createTestId, createTestSong } from '../createTestSong';
 import { addTestTrack } from '../editTestSong';
 import type { AppPage } from './support/AppPage';
 import { expect, test } from './support/fixtures';
-import { getNoteBox, listNotes } from './support/pianoRoll';
+import { getKeyPoint, getNoteBox, listNotes } from './support/pianoRoll';
 
 const FIRST_NOTE = 'E4, bar 1 beat 2';
 
@@ -18,12 +18,6 @@ async function openPianoRoll(app: AppPage, notes: number[][]): Promise<void> {
 
 const listHeldPitches = (app: AppPage) =>
   app.page.evaluate(() => barline.stores.performance.getState().heldPitches);
-
-/** A point on a white key, below the black ones. */
-async function getKeyPoint(app: AppPage, name: string) {
-  const { x, y, width, height } = (await app.getControl(`Key ${name}`).boundingBox())!;
-  return { x: x + width / 2, y: y + height * 0.8 };
-}
 
 test('three fingers play and record a chord, and one slides between keys', async ({ app }) => {
   await openPianoRoll(app, []);

@@ -16,3 +16,9 @@ export async function getNoteBox(app: AppPage, label: string) {
   const box = (await app.getControl(label).boundingBox())!;
   return { ...box, center: { x: box.x + box.width / 2, y: box.y + box.height / 2 } };
 }
+
+/** A point on a white key, below the black ones. */
+export async function getKeyPoint(app: AppPage, name: string) {
+  const { x, y, width, height } = (await app.getControl(`Key ${name}`).boundingBox())!;
+  return { x: x + width / 2, y: y + height * 0.8 };
+}
