@@ -65,7 +65,7 @@ export function NewSongDialog({ onClose }: { onClose: () => void }): ReactElemen
     <Dialog
       isOpen
       title="New song"
-      maxWidth={isShort ? 680 : 380}
+      maxWidth={isShort ? 680 : 356}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       actions={[
