@@ -10,7 +10,10 @@ export function createFileName(title: string, extension: string): string {
   )
     .join('')
     .replace(/[/\\|]/g, '-')
-    .replace(/[\s:*?"<>]+/g, ' ')
+    // expo-file-system leaves brackets and carets unescaped in a URI, which Android then rejects.
+    .replace(/\[/g, '(')
+    .replace(/]/g, ')')
+    .replace(/[\s:*?"<>^]+/g, ' ')
     .replace(/^[ .-]+|[ .]+$/g, '')
     .replace(RESERVED_STEM_PATTERN, `$& ${DEFAULT_STEM}`);
   return `${stem || DEFAULT_STEM}.${extension}`;

@@ -179,6 +179,7 @@ describe('createFileName', () => {
     ['???', 'Song.mid'],
     ['con', 'con Song.mid'],
     ['夜の列車 🎷\n\0', '夜の列車 🎷.mid'],
+    ['Blues [live] in C^7', 'Blues (live) in C 7.mid'],
   ])('turns %j into %j', (title, fileName) => {
     expect(createFileName(title, 'mid')).toBe(fileName);
   });
