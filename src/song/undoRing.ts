@@ -60,6 +60,8 @@ function findMergeableEntry(entries: readonly UndoEntry[], seq?: number): UndoEn
   const entry = entries[index];
   if (!entry || index === entries.length - 1) return entry;
   const fields = new Set(listChangedFields(entry));
+  // Later entries may hold notes in the bars that this one added.
+  if (fields.has('sections')) return undefined;
   const laterFields = entries.slice(index + 1).flatMap(listChangedFields);
   return laterFields.some((field) => fields.has(field)) ? undefined : entry;
 }

@@ -1,6 +1,9 @@
 import type { SongStore } from '../database/SongStore';
 import type { SongDocument } from '../song/undoRing';
 
+/** A long take never pauses, and must not be lost whole if the app is killed. */
+const MAX_SAVE_DELAY_MS = 5000;
+
 export interface SongSaver {
   /** Writes `document` after `delayMs`. A later call replaces a document that is not yet written. */
   save(document: SongDocument, delayMs?: number): void;
@@ -23,6 +26,7 @@ export function createSongSaver(
   let savedDocument = storedDocument;
   let pendingDocument: SongDocument | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let deadlineTimer: ReturnType<typeof setTimeout> | undefined;
   let writes = Promise.resolve();
 
   async function writePendingDocument(): Promise<void> {
@@ -42,6 +46,8 @@ export function createSongSaver(
 
   function flush(): Promise<void> {
     clearTimeout(timer);
+    clearTimeout(deadlineTimer);
+    deadlineTimer = undefined;
     writes = writes.then(writePendingDocument);
     return writes;
   }
@@ -50,8 +56,9 @@ export function createSongSaver(
     save(document, delayMs = 0) {
       pendingDocument = document;
       clearTimeout(timer);
-      if (delayMs > 0) timer = setTimeout(flush, delayMs);
-      else void flush();
+      if (delayMs === 0) return void flush();
+      timer = setTimeout(flush, delayMs);
+      deadlineTimer ??= setTimeout(flush, MAX_SAVE_DELAY_MS);
     },
     flush,
   };

@@ -3,7 +3,7 @@ import { rebaseChord } from '../../music/chord';
 import { createKey, transposeKey, type Key } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
 import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../limits';
-import { getSongKey, hasChords, type Song } from '../song';
+import { getSongKey, hasChords, type ChordSlot, type Song } from '../song';
 import type { StyleSummary } from '../style';
 import { refuseEdit, requireName, type SongEdit } from './songEdit';
 import { setTimeSignature } from './timeSignatureEdits';
@@ -22,6 +22,14 @@ function writeKey(draft: Song, key: Key): void {
   draft.mode = key.mode;
 }
 
+/** The slots that sound and read in `newKey` as `slots` do in `oldKey`. */
+export function rebaseSlots(slots: readonly ChordSlot[], oldKey: Key, newKey: Key): ChordSlot[] {
+  return slots.map(({ beat, chord }) => ({
+    beat,
+    chord: chord && rebaseChord(chord, oldKey, newKey),
+  }));
+}
+
 function correctKey(draft: Song, song: Song, key: Key): void {
   const oldKey = getSongKey(song);
   writeKey(draft, key);
@@ -30,11 +38,7 @@ function correctKey(draft: Song, song: Song, key: Key): void {
   // Replacing the whole collection is much faster than drafting every bar.
   const bars: Song['bars'] = {};
   for (const { id, chords } of Object.values(current(draft.bars))) {
-    const rebasedChords = chords.map(({ beat, chord }) => ({
-      beat,
-      chord: chord && rebaseChord(chord, oldKey, key),
-    }));
-    bars[id] = { id, chords: rebasedChords };
+    bars[id] = { id, chords: rebaseSlots(chords, oldKey, key) };
   }
   draft.bars = bars;
 }

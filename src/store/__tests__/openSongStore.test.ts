@@ -80,6 +80,14 @@ describe('an own song', () => {
     expect(app.services.songStore.saveSongCount).toBe(saveSongCount + 1);
   });
 
+  it('saves during a burst that does not pause', async () => {
+    for (let tempo = 60; tempo < 100; tempo++) {
+      app.editSong(setTempo(tempo), { mergeKey: 'tempo' });
+      await jest.advanceTimersByTimeAsync(200);
+    }
+    expect((await app.services.songStore.loadSong(song.id)).song.tempo).not.toBe(song.tempo);
+  });
+
   it('starts a new undo step after a pause', () => {
     app.editSong(setTempo(90), { mergeKey: 'tempo' });
     app.services.clock.advance(1500);

@@ -1,7 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 import { getMeter } from '../../music/timeSignature';
 import type { Services } from '../../services/Services';
-import type { Song } from '../../song/song';
+import type { BarClipboard } from '../../song/edits/barEdits';
+import { rebaseSlots } from '../../song/edits/detailEdits';
+import { getSongKey, type Song } from '../../song/song';
 import { listBarIds } from '../../song/timeline';
 import { createEntryActions } from './createEntryActions';
 import { createSectionActions } from './createSectionActions';
@@ -19,6 +21,21 @@ function repairEntry(entry: EntrySlot, song: Song, previousSong: Song): EntrySlo
     .reverse()
     .find((id) => song.bars[id]);
   return barId ? { barId, beat: 0, isAfterBar: false } : null;
+}
+
+/** Copied chords are relative to the key. They follow a transposition, but not a key correction. */
+function followKeyCorrection(
+  clipboard: BarClipboard,
+  song: Song,
+  previousSong: Song,
+): BarClipboard {
+  const hasSameTonic = song.key === previousSong.key && song.keyLetter === previousSong.keyLetter;
+  if (hasSameTonic || song.pitchOffset !== previousSong.pitchOffset) return clipboard;
+  const bars = clipboard.bars.map((bar) => ({
+    ...bar,
+    chords: rebaseSlots(bar.chords, getSongKey(previousSong), getSongKey(song)),
+  }));
+  return { ...clipboard, bars };
 }
 
 /** Chord entry, bar selection and the bar clipboard of the Arrangement. */
@@ -52,5 +69,12 @@ export function createEditorStore(
       else if (repairedEntry !== entry) store.setState({ entry: repairedEntry });
     }
   });
+  stores.song.subscribe(({ song }, previous) => {
+    const { clipboard } = store.getState();
+    if (!clipboard || !song || !previous.song) return;
+    const followedClipboard = followKeyCorrection(clipboard, song, previous.song);
+    if (followedClipboard !== clipboard) store.setState({ clipboard: followedClipboard });
+  });
+
   return store;
 }

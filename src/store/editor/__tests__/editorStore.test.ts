@@ -1,7 +1,10 @@
 import { createTestSong, formatChart } from '../../../../test/createTestSong';
 import { createTestStores } from '../../../../test/createTestStores';
 import { parseChord } from '../../../music/chord';
-import { C_MAJOR } from '../../../music/key';
+import { C_MAJOR, createKey } from '../../../music/key';
+import { updateDetails } from '../../../song/edits/detailEdits';
+import { changeNotes } from '../../../song/edits/noteEdits';
+import { countSongNotes } from '../../../song/recordedNotes';
 import { listSections } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
 import { parseTypedBars } from '../parseTypedBars';
@@ -30,6 +33,18 @@ async function openEditor(...form: Parameters<typeof createTestSong>) {
 }
 
 describe('chord entry', () => {
+  test('undo does not remove a new bar before the notes recorded in it', async () => {
+    const { stores, editor, enterChord, getBarId, getChart, getSong, undo } = await openEditor('C');
+    const trackId = stores.band.getState().addRecordedTrack(false)!;
+    editor.openEntry(getBarId(1));
+    editor.moveToNextBar();
+    const note = { id: 'note', tick: 1920, duration: 240, pitch: 60, velocity: 90 };
+    stores.song.getState().editSong(changeNotes(trackId, { addedNotes: [note] }));
+    enterChord('G');
+    undo();
+    expect([getChart(), countSongNotes(getSong())]).toEqual(['C | %', 1]);
+  });
+
   test('the changes to one slot are one undo step, and the next slot is another', async () => {
     const { editor, enterChord, getBarId, getChart, undo } = await openEditor('C | %');
     editor.openEntry(getBarId(1));
@@ -156,6 +171,15 @@ describe('selection', () => {
     editor.copySelection();
     editor.pasteAfter(getBarId(1));
     expect(getChart()).toBe('C | E | F | G | D | E || F | G');
+  });
+
+  test('correcting the key changes no copied chord', async () => {
+    const { stores, editor, getBarId, getChart } = await openEditor('D | G');
+    editor.selectBar(getBarId(1));
+    editor.copySelection();
+    stores.song.getState().editSong(updateDetails({ key: createKey(7, 'major') }));
+    editor.pasteAfter(getBarId(2));
+    expect(getChart()).toBe('D | G | D');
   });
 
   test('deleting every bar is refused and keeps the selection', async () => {
