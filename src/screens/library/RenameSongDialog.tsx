@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { Dialog } from '../../components/Dialog';
-import { FormTextField } from '../../components/FormTextField';
+import { RenameDialog } from '../../components/RenameDialog';
 import type { SongSummary } from '../../database/SongStore';
 import { useStores } from '../../hooks/useStores';
-import { TITLE_RULES } from './titleRules';
+import { MAX_TITLE_LENGTH } from '../../song/limits';
 
 interface RenameSongDialogProps {
   song: SongSummary;
@@ -13,34 +11,15 @@ interface RenameSongDialogProps {
 }
 
 export function RenameSongDialog({ song, onClose }: RenameSongDialogProps): ReactElement {
-  const stores = useStores();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { title: song.title } });
-  const submit = handleSubmit(({ title }) => {
-    onClose();
-    return stores.library.getState().renameSong(song.id, title);
-  });
+  const { renameSong } = useStores().library.getState();
   return (
-    <Dialog
-      isOpen
+    <RenameDialog
       title="Rename song"
-      hasUnsavedInput={formState.isDirty}
+      label="Title"
+      name={song.title}
+      maxLength={MAX_TITLE_LENGTH}
+      onRename={(title) => void renameSong(song.id, title)}
       onClose={onClose}
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        { label: 'Save', variant: 'primary', onPress: submit },
-      ]}
-    >
-      <FormTextField
-        control={control}
-        name="title"
-        rules={TITLE_RULES}
-        label="Title"
-        autoFocus
-        selectTextOnFocus
-        autoCapitalize="words"
-        enterKeyHint="done"
-        onSubmitEditing={submit}
-      />
-    </Dialog>
+    />
   );
 }

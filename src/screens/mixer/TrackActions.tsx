@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Dialog } from '../../components/Dialog';
-import { FormTextField } from '../../components/FormTextField';
+import { RenameDialog } from '../../components/RenameDialog';
 import { useOpenSong, useStores } from '../../hooks/useStores';
 import { deleteTrack, moveTrack, renameTrack } from '../../song/edits/trackEdits';
 import { MAX_TRACK_NAME_LENGTH } from '../../song/limits';
@@ -15,39 +13,6 @@ interface TrackActionsProps {
   /** A recorded track. */
   track: Track;
   onClose(): void;
-}
-
-function RenameTrackDialog({ track, onClose }: TrackActionsProps): ReactElement {
-  const { editSong } = useStores().song.getState();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { name: track.part } });
-  const submitName = handleSubmit(({ name }) => {
-    onClose();
-    editSong(renameTrack(track.id, name));
-  });
-  return (
-    <Dialog
-      isOpen
-      title="Rename track"
-      hasUnsavedInput={formState.isDirty}
-      actions={[
-        { label: 'Cancel', onPress: onClose },
-        { label: 'Save', variant: 'primary', onPress: () => void submitName() },
-      ]}
-      onClose={onClose}
-    >
-      <FormTextField
-        control={control}
-        name="name"
-        label="Track name"
-        rules={{ validate: (name) => name.trim() !== '' || 'Enter a name.' }}
-        maxLength={MAX_TRACK_NAME_LENGTH}
-        autoFocus
-        selectTextOnFocus
-        returnKeyType="done"
-        onSubmitEditing={() => void submitName()}
-      />
-    </Dialog>
-  );
 }
 
 /** The menu of a recorded track, and the dialogs that it leads to. */
@@ -92,7 +57,16 @@ export function TrackActions({ track, onClose }: TrackActionsProps): ReactElemen
           },
         ]}
       />
-      {dialog === 'rename' && <RenameTrackDialog track={track} onClose={onClose} />}
+      {dialog === 'rename' && (
+        <RenameDialog
+          title="Rename track"
+          label="Track name"
+          name={track.part}
+          maxLength={MAX_TRACK_NAME_LENGTH}
+          onRename={(name) => editSong(renameTrack(track.id, name))}
+          onClose={onClose}
+        />
+      )}
       <ConfirmDialog
         isOpen={dialog === 'delete'}
         title={`Delete “${track.part}”?`}

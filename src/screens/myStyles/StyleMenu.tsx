@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { ActionMenu, type MenuAction } from '../../components/ActionMenu';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { RenameDialog } from '../../components/RenameDialog';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { Style } from '../../song/style';
+import { MAX_STYLE_NAME_LENGTH } from '../../song/styleLimits';
 import { getBaseStyle } from '../../store/styleStore';
-import { RenameStyleDialog } from './RenameStyleDialog';
 import { useSongTitles } from './useSongTitles';
 
 interface DeleteStyleDialogProps {
@@ -91,7 +92,14 @@ export function StyleMenu({ style, onEdit, onClose }: StyleMenuProps): ReactElem
         <ActionMenu isOpen title={style.name} actions={listActions(style)} onClose={onClose} />
       )}
       {renamedStyle && (
-        <RenameStyleDialog style={renamedStyle} onClose={() => setRenamedStyle(null)} />
+        <RenameDialog
+          title="Rename style"
+          label="Name"
+          name={renamedStyle.name}
+          maxLength={MAX_STYLE_NAME_LENGTH}
+          onRename={(name) => myStyles.getState().renameStyle(renamedStyle.id, name)}
+          onClose={() => setRenamedStyle(null)}
+        />
       )}
       {deletedStyle && (
         <DeleteStyleDialog style={deletedStyle} onClose={() => setDeletedStyle(null)} />
