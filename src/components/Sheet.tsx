@@ -116,6 +116,8 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const pane = usePane();
   const windowWidth = useWindowDimensions().width;
+  // The library misplaces an open sheet if `topInset` changes, as it would on rotation.
+  const [topInset] = useState(insets.top + 8);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useAndroidBack(true, onClose);
@@ -164,7 +166,7 @@ function OpenSheet({
       enableOverDrag={false}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
-      topInset={insets.top + 8}
+      topInset={topInset}
       backdropComponent={isModal ? Backdrop : undefined}
       containerComponent={isModal ? ModalContainer : undefined}
       backgroundComponent={null}
