@@ -1,8 +1,10 @@
+import { getMeter } from '../../music/timeSignature';
 import { getFormRange } from '../../playback/loopRanges';
-import { findStartTick } from '../../playback/segment';
+import { reachesLoop } from '../../playback/route';
 import { listKeyShifts } from '../../playback/trainers';
 import type { JumpCommand } from '../../playback/types';
 import type { BarRange } from '../../song/timeline';
+import { getBarIndex } from './position';
 import type { TransportContext } from './TransportContext';
 import { isActiveStatus, type TransportActions } from './transportState';
 
@@ -21,14 +23,16 @@ type PracticeActions = Pick<
 export function createPracticeActions(context: TransportContext): PracticeActions {
   const { get, set, controller, getSongPlan, setPlanValues } = context;
 
-  /** While stopped, a cursor outside the loop moves to the tick at which Play would start. */
+  /** While stopped, a cursor outside the new loop, or on the old loop's start, moves to its start. */
   function setLoop(loopRange: BarRange | null, isLoopingForm = false): void {
+    const { loopRange: previousRange, status, cursorTick, seek } = get();
     setPlanValues({ loopRange, isLoopingForm });
     const plan = getSongPlan();
-    const { status, cursorTick, seek } = get();
-    if (!plan || isActiveStatus(status)) return;
-    const startTick = findStartTick(plan, cursorTick);
-    if (startTick !== cursorTick) seek(startTick);
+    if (!plan?.loop || isActiveStatus(status)) return;
+    const barIndex = getBarIndex(plan.song, cursorTick);
+    if (!reachesLoop(plan.loop, barIndex) || barIndex === previousRange?.startBar) {
+      seek(plan.loop.startBar * getMeter(plan.song.timeSig).barTicks);
+    }
   }
 
   function turnOnLoop(): void {

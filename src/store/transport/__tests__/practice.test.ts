@@ -33,6 +33,13 @@ describe('loop', () => {
     expect(getTransport().positionTick).toBe(chorus.startBar * BAR_TICKS);
   });
 
+  it('keeps a stopped cursor on its first bar when it is extended backwards', async () => {
+    const { getTransport } = await startTestTransport();
+    getTransport().setLoop(chorus);
+    getTransport().setSelection({ ...chorus, startBar: 1 });
+    expect(getTransport().cursorTick).toBe(BAR_TICKS);
+  });
+
   it('goes off when playback is sent outside it', async () => {
     const { getTransport } = await startTestTransport();
     getTransport().setLoop(chorus);
