@@ -7,5 +7,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icons/icon.png' },
+  web: { bundler: 'metro', output: 'single', favicon: require.resolve('../assets/icons/icon.png') },
 };
