@@ -11,6 +11,8 @@ export interface ListRowProps {
   title: string;
   description?: string;
   icon?: IconName;
+  /** A picture before the text, in place of `icon`. */
+  leading?: ReactNode;
   /** Replaces the chevron that a row with `onPress` shows; `null` removes it. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   description,
   icon,
+  leading,
   trailing,
   onPress,
   accessibilityLabel = title,
@@ -37,6 +40,7 @@ export function ListRow({
   const isChoice = isSelected !== undefined;
   const content = (
     <>
+      {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'recording' : 'textSecondary'} />}
       <View className="flex-1 gap-0.5">
         <Text

@@ -1,10 +1,8 @@
-import { BottomSheetSectionList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 
 import { Badge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
-import { SectionHeading } from '../../components/SectionHeading';
 import { Sheet } from '../../components/Sheet';
+import { StyleList, type StyleGroup } from '../../components/StyleList';
 import { listBuiltInStyles } from '../../formats/style/builtInStyles';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { TimeSignature } from '../../music/timeSignature';
@@ -32,7 +30,7 @@ export function StyleChoiceSheet({
   const { access } = useStores();
   const allowed = useAppStore('access', (state) => state.allowed);
   const userStyles = useAppStore('styles', (state) => state.userStyles);
-  const sections: { title: string; data: StyleSummary[] }[] = [
+  const groups: StyleGroup[] = [
     { title: 'In this file', data: fileStyle.isUser ? [fileStyle] : [] },
     { title: 'My Styles', data: userStyles },
     ...GENRES.map((genre) => {
@@ -55,23 +53,13 @@ export function StyleChoiceSheet({
 
   return (
     <Sheet isOpen={isOpen} title="Style" heightFraction={0.85} onClose={onClose}>
-      <BottomSheetSectionList
-        sections={sections.filter(({ data }) => data.length > 0)}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={20}
-        keyExtractor={(style: StyleSummary) => style.id}
-        renderSectionHeader={({ section }: { section: { title: string } }) => (
-          <SectionHeading title={section.title} className="mx-4 mt-3" />
-        )}
-        renderItem={({ item: style }: { item: StyleSummary }) => (
-          <ListRow
-            title={style.name}
-            description={`${style.timeSig} · ${style.tempo} bpm`}
-            trailing={isStyleLocked(style, { allowed }) ? <Badge label="Pro" icon="lock" /> : null}
-            isSelected={style.id === selectedStyleId}
-            onPress={() => selectStyle(style)}
-          />
-        )}
+      <StyleList
+        groups={groups}
+        getRowProps={(style) => ({
+          trailing: isStyleLocked(style, { allowed }) ? <Badge label="Pro" icon="lock" /> : null,
+          isSelected: style.id === selectedStyleId,
+          onPress: () => selectStyle(style),
+        })}
       />
     </Sheet>
   );
