@@ -36,24 +36,26 @@ export function Banner({
     <View
       role={tone === 'error' ? 'alert' : undefined}
       className={joinClasses(
-        'min-h-12 flex-row items-center gap-3 rounded-card border bg-surfaceRaised px-3 py-2',
+        'min-h-12 flex-row items-center gap-3 rounded-card border bg-surfaceRaised px-3 py-2.5',
         BORDER_CLASSES[tone],
         className,
       )}
     >
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
-      <View className="flex-1 gap-0.5">
-        {title && <Text variant="label">{title}</Text>}
-        {message && (
-          <Text
-            color={title ? 'textSecondary' : 'textPrimary'}
-            className="text-[13px] leading-[18px]"
-          >
-            {message}
-          </Text>
-        )}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
+        <View className="shrink grow basis-44 gap-0.5">
+          {title && <Text variant="label">{title}</Text>}
+          {message && (
+            <Text
+              color={title ? 'textSecondary' : 'textPrimary'}
+              className="text-[13px] leading-[18px]"
+            >
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && <Button variant="outline" size="small" {...action} />}
       </View>
-      {action && <Button variant="outline" size="small" className="max-w-[55%]" {...action} />}
     </View>
   );
 }

@@ -59,7 +59,9 @@ export function Screen({
             <View className={joinClasses('flex-1', columnClasses)}>{children}</View>
           )}
           {footer && (
-            <View className={joinClasses('gap-2 px-4 py-3', columnClasses)}>{footer}</View>
+            <View className="border-t border-outline">
+              <View className={joinClasses('gap-2 px-4 py-3', columnClasses)}>{footer}</View>
+            </View>
           )}
         </View>
       </KeyboardAvoidingView>

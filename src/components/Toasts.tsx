@@ -1,10 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { useAppStore } from '../hooks/useStores';
 import type { Notice } from '../store/noticeStore';
+import { FLOATING_SHADOW_STYLE } from '../theme/shadow';
 import { Banner, type BannerProps } from './Banner';
 
 const VISIBLE_MS = 4000;
@@ -22,18 +23,20 @@ function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>
       onPress={() => hide()}
       className="w-full max-w-[480px] px-4"
     >
-      <Banner
-        {...props}
-        action={
-          action && {
-            label: action.label,
-            onPress: () => {
-              hide();
-              action.onPress();
-            },
+      <View className="rounded-card" style={FLOATING_SHADOW_STYLE}>
+        <Banner
+          {...props}
+          action={
+            action && {
+              label: action.label,
+              onPress: () => {
+                hide();
+                action.onPress();
+              },
+            }
           }
-        }
-      />
+        />
+      </View>
     </Pressable>
   );
 }

@@ -16,12 +16,14 @@ export function Touchable({
   className,
   ...props
 }: TouchableProps): ReactElement {
+  // A busy control shows its progress in its label, which must keep its contrast.
+  const isDimmed = isDisabled && !props['aria-busy'];
   return (
     <Pressable
       role={role}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
-      className={joinClasses('active:opacity-60', isDisabled && 'opacity-40', className)}
+      className={joinClasses('active:opacity-60', isDimmed && 'opacity-40', className)}
       {...props}
     />
   );
