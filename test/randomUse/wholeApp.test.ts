@@ -11,7 +11,7 @@ import { createTestStores } from '../createTestStores';
 import { addTestTrack } from '../editTestSong';
 import { arbitraryActionSource, FADER_CONTROLLER, RECORD_PAD } from './userActions';
 
-/** `SEED=2 RUN_COUNT=1000 npx jest wholeApp` explores further. */
+/** `SEED=2 RUN_COUNT=1000 npx jest wholeApp --testTimeout 600000` explores further. */
 const PROPERTY_OPTIONS = {
   seed: Number(process.env.SEED ?? 1),
   numRuns: Number(process.env.RUN_COUNT ?? 30),
