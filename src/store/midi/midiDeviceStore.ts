@@ -116,12 +116,11 @@ export function createMidiDeviceStore(
 
   midiPort.onDisconnect((device) => {
     putDevice(device, false);
-    showNotice({
-      kind: 'info',
-      title: `${device.name} disconnected`,
-      message: 'Its controls work again when it is back.',
-      action: device.connection === 'bluetooth' ? { label: 'Reconnect', run: showScan } : undefined,
-    });
+    const advice =
+      device.connection === 'bluetooth'
+        ? { action: { label: 'Reconnect', run: showScan } }
+        : { message: 'Its controls work again when it is back.' };
+    showNotice({ kind: 'info', title: `${device.name} disconnected`, ...advice });
   });
 
   // The user may have changed a permission or turned Bluetooth on in the system's settings.
