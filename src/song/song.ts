@@ -116,7 +116,9 @@ export function listSections(song: Song): Section[] {
 }
 
 export function hasChords(song: Song): boolean {
-  return Object.values(song.bars).some((bar) => bar.chords.length > 0);
+  return listSections(song).some(({ barIds }) =>
+    barIds.some((barId) => getRecord(song.bars, barId).chords.length > 0),
+  );
 }
 
 export const SECTION_TYPE_NAMES: Record<SectionType, string> = {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextStyle } from 'react-native';
 
 import { formatSpelling } from '../../music/chordDisplay';
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
@@ -51,14 +51,17 @@ const styles = StyleSheet.create({
   beats: { position: 'absolute', top: 3, right: 7, fontFamily: FONT_FAMILIES.bold },
 });
 
-/** The number and the chords of a bar, positioned in a parent of `size` with a 1 pt border. */
-export const BarFace = memo(function BarFace({
-  barNumber,
+function getCornerStyle({ chordSize }: BarSize, color: string): TextStyle {
+  return { fontSize: clamp(chordSize * 0.3, 10, 13), color };
+}
+
+/** Memoised apart from the number, which changes whenever an earlier bar is added or moved. */
+const BarChords = memo(function BarChords({
   chords,
   timeSig,
   speller,
   size,
-}: BarFaceProps): ReactElement {
+}: Omit<BarFaceProps, 'barNumber'>): ReactElement {
   const { colors } = useTheme();
   const slots = chords.map(({ beat, chord }) => ({ beat, spelling: speller.spell(chord) }));
   if (slots[0]?.beat !== 0) slots.unshift({ beat: 0, spelling: REPEAT_SPELLING });
@@ -75,18 +78,12 @@ export const BarFace = memo(function BarFace({
     height: size.height - NUMBER_HEIGHT - BOTTOM_PADDING,
   };
   const symbols = layOutBar(timedSymbols, box, size.chordSize * (isShared ? SHARED_BAR_SCALE : 1));
-  const cornerStyle = {
-    fontSize: clamp(size.chordSize * 0.3, 10, 13),
-    color: colors.textSecondary,
-  };
+  const cornerStyle = getCornerStyle(size, colors.textSecondary);
 
   return (
     <>
-      <Text allowFontScaling={false} style={[styles.number, cornerStyle]}>
-        {barNumber}
-      </Text>
       {!hasDefaultBeats(chords, timeSig) && (
-        <Text allowFontScaling={false} style={[styles.beats, cornerStyle]}>
+        <Text cssInterop={false} allowFontScaling={false} style={[styles.beats, cornerStyle]}>
           {`on ${chords.map(({ beat }) => beat + 1).join('·')}`}
         </Text>
       )}
@@ -97,6 +94,19 @@ export const BarFace = memo(function BarFace({
           color={symbol.spelling === REPEAT_SPELLING ? 'textSecondary' : 'textPrimary'}
         />
       ))}
+    </>
+  );
+});
+
+/** The number and the chords of a bar, positioned in a parent of `size` with a 1 pt border. */
+export const BarFace = memo(function BarFace({ barNumber, ...props }: BarFaceProps): ReactElement {
+  const cornerStyle = getCornerStyle(props.size, useTheme().colors.textSecondary);
+  return (
+    <>
+      <Text cssInterop={false} allowFontScaling={false} style={[styles.number, cornerStyle]}>
+        {barNumber}
+      </Text>
+      <BarChords {...props} />
     </>
   );
 });

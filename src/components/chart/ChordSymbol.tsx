@@ -42,6 +42,7 @@ export function SymbolParts({
   const { colors } = useTheme();
   const { spelling, size, isStacked } = symbol;
   const { root, minorMark, extension, bass } = spelling;
+  const symbolWidth = measureSymbol(spelling, isStacked);
   const extensionScale = getExtensionScale(extension);
   const extensionLeft = measureText(root) + measureText(minorMark) * PART_SCALES.minorMark;
   const bassLeft = extensionLeft + (isStacked ? 0 : measureText(extension) * extensionScale);
@@ -59,7 +60,7 @@ export function SymbolParts({
     {
       left: symbol.left + left * size,
       top: symbol.top + top * size,
-      width: (measureSymbol(spelling, isStacked) - left + 1) * size,
+      width: (symbolWidth - left + 1) * size,
       fontSize: size * scale,
       lineHeight: size * scale * SYMBOL_LINE_HEIGHT,
       color: colors[partColor],
@@ -68,14 +69,17 @@ export function SymbolParts({
 
   return (
     <>
-      <Text allowFontScaling={false} style={createPartStyle(1, 0, 0)}>
+      <Text cssInterop={false} allowFontScaling={false} style={createPartStyle(1, 0, 0)}>
         {root}
         {minorMark !== '' && (
-          <Text style={{ fontSize: size * PART_SCALES.minorMark }}>{minorMark}</Text>
+          <Text cssInterop={false} style={{ fontSize: size * PART_SCALES.minorMark }}>
+            {minorMark}
+          </Text>
         )}
       </Text>
       {extension !== '' && (
         <Text
+          cssInterop={false}
           allowFontScaling={false}
           style={createPartStyle(
             extensionScale,
@@ -88,6 +92,7 @@ export function SymbolParts({
       )}
       {bass !== '' && (
         <Text
+          cssInterop={false}
           allowFontScaling={false}
           style={createPartStyle(
             PART_SCALES.bass,

@@ -1,58 +1,43 @@
 import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { Pressable, View, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { BarFace, describeBar } from '../../../components/chart/BarFace';
 import { BarProgress } from '../../../components/chart/BarProgress';
-import { getBarIndex, isWrittenBar } from '../../../components/chart/position';
-import { useFocusedTransport } from '../../../hooks/useFocusedTransport';
-import { useAppStore, useStores } from '../../../hooks/useStores';
+import { useStores } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
-import type { ChordSlot } from '../../../song/song';
-import type { SectionSpan } from '../../../song/timeline';
-import { isBarInRange } from '../../../store/editor/writtenRange';
+import type { ChordSlot, Section } from '../../../song/song';
 import { applyOpacity } from '../../../theme/color';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChartContext } from './ChartContext';
 
-const NO_CHORDS: ChordSlot[] = [];
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Bar options' }];
+
+const styles = StyleSheet.create({
+  cell: { overflow: 'hidden', borderRadius: 8, borderWidth: 1 },
+  pressed: { opacity: 0.6 },
+  dragged: { opacity: 0.3 },
+});
 
 interface BarCellProps {
   barId: string;
-  span: SectionSpan;
-  indexInSection: number;
+  /** One-based. */
+  barNumber: number;
+  chords: readonly ChordSlot[];
+  sectionType: Section['type'];
+  marker: 'playhead' | 'cursor' | null;
+  isEdited: boolean;
+  isDragged: boolean;
+  isLooped: boolean;
+  isSelected: boolean;
 }
 
-/** One bar. It subscribes to its own state, so a beat or an edit redraws no other bar. */
-export const BarCell = memo(function BarCell({
-  barId,
-  span,
-  indexInSection,
-}: BarCellProps): ReactElement {
+/** One bar. A screen holds dozens, so it has no subscription and skips NativeWind's wrapper. */
+export const BarCell = memo(function BarCell(props: BarCellProps): ReactElement {
+  const { barId, barNumber, chords, marker, isEdited, isDragged, isLooped, isSelected } = props;
   const { editor, transport } = useStores();
   const { colors, sectionColors } = useTheme();
-  const { grid, speller, timeSig, drag, openOverlay } = useChartContext();
-  const { barTicks } = getMeter(timeSig);
-  const chords = useAppStore('song', ({ song }) => song?.bars[barId]?.chords ?? NO_CHORDS);
-  const isEdited = useAppStore('editor', ({ entry }) => entry?.barId === barId);
-  const isDragged = useStore(
-    drag.store,
-    ({ item }) => item?.id === barId || item?.id === span.section.id,
-  );
-  const { marker, isLooped, isSelected } = useFocusedTransport(
-    useShallow(({ status, positionTick, loopRange, selection }) => {
-      const isCurrent = isWrittenBar(span, indexInSection, getBarIndex(positionTick, barTicks));
-      return {
-        marker: isCurrent && (status === 'playing' ? 'playhead' : 'cursor'),
-        isLooped: isBarInRange(span, indexInSection, loopRange),
-        isSelected: isBarInRange(span, indexInSection, selection),
-      };
-    }),
-  );
-  const barNumber = span.firstWrittenIndex + indexInSection + 1;
-  const sectionColor = sectionColors[span.section.type];
+  const { grid, speller, timeSig, openOverlay } = useChartContext();
+  const sectionColor = sectionColors[props.sectionType];
 
   // The release of a press that picked the bar up is not also a tap.
   const wasPickedUpRef = useRef(false);
@@ -94,11 +79,13 @@ export const BarCell = memo(function BarCell({
         wasPickedUpRef.current = false;
       }}
       onPress={handlePress}
-      className="overflow-hidden rounded-chip border active:opacity-60"
-      style={[
+      cssInterop={false}
+      style={({ pressed }) => [
+        styles.cell,
         { width: grid.barSize.width, height: grid.barSize.height },
         getStateStyle(),
-        isDragged && { opacity: 0.3 },
+        pressed && styles.pressed,
+        isDragged && styles.dragged,
       ]}
     >
       <BarFace
@@ -110,7 +97,7 @@ export const BarCell = memo(function BarCell({
       />
       {marker === 'playhead' && (
         <View testID="playing-bar" className="absolute bottom-0 left-0 h-1 w-full">
-          <BarProgress barTicks={barTicks} width={grid.barSize.width} />
+          <BarProgress barTicks={getMeter(timeSig).barTicks} width={grid.barSize.width} />
         </View>
       )}
       {marker === 'cursor' && <View className="absolute bottom-0 left-0 h-[3px] w-3 bg-primary" />}

@@ -26,6 +26,8 @@ import { SectionHeader } from './SectionHeader';
 import { useChartScrolling } from './useChartScrolling';
 
 const DRAW_DISTANCE = 130;
+/** By default the first rows mount two at a time, with a synchronous layout after each pair. */
+const INITIAL_BATCH = { initialDrawBatchSize: 16 };
 const CONTENT_STYLE = { paddingBottom: 16 };
 /** Reordering must not move the viewport along with the row that happened to be first. */
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -108,6 +110,7 @@ export const ChartList = memo(function ChartList({
             keyExtractor={getItemKey}
             getItemType={getItemType}
             drawDistance={DRAW_DISTANCE}
+            overrideProps={INITIAL_BATCH}
             ListHeaderComponent={SongBanners}
             contentContainerStyle={CONTENT_STYLE}
             maintainVisibleContentPosition={FIXED_SCROLL_POSITION}

@@ -15,16 +15,51 @@ import { useTheme } from '../../../theme/ThemeProvider';
 import { useHandleGesture } from '../drag/useDragGestures';
 import { useChartContext } from './ChartContext';
 
+interface SectionControlsProps {
+  sectionId: string;
+  sectionIndex: number;
+  name: string;
+}
+
+/** Memoised apart from the title, because every edit of the form makes new spans. */
+const SectionControls = memo(function SectionControls({
+  sectionId,
+  sectionIndex,
+  name,
+}: SectionControlsProps): ReactElement {
+  const { drag, openOverlay } = useChartContext();
+  const handleGesture = useHandleGesture(drag, sectionId);
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        iconSize={20}
+        color="textSecondary"
+        accessibilityLabel={`${name} options`}
+        onPress={() => openOverlay({ kind: 'sectionMenu', sectionId: sectionId })}
+      />
+      <GestureDetector gesture={handleGesture}>
+        <View
+          testID={`drag-handle-${sectionIndex}`}
+          collapsable={false}
+          className="h-11 w-11 items-center justify-center"
+        >
+          <Icon name="drag" size={22} color="textSecondary" />
+        </View>
+      </GestureDetector>
+    </>
+  );
+});
+
 export const SectionHeader = memo(function SectionHeader({
   span,
 }: {
   span: SectionSpan;
 }): ReactElement {
   const { sectionColors } = useTheme();
-  const { timeSig, drag, openOverlay } = useChartContext();
+  const { timeSig, openOverlay } = useChartContext();
   const { section } = span;
   const name = getSectionName(section);
-  const handleGesture = useHandleGesture(drag, section.id);
   const isLooped = useAppStore(
     'transport',
     ({ loopRange }) =>
@@ -44,22 +79,7 @@ export const SectionHeader = memo(function SectionHeader({
         />
         {isLooped && <Icon name="repeat" size={18} tint={sectionColors[section.type]} />}
       </Touchable>
-      <IconButton
-        icon="dots-horizontal"
-        iconSize={20}
-        color="textSecondary"
-        accessibilityLabel={`${name} options`}
-        onPress={() => openOverlay({ kind: 'sectionMenu', sectionId: section.id })}
-      />
-      <GestureDetector gesture={handleGesture}>
-        <View
-          testID={`drag-handle-${span.sectionIndex}`}
-          collapsable={false}
-          className="h-11 w-11 items-center justify-center"
-        >
-          <Icon name="drag" size={22} color="textSecondary" />
-        </View>
-      </GestureDetector>
+      <SectionControls sectionId={section.id} sectionIndex={span.sectionIndex} name={name} />
     </View>
   );
 });

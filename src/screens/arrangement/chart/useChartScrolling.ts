@@ -92,7 +92,7 @@ export function useChartScrolling({
     });
   }, [editor, song, transport, drag, isFocused, revealBar]);
 
-  return () => {
+  return useCallback(() => {
     userScrollTimeRef.current = Date.now();
-  };
+  }, []);
 }
