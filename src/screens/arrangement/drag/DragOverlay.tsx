@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { BarFace } from '../../../components/chart/BarFace';
@@ -10,14 +10,26 @@ import { getTimeline, locateBar } from '../../../song/timeline';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChartContext } from '../chart/ChartContext';
 import { GUTTER } from '../chart/chartItems';
-import type { Point } from './createDragController';
+import { DROP_TRANSITION_MS, type Point } from './createDragController';
 import type { DraggedItem } from './dropTargets';
 
 const SECTION_HEIGHT = 44;
 /** A dragged bar floats above the finger, so that neither it nor the marker is covered. */
 const BAR_LIFT = 26;
 
-function DragPreview({ item, origin }: { item: DraggedItem; origin: Point }): ReactElement {
+const DROP_TIMING = { duration: DROP_TRANSITION_MS, easing: Easing.out(Easing.cubic) };
+
+interface DragPreviewProps {
+  item: DraggedItem;
+  origin: Point;
+  destination: Point | null;
+}
+
+const DragPreview = memo(function DragPreview({
+  item,
+  origin,
+  destination,
+}: DragPreviewProps): ReactElement {
   const { colors } = useTheme();
   const { grid, speller, timeSig, drag } = useChartContext();
   const { translation } = drag;
@@ -35,6 +47,11 @@ function DragPreview({ item, origin }: { item: DraggedItem; origin: Point }): Re
   const bounds = isBar
     ? { left: origin.x - width / 2, top: Math.max(0, origin.y - height - BAR_LIFT), width, height }
     : { left: GUTTER, right: GUTTER, top: origin.y - SECTION_HEIGHT / 2, height: SECTION_HEIGHT };
+  const { left, top } = bounds;
+  useEffect(() => {
+    if (!destination) return;
+    translation.set(withTiming({ x: destination.x - left, y: destination.y - top }, DROP_TIMING));
+  }, [translation, destination, left, top]);
   return (
     <Animated.View
       testID="drag-preview"
@@ -61,16 +78,16 @@ function DragPreview({ item, origin }: { item: DraggedItem; origin: Point }): Re
       )}
     </Animated.View>
   );
-}
+});
 
 /** The dragged bar or section, and a marker where it would land. */
 export function DragOverlay(): ReactElement | null {
-  const { item, origin, marker } = useStore(useChartContext().drag.store);
+  const { item, origin, marker, destination } = useStore(useChartContext().drag.store);
   if (!item) return null;
   return (
     <View aria-hidden className="absolute inset-0" style={{ pointerEvents: 'none' }}>
       {marker && <View className="absolute rounded-full bg-primary" style={marker} />}
-      <DragPreview item={item} origin={origin} />
+      <DragPreview item={item} origin={origin} destination={destination} />
     </View>
   );
 }

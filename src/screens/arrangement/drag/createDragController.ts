@@ -28,6 +28,8 @@ const SCROLL_ZONE_HEIGHT = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.9;
 const MAX_FRAME_MS = 50;
 const MARKER_THICKNESS = 3;
+/** The time in which a dropped item's preview moves to its position in the chart. */
+export const DROP_TRANSITION_MS = 160;
 
 export interface Point {
   x: number;
@@ -39,7 +41,16 @@ export interface DragState {
   item: DraggedItem | null;
   origin: Point;
   marker: { left: number; top: number; width: number; height: number } | null;
+  /** The top left corner of `item` in the chart once it is dropped, and `null` while it is held. */
+  destination: Point | null;
 }
+
+const IDLE_STATE: DragState = {
+  item: null,
+  origin: { x: 0, y: 0 },
+  marker: null,
+  destination: null,
+};
 
 export interface ChartLayout {
   list: ChartListRef | null;
@@ -75,6 +86,21 @@ function locateMarker(
   return { left, top: bounds.top, width: MARKER_THICKNESS, height: grid.barSize.height };
 }
 
+function locateItem(
+  { id }: DraggedItem,
+  list: ChartListRef,
+  { rows, grid }: ChartLayout,
+): Point | null {
+  const rowIndex = rows.findIndex((row) =>
+    row.kind === 'bars' ? row.barIds.includes(id) : row.key === id,
+  );
+  const row = rows[rowIndex];
+  const bounds = row && getItemBounds(list, rowIndex);
+  if (!bounds) return null;
+  const column = row.kind === 'bars' ? row.barIds.indexOf(id) : 0;
+  return { x: GUTTER + column * (grid.barSize.width + BAR_GAP), y: bounds.top };
+}
+
 /** From -1 at the viewport's top edge to 1 at its bottom edge, and 0 between the two zones. */
 function getScrollPressure(y: number, viewportHeight: number): number {
   const zoneHeight = Math.min(SCROLL_ZONE_HEIGHT, viewportHeight / 4);
@@ -87,14 +113,12 @@ export function createDragController(
   translation: SharedValue<Point>,
   song: OpenSongStore,
 ): DragController {
-  const store = createStore<DragState>(() => ({
-    item: null,
-    origin: { x: 0, y: 0 },
-    marker: null,
-  }));
+  const store = createStore<DragState>(() => IDLE_STATE);
   let layout: ChartLayout | null = null;
   let hasMoved = false;
+  let isHeld = false;
   let frameId = 0;
+  let transitionTimer: ReturnType<typeof setTimeout> | undefined;
 
   function trackPointer(): { y: number; target: DropTarget | null } | null {
     const { item, origin } = store.getState();
@@ -128,8 +152,28 @@ export function createDragController(
     });
   }
 
+  function resetState(): void {
+    cancelAnimationFrame(frameId);
+    clearTimeout(transitionTimer);
+    isHeld = false;
+    store.setState(IDLE_STATE);
+  }
+
+  /** Waits a frame, so that `layout` has the rows of the edited song. */
+  function startDropTransition(item: DraggedItem): void {
+    cancelAnimationFrame(frameId);
+    isHeld = false;
+    store.setState({ marker: null });
+    frameId = requestAnimationFrame(() => {
+      if (layout?.list) store.setState({ destination: locateItem(item, layout.list, layout) });
+      transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
+    });
+  }
+
   function start(item: DraggedItem | null, origin: Point): void {
-    if (!item || store.getState().item) return;
+    if (!item || isHeld) return;
+    resetState();
+    isHeld = true;
     hasMoved = false;
     store.setState({ item, origin });
     playHaptic();
@@ -164,13 +208,15 @@ export function createDragController(
 
     finish(isCompleted) {
       const { item } = store.getState();
-      if (!item) return;
+      if (!isCompleted) return resetState();
+      if (!item || !isHeld) return;
       const target = trackPointer()?.target;
-      cancelAnimationFrame(frameId);
-      store.setState({ item: null, marker: null });
-      if (!isCompleted) return;
-      if (target) song.getState().editSong(target.edit);
-      if (hasMoved) return;
+      if (hasMoved) {
+        startDropTransition(item);
+        if (target) song.getState().editSong(target.edit);
+        return;
+      }
+      resetState();
       layout?.openOverlay(
         item.kind === 'bar'
           ? { kind: 'barMenu', barId: item.id }
