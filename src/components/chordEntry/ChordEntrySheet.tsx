@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { usePane } from '../../hooks/usePane';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
@@ -34,7 +34,9 @@ interface ChordEntrySheetProps {
 }
 
 /** Open while the editor has an entry slot. The chart above it stays usable. */
-export function ChordEntrySheet({ onHeightChange }: ChordEntrySheetProps): ReactElement {
+export const ChordEntrySheet = memo(function ChordEntrySheet({
+  onHeightChange,
+}: ChordEntrySheetProps): ReactElement {
   const { editor } = useStores();
   const entry = useAppStore('editor', (state) => state.entry);
   const isTyping = useAppStore('editor', (state) => state.isTyping);
@@ -50,4 +52,4 @@ export function ChordEntrySheet({ onHeightChange }: ChordEntrySheetProps): React
       {entry && <EntryContent entry={entry} isTyping={isTyping} />}
     </Sheet>
   );
-}
+});

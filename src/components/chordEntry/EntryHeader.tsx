@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAppStore, useStores } from '../../hooks/useStores';
@@ -8,6 +8,26 @@ import type { ChordSpeller } from '../chart/useChordSpeller';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import type { EntryTarget } from './entryTarget';
+
+const HeaderButtons = memo(function HeaderButtons(): ReactElement {
+  const { editor, song } = useStores();
+  const canUndo = useAppStore('song', (state) => state.canUndo);
+  return (
+    <View className="flex-row">
+      <IconButton
+        icon="undo"
+        accessibilityLabel="Undo"
+        isDisabled={!canUndo}
+        onPress={() => song.getState().undo()}
+      />
+      <IconButton
+        icon="keyboard-outline"
+        accessibilityLabel="Type chords"
+        onPress={() => editor.getState().startTyping()}
+      />
+    </View>
+  );
+});
 
 interface EntryHeaderProps {
   target: EntryTarget;
@@ -24,8 +44,6 @@ export function EntryHeader({
   children,
   hasCaption,
 }: EntryHeaderProps): ReactElement {
-  const { editor, song } = useStores();
-  const canUndo = useAppStore('song', (state) => state.canUndo);
   const { slot, sectionName, barNumber } = target;
   return (
     <View className="h-11 flex-row items-center gap-3 pl-1">
@@ -43,19 +61,7 @@ export function EntryHeader({
         </Text>
       )}
       {children}
-      <View className="flex-row">
-        <IconButton
-          icon="undo"
-          accessibilityLabel="Undo"
-          isDisabled={!canUndo}
-          onPress={() => song.getState().undo()}
-        />
-        <IconButton
-          icon="keyboard-outline"
-          accessibilityLabel="Type chords"
-          onPress={() => editor.getState().startTyping()}
-        />
-      </View>
+      <HeaderButtons />
     </View>
   );
 }

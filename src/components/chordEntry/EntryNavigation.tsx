@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppStore, useStores } from '../../hooks/useStores';
@@ -6,6 +6,26 @@ import { isActiveStatus } from '../../store/transport/transportState';
 import { Button } from '../Button';
 import { EntryKey, KEY_GAP, KeyRow } from './EntryKey';
 import type { EntryTarget } from './entryTarget';
+
+const NextBarButton = memo(function NextBarButton({
+  isLastInSection,
+  isStacked,
+}: {
+  isLastInSection: boolean;
+  isStacked: boolean;
+}): ReactElement {
+  const { editor } = useStores();
+  return (
+    <Button
+      label="Next bar"
+      variant="primary"
+      trailingIcon={isLastInSection ? 'plus' : 'chevron-right'}
+      accessibilityHint={isLastInSection ? 'Adds a bar to this section' : undefined}
+      className={isStacked ? undefined : 'flex-1'}
+      onPress={() => editor.getState().moveToNextBar()}
+    />
+  );
+});
 
 interface EntryNavigationProps {
   target: EntryTarget;
@@ -22,7 +42,6 @@ export function EntryNavigation({
 }: EntryNavigationProps): ReactElement {
   const { editor, transport } = useStores();
   const isPlaying = useAppStore('transport', ({ status }) => isActiveStatus(status));
-  const isLastInSection = target.laterBarCount === 0;
 
   function togglePlayback(): void {
     if (isPlaying) transport.getState().stop();
@@ -54,14 +73,7 @@ export function EntryNavigation({
           />
         </KeyRow>
       </View>
-      <Button
-        label="Next bar"
-        variant="primary"
-        trailingIcon={isLastInSection ? 'plus' : 'chevron-right'}
-        accessibilityHint={isLastInSection ? 'Adds a bar to this section' : undefined}
-        className={isStacked ? undefined : 'flex-1'}
-        onPress={() => editor.getState().moveToNextBar()}
-      />
+      <NextBarButton isLastInSection={target.laterBarCount === 0} isStacked={isStacked} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useStores } from '../../hooks/useStores';
@@ -12,8 +13,6 @@ type Accidental = 'b' | '#';
 interface ChordFormValues {
   /** The note that the letter and accidental keys change. */
   field: 'root' | 'bass';
-  /** The slot for which `field` was chosen. Another slot starts at its root. */
-  slotKey: string;
 }
 
 export interface ChordForm {
@@ -34,7 +33,9 @@ export interface ChordForm {
 export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   const { editor } = useStores();
   const { slotKey } = target;
-  const { control, setValue } = useForm<ChordFormValues>({ values: { field: 'root', slotKey } });
+  const { control, setValue } = useForm<ChordFormValues>({ defaultValues: { field: 'root' } });
+  // Each slot starts at its root. Resetting the form instead would render the pad a second time.
+  useEffect(() => setValue('field', 'root'), [slotKey, setValue]);
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
   const chord = target.slot?.chord ? toAbsoluteChord(target.slot.chord, writtenKey) : null;
   // In an empty slot, a quality or a bass note varies the chord that is still sounding.

@@ -14,12 +14,28 @@ import { ArrangementOverlay } from './overlays/ArrangementOverlay';
 import type { Overlay } from './overlays/Overlay';
 import { SelectionToolbar } from './SelectionToolbar';
 
+/**
+ * Stands for the sheet's height until that is measured. It is about what the transport bar and the
+ * header give up, so that the chart does not grow and mount rows that the sheet then covers.
+ */
+const INITIAL_SHEET_HEIGHT = 200;
+
+/** The sheet floats over the screen. A spacer keeps the chart above it, and above the keyboard. */
+function ChordEntryArea({ isOpen }: { isOpen: boolean }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT + insets.bottom);
+  return (
+    <>
+      {isOpen && <View style={{ height: Math.max(0, sheetHeight - insets.bottom) }} />}
+      <ChordEntrySheet onHeightChange={setSheetHeight} />
+    </>
+  );
+}
+
 export function ArrangementScreen(): ReactElement {
   const { editor } = useStores();
   const { isShort } = usePane();
-  const insets = useSafeAreaInsets();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const [sheetHeight, setSheetHeight] = useState(0);
   const isEntryOpen = useAppStore('editor', ({ entry }) => entry !== null);
   const selection = useAppStore('transport', (transport) => transport.selection);
   const hasHeader = !isShort || (!isEntryOpen && !selection);
@@ -39,9 +55,7 @@ export function ArrangementScreen(): ReactElement {
     >
       <ChartList openOverlay={setOverlay} />
       {selection && <SelectionToolbar selection={selection} />}
-      {/* The sheet floats over the screen. This keeps the chart above it, and above the keyboard. */}
-      {isEntryOpen && <View style={{ height: Math.max(0, sheetHeight - insets.bottom) }} />}
-      <ChordEntrySheet onHeightChange={setSheetHeight} />
+      <ChordEntryArea isOpen={isEntryOpen} />
       {overlay && <ArrangementOverlay overlay={overlay} onChange={setOverlay} />}
     </Screen>
   );
