@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { listBundledFiles } from './listBundledFiles';
+import { exportBundles } from './exportBundles';
 
 const OUTPUT_PATH = 'assets/licences/licences.json';
 
@@ -44,8 +44,8 @@ function readPackageNotice(directory: string): Notice {
 }
 
 function listPackageDirectories(): string[] {
-  const bundledDirectories = [...listBundledFiles().values()]
-    .flat()
+  const bundledDirectories = exportBundles()
+    .flatMap(({ sourcePaths }) => sourcePaths)
     .flatMap((file) => /^\/(.*node_modules\/(?:@[^/]+\/)?[^/.][^/]*)\//.exec(file)?.[1] ?? []);
   // A dependency may ship native code without being in a JavaScript bundle.
   const dependencyDirectories = Object.keys(readManifest('.').dependencies).map(

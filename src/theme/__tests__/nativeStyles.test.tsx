@@ -11,7 +11,7 @@ import { press, renderApp, runAndSettle } from '../../../test/renderApp';
 let css;
 
 beforeAll(() => {
-  css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
+  css = execFileSync('npx', ['tailwindcss', '--input', 'global.css', '--no-autoprefixer'], {
     env: { ...process.env, NATIVEWIND_OS: Platform.OS },
     encoding: 'utf8',
     stdio: 'pipe',
