@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ColorName } from '../theme/presets';
 import { useTheme } from '../theme/ThemeProvider';
@@ -15,9 +15,14 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'textPrimary', tint }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textPrimary',
+  tint,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialCommunityIcons aria-hidden name={name} size={size} color={tint ?? colors[color]} />
   );
-}
+});

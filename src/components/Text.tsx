@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -34,10 +34,11 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   isTabular,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
   style,
   ...props
@@ -45,10 +46,10 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={joinClasses(VARIANT_CLASSES[variant], className)}
       style={[BASE_STYLE, color && { color: colors[color] }, isTabular && TABULAR_STYLE, style]}
       {...props}
     />
   );
-}
+});

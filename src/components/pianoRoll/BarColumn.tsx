@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Ticks } from '../../music/units';
 import type { Grid } from '../../song/grid';
@@ -8,6 +8,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
 import type { BarLabel } from './rollTypes';
 import { toPercent, type RollFrame } from './viewport';
+
+const styles = StyleSheet.create({ line: { position: 'absolute', bottom: 0, width: 1 } });
 
 interface BarColumnProps {
   barIndex: number;
@@ -42,17 +44,18 @@ export const BarColumn = memo(function BarColumn(props: BarColumnProps) {
       {[0, ...beats, ...steps].map((offset) => (
         <View
           key={offset}
-          style={{
-            position: 'absolute',
-            left: toPercent(offset, barTicks),
-            top: offset === 0 ? 0 : frame.top,
-            bottom: 0,
-            width: 1,
-            backgroundColor:
-              offset === 0
-                ? colors.outlineStrong
-                : applyOpacity(colors.textPrimary, offset % beatTicks === 0 ? 0.11 : 0.04),
-          }}
+          cssInterop={false}
+          style={[
+            styles.line,
+            {
+              left: toPercent(offset, barTicks),
+              top: offset === 0 ? 0 : frame.top,
+              backgroundColor:
+                offset === 0
+                  ? colors.outlineStrong
+                  : applyOpacity(colors.textPrimary, offset % beatTicks === 0 ? 0.11 : 0.04),
+            },
+          ]}
         />
       ))}
       <Text

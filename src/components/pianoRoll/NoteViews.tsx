@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -10,6 +10,14 @@ import { NO_DELTA, type NoteDelta, type RollNote } from './rollTypes';
 import { countRows, toPercent, type RollFrame } from './viewport';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', minWidth: MIN_NOTE_WIDTH, borderRadius: 6, borderWidth: 1 },
+  selectedBlock: { borderWidth: 2, borderRightWidth: 5, zIndex: 1 },
+  occasionalBlock: { opacity: 0.5 },
+  stem: { position: 'absolute', bottom: 0, width: 4, marginLeft: 1, borderRadius: 2 },
+  selectedStem: { zIndex: 1 },
+});
 
 /** What all the notes of a roll share. Must be memoised. */
 export interface NoteLook {
@@ -67,39 +75,35 @@ function DraggableView({
 function NoteShape({ note, look, shape, isSelected }: NoteViewProps): ReactElement {
   const { colors } = useTheme();
   const isOccasional = note.isOptional === true || note.variation !== undefined;
-  const blockProps: ViewProps = {
-    accessible: true,
-    role: 'button',
-    'aria-label': shape === 'block' ? look.describeNote(note) : undefined,
-    'aria-selected': isSelected,
-    accessibilityActions: ACCESSIBILITY_ACTIONS,
-    onAccessibilityAction: () => look.onActivate(note.id),
-    style: {
-      position: 'absolute',
-      minWidth: MIN_NOTE_WIDTH,
-      borderRadius: 6,
-      borderWidth: isSelected ? 2 : 1,
-      borderRightWidth: isSelected ? 5 : 1,
-      borderColor: isSelected ? colors.textPrimary : colors.background,
-      backgroundColor: look.color,
-      opacity: isOccasional ? 0.5 : 1,
-      zIndex: isSelected ? 1 : 0,
-    },
-  };
-  const stemProps: ViewProps = {
-    style: {
-      position: 'absolute',
-      bottom: 0,
-      width: 4,
-      marginLeft: 1,
-      borderRadius: 2,
-      backgroundColor: isSelected ? colors.textPrimary : look.color,
-      zIndex: isSelected ? 1 : 0,
-    },
-  };
-  const props = shape === 'block' ? blockProps : stemProps;
+  const props: ViewProps =
+    shape === 'stem'
+      ? {
+          style: [
+            styles.stem,
+            isSelected && styles.selectedStem,
+            { backgroundColor: isSelected ? colors.textPrimary : look.color },
+          ],
+        }
+      : {
+          accessible: true,
+          role: 'button',
+          'aria-label': look.describeNote(note),
+          'aria-selected': isSelected,
+          accessibilityActions: ACCESSIBILITY_ACTIONS,
+          onAccessibilityAction: () => look.onActivate(note.id),
+          style: [
+            styles.block,
+            isSelected && styles.selectedBlock,
+            isOccasional && styles.occasionalBlock,
+            {
+              borderColor: isSelected ? colors.textPrimary : colors.background,
+              backgroundColor: look.color,
+            },
+          ],
+        };
   if (isSelected) return <DraggableView note={note} look={look} shape={shape} {...props} />;
-  return <View {...props} style={[props.style, getPosition(shape, note, NO_DELTA, look.frame)]} />;
+  const position = getPosition(shape, note, NO_DELTA, look.frame);
+  return <View {...props} cssInterop={false} style={[props.style, position]} />;
 }
 
 /** Every edit makes new note objects, so notes are compared by value. */

@@ -10,7 +10,7 @@ import { getMeter } from '../../music/timeSignature';
 import { getSectionName } from '../../song/song';
 import { findPlayedBar, getTimeline, type BarRange } from '../../song/timeline';
 import { useTheme } from '../../theme/ThemeProvider';
-import { Text } from '../Text';
+import { SectionSegment } from './SectionSegment';
 
 const THUMB_SIZE = 12;
 /** The mean advance of a character in a section's name, in points. */
@@ -92,40 +92,21 @@ export function ProgressLine(): ReactElement {
         className="h-11 justify-center pt-2"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {spans.map((span) => (
-          <View
-            key={span.section.id}
-            className="absolute inset-y-0"
-            style={{
-              ...getRangeBounds(span, barCount),
-              paddingHorizontal: spans.length > MAX_GAPPED_SECTION_COUNT ? 0 : 1,
-            }}
-          >
-            <View className="h-6 justify-center pt-0.5">
-              {fitsName(
-                getSectionName(span.section),
-                ((span.endBar - span.startBar) / barCount) * width - 2,
-              ) && (
-                <Text
-                  variant="caption"
-                  color={span === currentSpan ? 'textPrimary' : 'textSecondary'}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1}
-                  className="text-[10px]"
-                >
-                  {getSectionName(span.section)}
-                </Text>
-              )}
-            </View>
-            <View
-              className="h-1 rounded-full"
-              style={{
-                backgroundColor: sectionColors[span.section.type],
-                opacity: span === currentSpan ? 1 : 0.42,
-              }}
+        {spans.map((span) => {
+          const name = getSectionName(span.section);
+          const spanWidth = ((span.endBar - span.startBar) / barCount) * width - 2;
+          return (
+            <SectionSegment
+              key={span.section.id}
+              startFraction={span.startBar / barCount}
+              endFraction={span.endBar / barCount}
+              name={fitsName(name, spanWidth) ? name : null}
+              color={sectionColors[span.section.type]}
+              hasGap={spans.length <= MAX_GAPPED_SECTION_COUNT}
+              isCurrent={span === currentSpan}
             />
-          </View>
-        ))}
+          );
+        })}
         {loopRange && (
           <View
             className="absolute top-[21px] h-2.5 min-w-1 rounded-full border border-primary/50"

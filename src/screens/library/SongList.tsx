@@ -15,6 +15,9 @@ import { OwnSongsHeading } from './OwnSongsHeading';
 import { SongMenu } from './SongMenu';
 import { SongRow } from './SongRow';
 
+/** Searching and sorting redraw every mounted row, so only about three are kept out of view. */
+const DRAW_DISTANCE = 130;
+
 function useLibraryItems(query: string): LibraryItem[] {
   const ownSongs = useAppStore('songIndex', ({ status, songs }) =>
     status === 'error' ? null : songs,
@@ -106,6 +109,7 @@ export const SongList = memo(function SongList({ query, header }: SongListProps)
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={header}
         // A new or edited song moves to the top, and the list must not scroll after a moved row.
         maintainVisibleContentPosition={{ disabled: true }}

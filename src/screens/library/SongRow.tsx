@@ -55,11 +55,11 @@ export const SongRow = memo(function SongRow({
       >
         <DrumPatternArtwork style={style} width={TILE_SIZE} height={TILE_SIZE} />
         <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {song.title}
           </Text>
           <View className="flex-row flex-wrap gap-x-2">
-            <Text variant="meta" numberOfLines={1}>{`${style.name} · ${song.tempo} bpm`}</Text>
+            <Text variant="meta" numberOfLines={2}>{`${style.name} · ${song.tempo} bpm`}</Text>
             {date !== '' && (
               <View className="flex-row items-center gap-1">
                 <Icon name="clock-outline" size={11} color="textSecondary" />
