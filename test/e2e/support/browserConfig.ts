@@ -4,6 +4,8 @@ import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
 const PREVIEW_PORT = 8317;
+const BUILD_COMMAND = 'npx expo export --platform web dev';
+const SERVE_COMMAND = `npx expo serve dev/dist --port ${PREVIEW_PORT}`;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or Chromium on `PATH`, or `undefined` for Playwright's own download. */
@@ -17,7 +19,10 @@ function findChromium(): string | undefined {
 
 const runningServerUrl = process.env.PREVIEW_URL;
 
-/** Uses the server at `PREVIEW_URL`. Without one, builds a static preview and serves it. */
+/**
+ * Uses the server at `PREVIEW_URL`. Without one, serves a static preview, which it builds first
+ * unless `PREVIEW_IS_BUILT` is set.
+ */
 export const browserConfig = {
   timeout: 90_000,
   expect: { timeout: 15_000 },
@@ -38,7 +43,9 @@ export const browserConfig = {
   webServer: runningServerUrl
     ? undefined
     : {
-        command: `npx expo export dev --platform web && npx expo serve dev/dist --port ${PREVIEW_PORT}`,
+        command: process.env.PREVIEW_IS_BUILT
+          ? SERVE_COMMAND
+          : `${BUILD_COMMAND} && ${SERVE_COMMAND}`,
         cwd: path.join(__dirname, '../../..'),
         port: PREVIEW_PORT,
         timeout: 600_000,
