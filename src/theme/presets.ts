@@ -17,10 +17,11 @@ export interface ThemeColors {
   recording: string;
   warning: string;
   success: string;
-  /** Text on a fill of `recording`, or of a section, part or genre colour. */
+  /** Text on a fill of `recording`. */
   onAccent: string;
   scrim: string;
   whiteKey: string;
+  /** Also the label of a held key or pad. */
   blackKey: string;
   onWhiteKey: string;
 }

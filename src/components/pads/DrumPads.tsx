@@ -52,7 +52,7 @@ export function DrumPads({ width, height }: { width: number; height: number }): 
               renderContent={(isHeld) => (
                 <Text
                   variant={zone.width < 70 ? 'caption' : 'label'}
-                  color={isHeld ? 'onAccent' : 'textPrimary'}
+                  color={isHeld ? 'blackKey' : 'textPrimary'}
                   maxFontSizeMultiplier={1.2}
                   className="text-center"
                 >

@@ -48,7 +48,7 @@ export function Keyboard({
 
   function renderMarks(pitch: Pitch, isHeld: boolean): ReactElement {
     const restingColor = isBlackKey(pitch) ? 'whiteKey' : 'onWhiteKey';
-    const color = isHeld ? 'onAccent' : restingColor;
+    const color = isHeld ? 'blackKey' : restingColor;
     const hasName = toPitchClass(pitch) === 0 || pitch === lowestPitch;
     return (
       <>

@@ -67,7 +67,7 @@ export const ReadingChart = memo(function ReadingChart({
         maintainVisibleContentPosition={{ disabled: true }}
         onLoad={() => scrollToLine(findCurrentLine(), false)}
         renderItem={({ item }) => (
-          <Pressable accessible={false} onPress={onPress}>
+          <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
             <ReadingLine
               line={item}
               size={layout.barSize}
@@ -77,7 +77,12 @@ export const ReadingChart = memo(function ReadingChart({
           </Pressable>
         )}
         ListFooterComponent={
-          <Pressable accessible={false} style={{ height: CONTROLS_CLEARANCE }} onPress={onPress} />
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={{ height: CONTROLS_CLEARANCE }}
+            onPress={onPress}
+          />
         }
       />
       {!layout.isWholeChartVisible && <PinnedLine lines={lines} layout={layout} />}

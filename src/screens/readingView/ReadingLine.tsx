@@ -12,6 +12,7 @@ import { useAppStore, useOpenSong } from '../../hooks/useStores';
 import { getMeter } from '../../music/timeSignature';
 import type { SectionSpan } from '../../song/timeline';
 import { isBarInRange } from '../../store/editor/writtenRange';
+import { HIGHLIGHT_OPACITY } from '../../theme/accents';
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
 import { LABEL_HEIGHT, READING_GUTTER } from './readingLayout';
@@ -48,7 +49,7 @@ function ReadingBar({ span, indexInSection, size, speller }: ReadingBarProps): R
         width: size.width,
         height: size.height,
         borderColor: isCurrent ? colors.primary : idleBorderColor,
-        backgroundColor: isCurrent ? applyOpacity(sectionColor, 0.26) : colors.surface,
+        backgroundColor: isCurrent ? applyOpacity(sectionColor, HIGHLIGHT_OPACITY) : colors.surface,
       }}
     >
       <BarFace

@@ -1,4 +1,4 @@
-import { createAccentColors } from '../accents';
+import { createAccentColors, HIGHLIGHT_OPACITY } from '../accents';
 import { parseChannels } from '../color';
 import { THEME_PRESETS } from '../presets';
 
@@ -15,19 +15,30 @@ function computeContrast(first, second) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-function findLowContrastPairs(textColors, groundColors) {
+function blendColors(foreground, background, opacity) {
+  const backgroundChannels = parseChannels(background);
+  const hexChannels = parseChannels(foreground).map((channel, index) =>
+    Math.round(channel * opacity + backgroundChannels[index] * (1 - opacity))
+      .toString(16)
+      .padStart(2, '0'),
+  );
+  return `#${hexChannels.join('')}`;
+}
+
+function findLowContrastPairs(textColors, groundColors, minimumRatio = 4.5) {
   return textColors
     .flatMap((text) => groundColors.map((ground) => [text, ground]))
-    .filter(([text, ground]) => computeContrast(text, ground) < 4.5);
+    .filter(([text, ground]) => computeContrast(text, ground) < minimumRatio);
 }
 
 describe.each(Object.values(THEME_PRESETS))('$name', ({ colors, isDark }) => {
   const grounds = [colors.background, colors.surface, colors.surfaceRaised, colors.surfaceActive];
+  const { sectionColors, partColors, genreColors } = createAccentColors(isDark);
   const accents = [
     colors.recording,
     colors.warning,
     colors.success,
-    ...Object.values(createAccentColors(isDark)).flatMap(Object.values),
+    ...Object.values(sectionColors),
   ];
 
   test('every text colour reaches 4.5:1 on every ground', () => {
@@ -35,9 +46,24 @@ describe.each(Object.values(THEME_PRESETS))('$name', ({ colors, isDark }) => {
     expect(findLowContrastPairs(textColors, grounds)).toEqual([]);
   });
 
+  test('text on a highlighted bar reaches 4.5:1', () => {
+    const highlights = Object.values(sectionColors).map((color) =>
+      blendColors(color, colors.background, HIGHLIGHT_OPACITY),
+    );
+    expect(findLowContrastPairs([colors.textPrimary, colors.textSecondary], highlights)).toEqual(
+      [],
+    );
+  });
+
+  test('shapes in a part or genre colour reach 3:1 on screens and cards', () => {
+    const fills = [...Object.values(partColors), ...Object.values(genreColors)];
+    expect(findLowContrastPairs(fills, [colors.background, colors.surface], 3)).toEqual([]);
+  });
+
   test('text on a filled control reaches 4.5:1', () => {
     expect(findLowContrastPairs([colors.onPrimary], [colors.primary])).toEqual([]);
-    expect(findLowContrastPairs([colors.onAccent], accents)).toEqual([]);
+    expect(findLowContrastPairs([colors.onAccent], [colors.recording])).toEqual([]);
+    expect(findLowContrastPairs([colors.blackKey], [partColors.recorded])).toEqual([]);
     expect(findLowContrastPairs([colors.onWhiteKey], [colors.whiteKey])).toEqual([]);
   });
 });

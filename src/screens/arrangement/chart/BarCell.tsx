@@ -6,6 +6,7 @@ import { BarProgress } from '../../../components/chart/BarProgress';
 import { useStores } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
 import type { ChordSlot, Section } from '../../../song/song';
+import { HIGHLIGHT_OPACITY } from '../../../theme/accents';
 import { applyOpacity } from '../../../theme/color';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChartContext } from './ChartContext';
@@ -47,7 +48,10 @@ export const BarCell = memo(function BarCell(props: BarCellProps): ReactElement 
 
   function getStateStyle(): ViewStyle {
     if (isSelected)
-      return { borderColor: sectionColor, backgroundColor: applyOpacity(sectionColor, 0.16) };
+      return {
+        borderColor: sectionColor,
+        backgroundColor: applyOpacity(sectionColor, HIGHLIGHT_OPACITY),
+      };
     if (isEdited || marker === 'playhead') {
       return { borderColor: colors.primary, backgroundColor: colors.surfaceActive };
     }
@@ -100,7 +104,9 @@ export const BarCell = memo(function BarCell(props: BarCellProps): ReactElement 
           <BarProgress barTicks={getMeter(timeSig).barTicks} width={grid.barSize.width} />
         </View>
       )}
-      {marker === 'cursor' && <View className="absolute bottom-0 left-0 h-[3px] w-3 bg-primary" />}
+      {marker === 'cursor' && (
+        <View className="absolute bottom-0 left-2 h-[3px] w-5 rounded-t-sm bg-primary" />
+      )}
     </Pressable>
   );
 });
