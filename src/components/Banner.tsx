@@ -43,7 +43,7 @@ export function Banner({
     >
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <View className="shrink grow basis-44 gap-0.5">
+        <View className="min-w-32 shrink grow basis-32 gap-0.5">
           {title && <Text variant="label">{title}</Text>}
           {message && (
             <Text

@@ -17,6 +17,8 @@ interface ChipProps extends Omit<TouchableProps, 'accessibilityLabel' | 'childre
   isPill?: boolean;
   /** Reduces the side padding, for a chip whose width its parent sets. */
   isDense?: boolean;
+  /** Limits the system text size, for a chip in a row that cannot wrap. */
+  maxFontScale?: number;
 }
 
 /** A 36 pt choice or toggle whose touch target is 44 pt. */
@@ -28,6 +30,7 @@ export function Chip({
   icon,
   isPill = false,
   isDense = false,
+  maxFontScale,
   className,
   ...props
 }: ChipProps): ReactElement {
@@ -53,6 +56,7 @@ export function Chip({
         variant="label"
         color={variant.contentColor}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScale}
         className="shrink text-[13px]"
       >
         {label}

@@ -64,7 +64,7 @@ function OpenDialog({
               onPress={hasUnsavedInput ? undefined : onClose}
             />
             <View
-              className="max-h-full w-full rounded-sheet border border-outline bg-surface"
+              className="max-h-full w-full rounded-sheet border border-outlineStrong/60 bg-surface"
               style={{ maxWidth }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">

@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 import { joinClasses } from './joinClasses';
 import { Text } from './Text';
 
+/** A header is already large type, and shares one line with its buttons. */
+export const HEADER_MAX_FONT_SCALE = 1.1;
+
 interface ScreenHeaderProps {
   title: string;
   eyebrow?: string;
@@ -44,13 +47,14 @@ export function ScreenHeader({
       )}
       <View className="flex-1 pr-1">
         {eyebrow && (
-          <Text variant="eyebrow" numberOfLines={1}>
+          <Text variant="eyebrow" numberOfLines={1} maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
             {eyebrow}
           </Text>
         )}
         <Text
           variant={leading === 'none' && !isShort ? 'title' : 'heading'}
           role="heading"
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           numberOfLines={1}
         >
           {title}

@@ -20,7 +20,7 @@ export function OpenSongGuard({ children }: { children: ReactElement }): ReactEl
 
   return (
     <Screen isFullWidth header={<ScreenHeader title={title ?? ''} />}>
-      {status === 'loading' && <LoadingState label="Opening the song" />}
+      {status === 'loading' && <LoadingState label="Opening the song…" />}
       {status === 'error' && songId && (
         <EmptyState
           className="flex-1"

@@ -23,7 +23,7 @@ interface PlayheadProps extends OverlayProps {
 
 export function Playhead({ viewport, panAction, tick, isFollowed }: PlayheadProps): ReactElement {
   const { colors } = useTheme();
-  const { scrollX, tickWidth } = viewport;
+  const { frame, scrollX, tickWidth } = viewport;
   const style = useAnimatedStyle(() => ({
     transform: [{ translateX: tick.get() * tickWidth.get() - scrollX.get() }],
   }));
@@ -38,7 +38,13 @@ export function Playhead({ viewport, panAction, tick, isFollowed }: PlayheadProp
   return (
     <Animated.View
       style={[
-        { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.recording },
+        {
+          position: 'absolute',
+          top: frame.top,
+          bottom: 0,
+          width: 2,
+          backgroundColor: colors.recording,
+        },
         style,
       ]}
     />

@@ -7,7 +7,7 @@ import { useChordSpeller } from '../../components/chart/useChordSpeller';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { HEADER_MAX_FONT_SCALE, ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePane } from '../../hooks/usePane';
@@ -36,7 +36,12 @@ function StyleButton({ className }: { className: string }): ReactElement | null 
         className="h-2 w-2 rounded-full"
         style={{ backgroundColor: genreColors[style.genre] }}
       />
-      <Text variant="label" numberOfLines={1} className="shrink text-[13px]">
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+        className="shrink text-[13px]"
+      >
         {style.name}
       </Text>
       <Icon name="chevron-down" size={16} />
@@ -72,11 +77,13 @@ export function ArrangementHeader({
         <Chip
           label={`${toAccidentalGlyphs(formatKeyName(concertKey))} · ${tempo} · ${timeSig}`}
           accessibilityLabel={`Song details: ${describeKey(concertKey)}, ${tempo} bpm, ${timeSig}`}
+          maxFontScale={HEADER_MAX_FONT_SCALE}
           onPress={() => openOverlay({ kind: 'details' })}
         />
       )}
       <Chip
         label="Mixer"
+        maxFontScale={HEADER_MAX_FONT_SCALE}
         icon={!isCrowded && width >= MIXER_ICON_MIN_WIDTH ? 'tune-vertical' : undefined}
         onPress={() => navigation.navigate('Mixer')}
       />

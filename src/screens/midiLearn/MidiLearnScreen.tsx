@@ -78,6 +78,7 @@ export function MidiLearnScreen({ navigation }: ScreenProps<'MidiLearn'>): React
       {status === 'loading' && <LoadingState label="Loading your controls…" />}
       {status === 'error' && (
         <EmptyState
+          className="grow"
           icon="alert-circle-outline"
           title="Your controls could not be read"
           message="They are still stored."

@@ -39,7 +39,7 @@ export function StyleTimingOffer({ isCompact }: { isCompact: boolean }): ReactEl
       ) : (
         <Banner
           icon="metronome"
-          message={`Now ${song.timeSig} at ${song.tempo}`}
+          message={`Your song is in ${song.timeSig} at ${song.tempo}\u00a0bpm.`}
           action={action}
           className="mx-4 my-2"
         />
