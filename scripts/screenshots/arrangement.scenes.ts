@@ -9,6 +9,10 @@ defineScene('arrangement', async (app, capture) => {
   await app.getControl(/^Bar 1:/).waitFor();
   await capture('stopped');
 
+  await app.page.evaluate(() => barline.stores.transport.getState().playFrom(4 * 1920));
+  await app.page.getByTestId('playing-bar').waitFor();
+  await capture('playing');
+
   await app.page.evaluate(() => {
     const { setLoop, playFrom } = barline.stores.transport.getState();
     setLoop({ startBar: 20, endBar: 28 });

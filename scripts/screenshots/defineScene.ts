@@ -2,7 +2,8 @@ import path from 'node:path';
 
 import type { ThemeId } from '../../src/store/themePreference';
 import type { AppPage } from '../../test/e2e/support/AppPage';
-import { test } from '../../test/e2e/support/fixtures';
+import { expect, test } from '../../test/e2e/support/fixtures';
+import { findUnlabelledControls } from './findUnlabelledControls';
 import { scaleText } from './scaleText';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
@@ -15,7 +16,7 @@ type Capture = (state: string) => Promise<void>;
 /**
  * Declares a scene, which starts from a fresh install. `capture(state)` writes
  * `screenshots/<name>-<state>.<window>.<theme>.png` for each theme. A scene that never calls it is
- * captured once, at its end, as `<name>`.
+ * captured once, at its end, as `<name>`. A control without a role or a name fails the scene.
  */
 export function defineScene(
   name: string,
@@ -33,6 +34,8 @@ export function defineScene(
         const fileName = `${baseName}.${project.name}.${themeId}${textSuffix}.png`;
         await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       }
+      const unlabelledControls = await app.page.evaluate(findUnlabelledControls);
+      expect.soft(unlabelledControls, `controls without a role or name in ${baseName}`).toEqual([]);
     }
 
     if (TEXT_PERCENT !== 100) await app.page.evaluate(scaleText, TEXT_PERCENT / 100);

@@ -34,7 +34,10 @@ defineScene('library-pro', async (app, capture) => {
   await app.setPro(true);
   await app.page.evaluate(() => barline.listSampleSongs(499));
   const title = 'The Ballad of the Extremely Long Title That Goes On and On';
-  await app.openSong(createTestSong('C | G', { title }));
+  await app.openSong({
+    ...createTestSong('C | G', { title }),
+    updatedAt: new Date(Date.now() + 60_000).toISOString(),
+  });
   await app.page.evaluate(() => barline.stores.song.getState().closeSong());
   await capture('500-songs');
   await app.page.evaluate(() => barline.services.songStore.setFault('reads'));
