@@ -1,5 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTheme } from '../theme/ThemeProvider';
@@ -19,9 +19,8 @@ interface SliderProps {
   isCentered?: boolean;
   formatValue?: (value: number) => string;
   isDisabled?: boolean;
-  onChange: (value: number) => void;
-  onSlidingStart?: () => void;
-  onSlidingComplete?: (value: number) => void;
+  /** `dragId` is constant during one drag, and `null` for a step from a screen reader. */
+  onChange: (value: number, dragId: number | null) => void;
 }
 
 /** The platform's slider fills only from the left, so this is drawn under a transparent track. */
@@ -53,10 +52,9 @@ export function Slider({
   formatValue = String,
   isDisabled,
   onChange,
-  onSlidingStart,
-  onSlidingComplete,
 }: SliderProps): ReactElement {
   const { colors } = useTheme();
+  const dragIdRef = useRef<number | null>(null);
   const fillColor = tint ?? colors.primary;
   return (
     <View className="flex-row items-center gap-2">
@@ -85,9 +83,9 @@ export function Slider({
           minimumTrackTintColor={isCentered ? 'transparent' : fillColor}
           maximumTrackTintColor={isCentered ? 'transparent' : colors.outlineStrong}
           thumbTintColor={colors.primary}
-          onValueChange={(offset) => onChange(min + offset)}
-          onSlidingStart={onSlidingStart}
-          onSlidingComplete={(offset) => onSlidingComplete?.(min + offset)}
+          onValueChange={(offset) => onChange(min + offset, dragIdRef.current)}
+          onSlidingStart={() => (dragIdRef.current = Date.now())}
+          onSlidingComplete={() => (dragIdRef.current = null)}
           style={{ height: 44 }}
         />
       </View>

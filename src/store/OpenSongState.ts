@@ -1,12 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { SongEdit } from '../song/edits/songEdit';
 import type { Song } from '../song/song';
+import type { MergeOptions } from './mergeOptions';
 
-export interface EditOptions {
-  /** Edits with one key make one undo step and, when they come quickly, one save. */
-  mergeKey?: string;
-  /** The longest pause between edits that merge; one second by default. */
-  mergeWindowMs?: number;
+export interface EditOptions extends MergeOptions {
   /** Set by note editing, where deleting notes is the intent and needs no notice. */
   isNoteEdit?: boolean;
 }

@@ -1,15 +1,13 @@
 import type { Clock } from '../services/Services';
 import type { SongDocument, UndoEntry } from '../song/undoRing';
-import type { EditOptions } from './OpenSongState';
-
-const DEFAULT_MERGE_WINDOW_MS = 1000;
+import { DEFAULT_MERGE_WINDOW_MS, type MergeOptions } from './mergeOptions';
 
 /** Remembers which undo entry each `mergeKey` wrote, and when. */
 export interface MergeTracker {
   /** The `seq` of the entry of `document` that an edit with `options` continues. */
-  findMergeSeq(document: SongDocument, options: EditOptions): number | undefined;
+  findMergeSeq(document: SongDocument, options: MergeOptions): number | undefined;
   /** Call with the document that an edit with `options` produced. */
-  trackEdit(document: SongDocument, options: EditOptions): void;
+  trackEdit(document: SongDocument, options: MergeOptions): void;
 }
 
 export function createMergeTracker(clock: Clock): MergeTracker {

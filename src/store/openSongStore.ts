@@ -5,6 +5,7 @@ import { createEmitter } from '../services/createEmitter';
 import type { Services } from '../services/Services';
 import { changesContent, type EditResult } from '../song/applyEdit';
 import { copySong } from '../song/createSong';
+import { formatQuantity } from '../song/formatCount';
 import { countSongNotes } from '../song/recordedNotes';
 import {
   createDocument,
@@ -18,12 +19,11 @@ import type { AccessStore } from './accessStore';
 import { createMergeTracker } from './createMergeTracker';
 import { createSongSaver, type SongSaver } from './createSongSaver';
 import { getTimestamp } from './getTimestamp';
+import { MERGED_SAVE_DELAY_MS } from './mergeOptions';
 import type { NoticeStore } from './noticeStore';
 import type { EditOptions, OpenSongState, OpenSongStore } from './OpenSongState';
 import type { SongIndexStore } from './songIndexStore';
 import { tryEdit } from './tryEdit';
-
-const MERGED_SAVE_DELAY_MS = 400;
 
 interface Dependencies {
   notices: NoticeStore;
@@ -126,7 +126,7 @@ export function createOpenSongStore(
       document?.undoEntries[document.undoCount - 1] === edited.undoEntries.at(-1);
     notices.getState().showNotice({
       kind: 'info',
-      title: `${deletedCount} recorded ${deletedCount === 1 ? 'note' : 'notes'} deleted`,
+      title: `${formatQuantity(deletedCount, 'recorded note')} deleted`,
       action: { label: 'Undo', run: () => isLastStep() && store.getState().undo() },
     });
   }

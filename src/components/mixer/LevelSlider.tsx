@@ -1,9 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useStores } from '../../hooks/useStores';
 import { setTrackLevel } from '../../song/edits/trackEdits';
 import type { MixLevels } from '../../song/song';
 import type { Track } from '../../song/tracks';
+import { getDragMergeOptions } from '../../store/mergeOptions';
 import { Slider } from '../Slider';
 import { LEVEL_SLIDER_PROPS } from './levelSliderProps';
 
@@ -16,14 +17,10 @@ interface LevelSliderProps {
 /** One level of a track. It is heard while dragging, and a drag of any length is one undo step. */
 export function LevelSlider({ track, level, tint }: LevelSliderProps): ReactElement {
   const { song } = useStores();
-  const dragStartTimeRef = useRef<number | null>(null);
 
-  function handleChange(value: number): void {
-    const dragStartTime = dragStartTimeRef.current;
-    song.getState().editSong(setTrackLevel(track.id, level, value), {
-      mergeKey: `${track.id} ${level} ${dragStartTime}`,
-      mergeWindowMs: dragStartTime === null ? undefined : Infinity,
-    });
+  function handleChange(value: number, dragId: number | null): void {
+    const options = getDragMergeOptions(`${track.id} ${level}`, dragId);
+    song.getState().editSong(setTrackLevel(track.id, level, value), options);
   }
 
   return (
@@ -33,8 +30,6 @@ export function LevelSlider({ track, level, tint }: LevelSliderProps): ReactElem
       value={track[level]}
       tint={tint}
       onChange={handleChange}
-      onSlidingStart={() => (dragStartTimeRef.current = Date.now())}
-      onSlidingComplete={() => (dragStartTimeRef.current = null)}
     />
   );
 }

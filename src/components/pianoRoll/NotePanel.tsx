@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { clamp, MAX_MIDI_VALUE } from '../../music/units';
 import { findAdjacentLine } from '../../song/grid';
+import { getDragMergeOptions } from '../../store/mergeOptions';
 import { IconChip } from '../IconChip';
 import { Slider } from '../Slider';
 import { NudgeButtons, type Nudge } from './NudgeButtons';
@@ -92,7 +93,9 @@ export function NotePanel({ roll, editor, note, title, onClose }: NotePanelProps
         min={1}
         max={MAX_MIDI_VALUE}
         tint={roll.color}
-        onChange={(velocity) => editor.update({ velocity }, `velocity ${note.id}`)}
+        onChange={(velocity, dragId) =>
+          editor.update({ velocity }, getDragMergeOptions(`velocity ${note.id}`, dragId))
+        }
       />
     </RollPanel>
   );

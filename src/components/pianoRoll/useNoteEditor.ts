@@ -10,6 +10,7 @@ import {
   type Grid,
 } from '../../song/grid';
 import type { CreateId } from '../../song/song';
+import type { MergeOptions } from '../../store/mergeOptions';
 import { copyNotes, findExtent, replaceNotes, shiftNotes } from './noteOperations';
 import {
   NO_DELTA,
@@ -29,8 +30,8 @@ export interface NoteEditorOptions {
   /** Where Paste puts notes. */
   cursorTick: Ticks;
   createId: CreateId;
-  /** Each call is one undo step, unless `mergeKey` repeats. Returns false if it was refused. */
-  onChange(changes: RollChanges, mergeKey?: string): boolean;
+  /** Each call is one undo step, unless `mergeOptions` merge it. Returns false if it was refused. */
+  onChange(changes: RollChanges, mergeOptions?: MergeOptions): boolean;
   onAudition(pitch: Pitch, velocity: number): void;
 }
 
@@ -47,7 +48,7 @@ export interface NoteEditor {
   /** Changes the selection, or only `grabbedNote` if that is not selected. */
   shift(delta: Partial<NoteDelta>, options?: { grabbedNote?: RollNote; mergeKey?: string }): void;
   /** Sets fields on every selected note. */
-  update(fields: Partial<RollNote>, mergeKey?: string): void;
+  update(fields: Partial<RollNote>, mergeOptions?: MergeOptions): void;
   deleteSelection(): void;
   copy(): void;
   paste(): void;
@@ -117,15 +118,14 @@ export function useNoteEditor(
       const targets =
         !grabbedNote || selectedIds.has(grabbedNote.id) ? selectedNotes : [grabbedNote];
       if (Object.values(delta).every((amount) => amount === 0)) return;
-      onChange(
-        replaceNotes(targets, shiftNotes(targets, { ...NO_DELTA, ...delta }, bounds)),
+      onChange(replaceNotes(targets, shiftNotes(targets, { ...NO_DELTA, ...delta }, bounds)), {
         mergeKey,
-      );
+      });
     },
 
-    update(fields, mergeKey) {
+    update(fields, mergeOptions) {
       const updatedNotes = selectedNotes.map((note) => ({ ...note, ...fields }));
-      onChange(replaceNotes(selectedNotes, updatedNotes), mergeKey);
+      onChange(replaceNotes(selectedNotes, updatedNotes), mergeOptions);
     },
 
     deleteSelection() {

@@ -97,8 +97,8 @@ export function TrackRoll({ track }: { track: RecordedTrack }): ReactElement {
       followsPlayhead
       onSeek={seek}
       createId={createNoteId}
-      onChange={(changes, mergeKey) =>
-        editSong(changeNotes(track.id, changes), { isNoteEdit: true, mergeKey })
+      onChange={(changes, mergeOptions) =>
+        editSong(changeNotes(track.id, changes), { ...mergeOptions, isNoteEdit: true })
       }
       onAudition={(pitch) =>
         auditionInstrument({ program: track.instrument, isDrumKit: track.isDrumKit }, [pitch])

@@ -12,6 +12,7 @@ import { setStyleFeel } from '../../song/edits/styleEdits';
 import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
 import type { Style } from '../../song/style';
 import { MAX_SWING_RATIO, MAX_TIMING_JITTER_MS, MIN_SWING_RATIO } from '../../song/styleLimits';
+import { getDragMergeOptions } from '../../store/mergeOptions';
 
 export function FeelSettings({ style }: { style: Style }): ReactElement {
   const { editStyle } = useStores().styleEditor.getState();
@@ -20,7 +21,8 @@ export function FeelSettings({ style }: { style: Style }): ReactElement {
     value: style.tempo,
     min: MIN_TEMPO,
     max: MAX_TEMPO,
-    onChange: (tempo: number) => editStyle(setStyleFeel({ tempo }), 'tempo'),
+    onChange: (tempo: number, dragId: number | null = null) =>
+      editStyle(setStyleFeel({ tempo }), getDragMergeOptions('tempo', dragId)),
   };
   return (
     <>
@@ -37,7 +39,12 @@ export function FeelSettings({ style }: { style: Style }): ReactElement {
             min={100 * MIN_SWING_RATIO}
             max={100 * MAX_SWING_RATIO}
             formatValue={(percent) => `${percent}%`}
-            onChange={(percent) => editStyle(setStyleFeel({ swingRatio: percent / 100 }), 'swing')}
+            onChange={(percent, dragId) =>
+              editStyle(
+                setStyleFeel({ swingRatio: percent / 100 }),
+                getDragMergeOptions('swing', dragId),
+              )
+            }
           />
           <ChipGroup<Style['swingUnit']>
             isSegmented
@@ -61,7 +68,9 @@ export function FeelSettings({ style }: { style: Style }): ReactElement {
         min={0}
         max={MAX_TIMING_JITTER_MS}
         formatValue={(milliseconds) => `${milliseconds} ms`}
-        onChange={(timingJitterMs) => editStyle(setStyleFeel({ timingJitterMs }), 'jitter')}
+        onChange={(timingJitterMs, dragId) =>
+          editStyle(setStyleFeel({ timingJitterMs }), getDragMergeOptions('jitter', dragId))
+        }
       />
     </>
   );

@@ -11,10 +11,9 @@ import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
 import { useStores } from '../../hooks/useStores';
 import { getInstrumentName } from '../../music/instruments';
-
 import { removePart, updatePart } from '../../song/edits/styleEdits';
-
 import { FOLLOW_MODES, VOICINGS, type StylePart } from '../../song/style';
+import { getDragMergeOptions } from '../../store/mergeOptions';
 import { getTrackColor } from '../../theme/accents';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -73,8 +72,11 @@ export function PartSettings({
             accessibilityLabel={`${partName} ${level}`}
             value={part[level]}
             tint={tint}
-            onChange={(value) =>
-              editStyle(updatePart(partName, { [level]: value }), `${partName} ${level}`)
+            onChange={(value, dragId) =>
+              editStyle(
+                updatePart(partName, { [level]: value }),
+                getDragMergeOptions(`${partName} ${level}`, dragId),
+              )
             }
           />
         ))}

@@ -65,7 +65,7 @@ export function PatternRoll({ style, part }: { style: Style; part: StylePart }):
     [sectionType, sectionColor, isDrumKit],
   );
 
-  const silence =
+  const emptyPatternEffect =
     sectionType === 'fill' ? 'The part keeps its groove in fills' : 'The part rests here';
   return (
     <PianoRoll
@@ -76,7 +76,7 @@ export function PatternRoll({ style, part }: { style: Style; part: StylePart }):
       isDrumKit={isDrumKit}
       color={getTrackColor(theme, { kind: 'style', part: part.part })}
       getBarLabel={getBarLabel}
-      emptyMessage={`${silence}. Tap the grid to write${isDrumKit ? ' a beat' : ' over a C chord'}.`}
+      emptyMessage={`${emptyPatternEffect}. Tap the grid to write${isDrumKit ? ' a beat' : ' over a C chord'}.`}
       grid={grid}
       division={division}
       onChangeDivision={(value) => setView({ division: value })}
@@ -86,8 +86,8 @@ export function PatternRoll({ style, part }: { style: Style; part: StylePart }):
       followsPlayhead={false}
       onSeek={setTappedTick}
       createId={createPatternNoteId}
-      onChange={(changes, mergeKey) =>
-        editStyle(setPatternNotes(address, applyRollChanges(notes, changes)), mergeKey)
+      onChange={(changes, mergeOptions) =>
+        editStyle(setPatternNotes(address, applyRollChanges(notes, changes)), mergeOptions)
       }
       onAudition={(pitch) =>
         transport.getState().auditionInstrument({ program: part.instrument, isDrumKit }, [pitch])

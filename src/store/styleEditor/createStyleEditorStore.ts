@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Services } from '../../services/Services';
 import { UNDO_RING_SIZE } from '../../song/undoRing';
 import type { CoreStores } from '../createCoreStores';
+import { DEFAULT_MERGE_WINDOW_MS, MERGED_SAVE_DELAY_MS } from '../mergeOptions';
 import type { PreviewRequest, TransportStore } from '../transport/transportState';
 import { catchRefusal } from '../tryEdit';
 import { createPatternSong, getPreviewForm } from './patternPreview';
@@ -11,9 +12,6 @@ import {
   type StyleEditorState,
   type StyleEditorStore,
 } from './styleEditorState';
-
-const MERGE_WINDOW_MS = 1000;
-const MERGED_SAVE_DELAY_MS = 400;
 
 interface Dependencies extends Pick<CoreStores, 'access' | 'styles' | 'notices'> {
   transport: TransportStore;
@@ -95,7 +93,7 @@ export function createStyleEditorStore(
 
     setView: (view) => set(view),
 
-    editStyle(edit, mergeKey) {
+    editStyle(edit, { mergeKey, mergeWindowMs = DEFAULT_MERGE_WINDOW_MS } = {}) {
       const { style, partName, sectionType, undoRevisions } = get();
       if (!style || !access.getState().requireFeature('myStyles', () => undefined)) return false;
       const editedStyle = catchRefusal(() => edit(style), notices);
@@ -106,7 +104,7 @@ export function createStyleEditorStore(
       const shouldMerge =
         lastMergeableEdit !== null &&
         lastMergeableEdit.mergeKey === mergeKey &&
-        timeMs - lastMergeableEdit.timeMs <= MERGE_WINDOW_MS;
+        timeMs - lastMergeableEdit.timeMs <= mergeWindowMs;
       lastMergeableEdit = mergeKey ? { mergeKey, timeMs } : null;
       set({
         style: editedStyle,

@@ -3,6 +3,7 @@ import type { StyleEdit } from '../../song/edits/styleEdits';
 import type { Division } from '../../song/grid';
 import type { SectionType } from '../../song/song';
 import type { Style, StylePart } from '../../song/style';
+import type { MergeOptions } from '../mergeOptions';
 import type { ProgressionName } from './patternPreview';
 
 /** The id of the transport's preview while the editor plays. */
@@ -34,10 +35,10 @@ export interface StyleEditorState extends StyleEditorView {
   closeStyle(): void;
   setView(view: Partial<StyleEditorView>): void;
   /**
-   * Applies and saves `edit` as one undo step, or as part of the last if that had the same
-   * `mergeKey` and was just made. Returns false if it was refused or led to the Paywall.
+   * Applies and saves `edit` as one undo step, or as part of the last if `options` merge
+   * them. Returns false if it was refused or led to the Paywall.
    */
-  editStyle(edit: StyleEdit, mergeKey?: string): boolean;
+  editStyle(edit: StyleEdit, options?: MergeOptions): boolean;
   undo(): void;
   redo(): void;
   togglePlayback(): void;

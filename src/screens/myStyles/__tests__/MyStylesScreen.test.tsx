@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestSong } from '../../../../test/createTestSong';
+import { dragSliderWithPause } from '../../../../test/dragSliderWithPause';
 import { activate, getRollPoint, layOutRoll, tapRoll } from '../../../../test/pianoRollGestures';
 import { enterText, press, renderApp, runAndSettle } from '../../../../test/renderApp';
 
@@ -84,6 +85,16 @@ describe('the Style Editor', () => {
     ]);
     await press('Undo');
     expect(listNotes()[0].role).toBeUndefined();
+  });
+
+  it('makes one undo step of each slider drag, also of one that pauses', async () => {
+    const { services, stores } = await copyCampfirePop();
+    await press('Edit My Campfire Pop');
+    await press(/^Feel/);
+    await dragSliderWithPause(services, 'Loose timing', [1, 2]);
+    await dragSliderWithPause(services, 'Loose timing', [3, 4]);
+    await runAndSettle(stores.commands.undo);
+    expect(stores.styleEditor.getState().style?.timingJitterMs).toBe(2);
   });
 
   it('stops its loop when it is left', async () => {

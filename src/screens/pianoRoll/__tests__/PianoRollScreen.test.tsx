@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createSampleSong } from '../../../../dev/createSampleSong';
 import { createPerformer } from '../../../../test/createPerformer';
 import { createTestId, createTestSong } from '../../../../test/createTestSong';
+import { dragSliderWithPause } from '../../../../test/dragSliderWithPause';
 import { addTestTrack } from '../../../../test/editTestSong';
 import {
   activate,
@@ -41,6 +42,17 @@ describe('the Piano Roll', () => {
     expect(screen.getByText('No notes yet')).toBeTruthy();
     expect(screen.getByText(/Verse 2 of 2/)).toBeTruthy();
     expect(screen.getByText('G')).toBeTruthy();
+  });
+
+  it('makes one undo step of a drag on the velocity slider that pauses', async () => {
+    const { services, stores } = await openNotes([[480, 64]]);
+    const getNotes = () => stores.song.getState().song!.notes;
+    const originalNotes = getNotes();
+    await activate('E4, bar 1 beat 2');
+    await dragSliderWithPause(services, 'Velocity', [60, 20]);
+    expect(getNotes()).not.toEqual(originalNotes);
+    await runAndSettle(stores.commands.undo);
+    expect(getNotes()).toEqual(originalNotes);
   });
 
   it('adds and sounds a tapped note, and deletes it', async () => {

@@ -164,7 +164,7 @@ describe('the Style Editor', () => {
 
   it('makes one step of a slider’s values, and saves the last on closing', async () => {
     const { stores, services, editStyle, closeStyle } = await openCopy();
-    for (const tempo of [90, 91, 92]) editStyle(setStyleFeel({ tempo }), 'tempo');
+    for (const tempo of [90, 91, 92]) editStyle(setStyleFeel({ tempo }), { mergeKey: 'tempo' });
     expect(stores.styleEditor.getState().undoRevisions).toHaveLength(1);
     closeStyle();
     await flushPromises();
