@@ -1,8 +1,10 @@
 import { createTestSong, formatChart } from '../../../test/createTestSong';
 import { addTestTrack, applyEdits } from '../../../test/editTestSong';
 import { createKey } from '../../music/key';
+import { describeMeterLosses } from '../describeMeterLosses';
+import { copyBars } from '../edits/barEdits';
 import { setStyle, setTempo, transposeSong, updateDetails } from '../edits/detailEdits';
-import { countTimeSignatureLosses, setTimeSignature } from '../edits/timeSignatureEdits';
+import { setTimeSignature } from '../edits/timeSignatureEdits';
 import { setTrackInstrument } from '../edits/trackEdits';
 import { listSongNotes } from '../recordedNotes';
 
@@ -75,7 +77,8 @@ describe('setTimeSignature', () => {
       [0, 60],
       [1440, 62],
     ]);
-    expect(countTimeSignatureLosses(fullSong, '3/4')).toEqual({ chordCount: 1, noteCount: 1 });
+    const bars = copyBars(fullSong, Object.keys(fullSong.bars));
+    expect(describeMeterLosses(bars, '3/4')).toBe('1 chord and 1 recorded note');
   });
 });
 

@@ -43,23 +43,6 @@ export function fitNotes(
     .sort(compareRecordedNotes);
 }
 
-/** What `setTimeSignature` would drop, so that the user can be asked first. */
-export function countTimeSignatureLosses(
-  song: Song,
-  timeSig: TimeSignature,
-): { chordCount: number; noteCount: number } {
-  const losses = { chordCount: 0, noteCount: 0 };
-  for (const { chords } of Object.values(song.bars)) {
-    losses.chordCount += chords.length - fitChords(chords, song.timeSig, timeSig).length;
-  }
-  for (const notes of Object.values(song.notes).flatMap((notesByBarId) =>
-    Object.values(notesByBarId),
-  )) {
-    losses.noteCount += notes.length - fitNotes(notes, song.timeSig, timeSig).length;
-  }
-  return losses;
-}
-
 export function setTimeSignature(timeSig: TimeSignature): SongEdit {
   return (draft, song) => {
     if (timeSig === song.timeSig) return;

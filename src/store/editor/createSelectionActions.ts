@@ -1,3 +1,4 @@
+import { describeMeterLosses } from '../../song/describeMeterLosses';
 import {
   copyBars,
   deleteBars,
@@ -84,8 +85,16 @@ export function createSelectionActions(
     pasteAfter(barId) {
       const position = findGap(barId, 1);
       const { clipboard } = editor.getState();
-      if (!position || !clipboard) return;
-      stores.song.getState().editSong(pasteBars(position, clipboard, createId));
+      const { song, editSong } = stores.song.getState();
+      if (!song || !position || !clipboard) return;
+      if (!editSong(pasteBars(position, clipboard, createId))) return;
+      const losses = describeMeterLosses(clipboard, song.timeSig);
+      if (!losses) return;
+      stores.notices.getState().showNotice({
+        kind: 'info',
+        title: `Pasted without ${losses}`,
+        message: `The bars were copied in ${clipboard.timeSig}, and a bar of ${song.timeSig} has less room.`,
+      });
     },
 
     insertBarAfter: (barId) => insertBar(findGap(barId, 1)),

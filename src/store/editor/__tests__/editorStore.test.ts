@@ -4,6 +4,7 @@ import { parseChord } from '../../../music/chord';
 import { C_MAJOR, createKey } from '../../../music/key';
 import { updateDetails } from '../../../song/edits/detailEdits';
 import { changeNotes } from '../../../song/edits/noteEdits';
+import { setTimeSignature } from '../../../song/edits/timeSignatureEdits';
 import { countSongNotes } from '../../../song/recordedNotes';
 import { listSections } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
@@ -171,6 +172,18 @@ describe('selection', () => {
     editor.copySelection();
     editor.pasteAfter(getBarId(1));
     expect(getChart()).toBe('C | E | F | G | D | E || F | G');
+  });
+
+  test.each([
+    ['C Dm Em F', 'Pasted without 1 chord'],
+    ['C G', 'Bar copied'],
+  ])('after pasting "%s" from 4/4 into 3/4, the last notice is "%s"', async (chart, title) => {
+    const { stores, editor, getBarId } = await openEditor(chart);
+    editor.selectBar(getBarId(1));
+    editor.copySelection();
+    stores.song.getState().editSong(setTimeSignature('3/4'));
+    editor.pasteAfter(getBarId(1));
+    expect(stores.notices.getState().notice?.title).toBe(title);
   });
 
   test('correcting the key changes no copied chord', async () => {
