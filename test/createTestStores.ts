@@ -18,13 +18,14 @@ interface TestStoreOptions {
   services?: TestServices;
 }
 
-/** Launches the app's stores on fakes. */
+/** Launches the app's stores on fakes, as if a song screen were showing. */
 export async function createTestStores(options: TestStoreOptions = {}) {
   const { isPro, songs = [], openSong, services = createTestServices({ isPro }) } = options;
   for (const song of openSong ? [...songs, openSong] : songs) {
     await services.songStore.saveSong(createDocument(song), null);
   }
   const stores = createStores(services);
+  stores.navigation.getState().setVisibleDocument('song');
   await loadStores(stores);
   await flushPromises();
   if (openSong) await stores.song.getState().openSong(openSong.id);

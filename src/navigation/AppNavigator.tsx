@@ -4,11 +4,13 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { usePane } from '../hooks/usePane';
+import { useStores } from '../hooks/useStores';
 import { LibraryPane } from '../screens/library/LibraryPane';
 import { LibraryProvider } from '../screens/library/LibraryProvider';
+import type { VisibleDocument } from '../store/navigationStore';
 import { useTheme } from '../theme/ThemeProvider';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { RootStack } from './RootStack';
@@ -16,15 +18,15 @@ import type { RouteName, RouteParameters } from './routes';
 import { SplitView } from './SplitView';
 import { useNavigationRequests } from './useNavigationRequests';
 
-/** The screens that show the transport, and so the effect of a shortcut. */
-const SHORTCUT_ROUTES: readonly RouteName[] = [
-  'Arrangement',
-  'StylePicker',
-  'Mixer',
-  'PianoRoll',
-  'StyleEditor',
-  'ReadingView',
-];
+/** The screens that show a transport, and so the effect of a shortcut or a MIDI binding. */
+const DOCUMENT_BY_ROUTE: Partial<Record<RouteName, VisibleDocument>> = {
+  Arrangement: 'song',
+  StylePicker: 'song',
+  Mixer: 'song',
+  PianoRoll: 'song',
+  ReadingView: 'song',
+  StyleEditor: 'style',
+};
 
 const NOTE_GRID_PANE_MIN_WINDOW_WIDTH = 1000;
 
@@ -52,6 +54,13 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
   );
   useNavigationRequests(navigation, isReady);
 
+  const { setVisibleDocument } = useStores().navigation.getState();
+  const visibleDocument = DOCUMENT_BY_ROUTE[routeName] ?? null;
+  useEffect(() => {
+    setVisibleDocument(visibleDocument);
+    return () => setVisibleDocument(null);
+  }, [setVisibleDocument, visibleDocument]);
+
   return (
     <NavigationContainer
       ref={navigation}
@@ -66,7 +75,7 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
             <RootStack />
           </SplitView>
         </LibraryProvider>
-        {SHORTCUT_ROUTES.includes(routeName) && <KeyboardShortcuts key={routeName} />}
+        {visibleDocument && <KeyboardShortcuts key={routeName} />}
         {isReady && children}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -32,8 +32,8 @@ export function useNavigationRequests(navigation: Navigation, isReady: boolean):
     // A file that launched the app requests Import before the navigator is ready.
     const { request: initialRequest } = stores.navigation.getState();
     if (initialRequest) showScreen(navigation, initialRequest.screen);
-    return stores.navigation.subscribe(({ request }) => {
-      if (request) showScreen(navigation, request.screen);
+    return stores.navigation.subscribe(({ request }, previousState) => {
+      if (request && request !== previousState.request) showScreen(navigation, request.screen);
     });
   }, [stores, navigation, isReady]);
 

@@ -12,9 +12,20 @@ import {
 } from './controlModes';
 import { createLevelWriter } from './createLevelWriter';
 
+/** These change the song or the style, so they run only while a screen shows it. */
+const EDIT_ACTIONS: readonly TransportAction[] = [
+  'record',
+  'undo',
+  'redo',
+  'tempoUp',
+  'tempoDown',
+  'keyUp',
+  'keyDown',
+];
+
 export interface BindingRunnerDependencies extends Pick<
   CoreStores,
-  'access' | 'band' | 'notices' | 'song'
+  'access' | 'band' | 'navigation' | 'notices' | 'song'
 > {
   commands: Commands;
 }
@@ -28,7 +39,7 @@ export interface BindingRunner {
 
 export function createBindingRunner(
   { clock }: Pick<Services, 'clock'>,
-  { access, band, notices, song, commands }: BindingRunnerDependencies,
+  { access, band, navigation, notices, song, commands }: BindingRunnerDependencies,
 ): BindingRunner {
   const levels = createLevelWriter(song, clock);
   const previousValues = new Map<string, number>();
@@ -39,6 +50,7 @@ export function createBindingRunner(
     value: number,
     previousValue: number | undefined,
   ): void {
+    if (!navigation.getState().visibleDocument && EDIT_ACTIONS.includes(binding.action)) return;
     if (isCursorAction(binding.action) && !isButtonMode(binding.controlMode)) {
       // One knob moves the cursor both ways.
       const movement = decodeMovement(binding.controlMode, value, previousValue ?? value);
@@ -68,7 +80,7 @@ export function createBindingRunner(
     if (!access.getState().allowed.mixerBindings) return showProNotice();
     const { action, controlMode, stripIndex } = binding;
     const track = band.getState().tracks[stripIndex];
-    if (!track) return;
+    if (!track || navigation.getState().visibleDocument !== 'song') return;
 
     if (!isLevelAction(action)) {
       if (!isPress(binding, value, previousValue)) return;

@@ -5,7 +5,6 @@ import type { MidiMessage } from '../../services/midi/MidiPort';
 import type { Services } from '../../services/Services';
 import { getSongKey } from '../../song/song';
 import type { EditorStore } from '../editor/editorState';
-import type { NavigationStore } from '../navigationStore';
 import type { PerformanceStore } from '../performance/performanceState';
 import type { TransportStore } from '../transport/transportState';
 import { createBindingRunner, type BindingRunnerDependencies } from './createBindingRunner';
@@ -22,7 +21,6 @@ export interface MidiStores {
 
 interface Dependencies extends BindingRunnerDependencies {
   editor: EditorStore;
-  navigation: NavigationStore;
   performance: PerformanceStore;
   transport: TransportStore;
 }
