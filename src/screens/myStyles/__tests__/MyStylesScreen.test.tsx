@@ -90,7 +90,7 @@ describe('the Style Editor', () => {
   it('makes one undo step of each slider drag, also of one that pauses', async () => {
     const { services, stores } = await copyCampfirePop();
     await press('Edit My Campfire Pop');
-    await press(/^Feel/);
+    await press('Tempo and swing');
     await dragSliderWithPause(services, 'Loose timing', [1, 2]);
     await dragSliderWithPause(services, 'Loose timing', [3, 4]);
     await runAndSettle(stores.commands.undo);
