@@ -12,9 +12,9 @@ import { SECTION_TYPES, type Song } from '../src/song/song';
 import { listBarIds } from '../src/song/timeline';
 import { createTestId } from './createTestSong';
 
-const pick = (items, seed) => items[seed % items.length];
-const pickBar = (song, seed) => pick(listBarIds(song), seed);
-const pickSection = (song, seed) => pick(song.sectionOrder, seed);
+export const pickItem = (items, seed) => items[seed % items.length];
+const pickBar = (song, seed) => pickItem(listBarIds(song), seed);
+const pickSection = (song, seed) => pickItem(song.sectionOrder, seed);
 const pickPosition = (song, seed) => ({ sectionId: pickSection(song, seed), index: seed % 3 });
 const createInstrument = (seed) => ({ program: 0, isDrumKit: seed % 2 === 0 });
 const createSlots = (seed) => [
@@ -25,9 +25,9 @@ const createSlots = (seed) => [
 ];
 
 /** Builds an edit of a recorded track, or adds a track if the song has none. */
-const forTrack = (buildEdit) => (song, seed) =>
+const createTrackEditBuilder = (buildEdit) => (song, seed) =>
   song.trackOrder.length > 0
-    ? buildEdit(pick(song.trackOrder, seed), seed, song)
+    ? buildEdit(pickItem(song.trackOrder, seed), seed, song)
     : trackEdits.addTrack(createTestId(), 'Melody', createInstrument(seed), 5);
 
 const EDIT_BUILDERS: ((song: Song, seed: number) => SongEdit)[] = [
@@ -47,7 +47,7 @@ const EDIT_BUILDERS: ((song: Song, seed: number) => SongEdit)[] = [
       barEdits.copyBars(song, [pickBar(song, seed)]),
       createTestId,
     ),
-  (_, seed) => sectionEdits.addSection(pick(SECTION_TYPES, seed), 2, seed % 3, createTestId),
+  (_, seed) => sectionEdits.addSection(pickItem(SECTION_TYPES, seed), 2, seed % 3, createTestId),
   (song, seed) => sectionEdits.duplicateSection(pickSection(song, seed), createTestId),
   (song, seed) => sectionEdits.deleteSection(pickSection(song, seed)),
   (song, seed) => sectionEdits.moveSection(pickSection(song, seed), seed % 2),
@@ -61,18 +61,20 @@ const EDIT_BUILDERS: ((song: Song, seed: number) => SongEdit)[] = [
   (_, seed) =>
     detailEdits.updateDetails({
       key: createKey(seed, 'minor'),
-      timeSig: pick(TIME_SIGNATURES, seed),
+      timeSig: pickItem(TIME_SIGNATURES, seed),
     }),
   (_, seed) => detailEdits.transposeSong((seed % 7) - 3),
   (_, seed) => trackEdits.addTrack(createTestId(), 'Melody', createInstrument(seed), 5),
-  (_, seed) => trackEdits.setTrackLevel('part:Bass', pick(['volume', 'pan'], seed), seed % 100),
-  forTrack((trackId) => trackEdits.deleteTrack(trackId)),
-  forTrack((trackId) => trackEdits.moveTrack(trackId, 0)),
-  forTrack((trackId, seed) => trackEdits.setTrackInstrument(trackId, createInstrument(seed))),
-  forTrack((trackId, seed, song) =>
+  (_, seed) => trackEdits.setTrackLevel('part:Bass', pickItem(['volume', 'pan'], seed), seed % 100),
+  createTrackEditBuilder((trackId) => trackEdits.deleteTrack(trackId)),
+  createTrackEditBuilder((trackId) => trackEdits.moveTrack(trackId, 0)),
+  createTrackEditBuilder((trackId, seed) =>
+    trackEdits.setTrackInstrument(trackId, createInstrument(seed)),
+  ),
+  createTrackEditBuilder((trackId, seed, song) =>
     noteEdits.copyNotesToRepeats(trackId, pickSection(song, seed), 0, createTestId),
   ),
-  forTrack((trackId, seed, song) =>
+  createTrackEditBuilder((trackId, seed, song) =>
     noteEdits.changeNotes(trackId, {
       removedIds: listSongNotes(song, trackId)
         .slice(0, seed % 2)

@@ -15,3 +15,7 @@ export function createFakeNativeModule(functions = {}) {
     },
   };
 }
+
+/** A native function that rejects, as an Expo module's does, with an error that has `code`. */
+export const rejectWithCode = (code) => () =>
+  Promise.reject(Object.assign(new Error(code), { code }));

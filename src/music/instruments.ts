@@ -49,6 +49,7 @@ export const DRUM_KITS = [
 ] as const;
 
 export const PIANO: Instrument = { program: 0, isDrumKit: false };
+export const STANDARD_KIT: Instrument = { program: 0, isDrumKit: true };
 
 /** A small kit that holds only the pitches of `METRONOME_SOUNDS`. */
 export const METRONOME_KIT: Instrument = { program: 127, isDrumKit: true };

@@ -167,7 +167,6 @@ export function locateInSegment(segment: Segment, time: Seconds): PlaybackLocati
     tick: transportTick - getTickShift(segment),
     transportTick,
     entryTick: entryOffset === null ? null : point.barIndex * meter.barTicks + entryOffset,
-    loopPass: point.pass.index,
     jumpTick: (context.jump ? context.jump.fromBar + 1 : getEndBar(plan)) * meter.barTicks,
     nextBarIndex: nextPoint?.barIndex ?? null,
     tempo: context.song.tempo,

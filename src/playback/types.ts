@@ -42,8 +42,6 @@ export interface PlaybackLocation {
   transportTick: Ticks;
   /** During a count-in, the song tick at which the band enters. Otherwise `null`. */
   entryTick: Ticks | null;
-  /** Zero-based. */
-  loopPass: number;
   /** The song tick at which playback next jumps or ends. */
   jumpTick: Ticks;
   /** The played bar that follows this one. `null` in the last bar. */

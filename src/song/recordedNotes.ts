@@ -9,7 +9,7 @@ export interface SongNote extends NoteEvent {
   id: string;
 }
 
-export function getTrackPitchOffset(song: Song, trackId: string): number {
+function getTrackPitchOffset(song: Song, trackId: string): number {
   return getRecord(song.tracks, trackId).isDrumKit ? 0 : song.pitchOffset;
 }
 

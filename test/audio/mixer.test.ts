@@ -1,6 +1,6 @@
 import type { Mix } from '../../src/audio/strip';
 import { PIANO } from '../../src/music/instruments';
-import { createNote, startEngine } from './support/playNotes';
+import { createNote, ORGAN, startEngine, WOODBLOCK } from './support/playNotes';
 import {
   CLICK_THRESHOLD,
   INAUDIBLE_AMPLITUDE,
@@ -13,8 +13,6 @@ import {
   subtractAudio,
 } from './support/signal';
 
-const ORGAN = { program: 16, isDrumKit: false };
-const WOODBLOCK = { program: 115, isDrumKit: false };
 /** Its samples are mono. */
 const FINGERED_BASS = { program: 33, isDrumKit: false };
 
@@ -106,10 +104,10 @@ test('a fader acts on a sounding note without a click', async () => {
   const changeTime = context.currentTime;
   engine.setMix('track', 0, 0, 0, 0);
   const after = await render(0.3);
-  const join = (channel: 'left' | 'right') =>
+  const joinChannel = (channel: 'left' | 'right') =>
     Float32Array.from([...before[channel], ...after[channel]]);
   expect(
-    measureClick({ ...before, left: join('left'), right: join('right') }, changeTime),
+    measureClick({ ...before, left: joinChannel('left'), right: joinChannel('right') }, changeTime),
   ).toBeLessThan(CLICK_THRESHOLD);
   expect(getPeak(sliceAudio(after, 0.1))).toBeLessThan(INAUDIBLE_AMPLITUDE);
 });

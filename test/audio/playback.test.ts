@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { findBuiltInStyle } from '../../src/formats/style/builtInStyles';
+import { STANDARD_KIT } from '../../src/music/instruments';
 import { TICKS_PER_QUARTER } from '../../src/music/units';
 import { setTempo } from '../../src/song/edits/detailEdits';
 import { setTrackLevel } from '../../src/song/edits/trackEdits';
@@ -20,7 +21,6 @@ import {
   subtractAudio,
 } from './support/signal';
 
-const STANDARD_KIT = { program: 0, isDrumKit: true };
 const CLAVES = 75;
 const style = findBuiltInStyle('campfire-pop')!;
 const bandSong = createStyleSong(style, 'chorus');

@@ -1,7 +1,7 @@
 import { MAX_VOICE_COUNT } from '../../src/audio/voicePool';
-import { PIANO } from '../../src/music/instruments';
+import { PIANO, STANDARD_KIT } from '../../src/music/instruments';
 import { TICKS_PER_QUARTER } from '../../src/music/units';
-import { createNote, startEngine } from './support/playNotes';
+import { createNote, ORGAN, startEngine, WOODBLOCK } from './support/playNotes';
 import {
   CLICK_THRESHOLD,
   INAUDIBLE_AMPLITUDE,
@@ -13,10 +13,7 @@ import {
   subtractAudio,
 } from './support/signal';
 
-const ORGAN = { program: 16, isDrumKit: false };
 const SLOW_STRINGS = { program: 49, isDrumKit: false };
-const WOODBLOCK = { program: 115, isDrumKit: false };
-const STANDARD_KIT = { program: 0, isDrumKit: true };
 const [CLOSED_HAT, OPEN_HAT, CRASH] = [42, 46, 49];
 const TRACK_IDS = Array.from({ length: 32 }, (_, index) => `track${index}`);
 

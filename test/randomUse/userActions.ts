@@ -8,32 +8,31 @@ import { STARTING_FORMS } from '../../src/song/startingForms';
 import { listBarIds } from '../../src/song/timeline';
 import { COMMAND_LABELS } from '../../src/store/commands';
 import { parseTypedBars } from '../../src/store/editor/parseTypedBars';
-import { arbitraryEdit } from '../arbitraryEdit';
+import { arbitraryEdit, pickItem } from '../arbitraryEdit';
 import { createSourceFile } from '../createFakeFileService';
 
 export const RECORD_PAD = 20;
 export const FADER_CONTROLLER = 7;
-export const KEY_PITCHES = [60, 64, 67, 71];
+const KEY_PITCHES = [60, 64, 67, 71];
 
 const BUILT_IN_STYLE_IDS = ['campfire-pop', 'country-waltz', 'power-ballad'];
 const CHORD_SYMBOLS = ['Am7', 'Bb/D', 'F#m7b5', 'N.C.'];
 
-const pick = (items, seed) => items[seed % items.length];
 const getSong = (app) => app.get('song').song;
-const pickBarId = (app, seed) => (getSong(app) ? pick(listBarIds(getSong(app)), seed) : 'none');
-const pickSongId = (app, seed) => pick(app.get('songIndex').songs, seed)?.id ?? 'none';
-const pickUserStyleId = (app, seed) => pick(app.get('styles').userStyles, seed)?.id ?? 'none';
-const pickTrackId = (app, seed) => pick(app.get('band').tracks, seed)?.id ?? 'none';
+const pickBarId = (app, seed) => (getSong(app) ? pickItem(listBarIds(getSong(app)), seed) : 'none');
+const pickSongId = (app, seed) => pickItem(app.get('songIndex').songs, seed)?.id ?? 'none';
+const pickUserStyleId = (app, seed) => pickItem(app.get('styles').userStyles, seed)?.id ?? 'none';
+const pickTrackId = (app, seed) => pickItem(app.get('band').tracks, seed)?.id ?? 'none';
 const runCommand = (name) => (app) => app.stores.commands[name]();
 
 const LIBRARY_ACTIONS = {
   openSong: (app, seed) => app.get('library').showSong(pickSongId(app, seed)),
-  openDemo: (app, seed) => app.get('library').showSong(pick(app.get('library').demos, seed).id),
+  openDemo: (app, seed) => app.get('library').showSong(pickItem(app.get('library').demos, seed).id),
   createSong: (app, seed) =>
     app.get('library').createNewSong({
       title: `New ${seed}`,
       key: createKey(seed, 'minor'),
-      form: pick(STARTING_FORMS, seed),
+      form: pickItem(STARTING_FORMS, seed),
     }),
   renameSong: (app, seed) => app.get('library').renameSong(pickSongId(app, seed), `Tune ${seed}`),
   duplicateSong: (app, seed) => app.get('library').duplicateSong(pickSongId(app, seed)),
@@ -57,7 +56,7 @@ const CHART_ACTIONS = {
   moveCursor: runCommand('cursorRight'),
   openEntry: (app, seed) => getSong(app) && app.get('editor').openEntry(pickBarId(app, seed)),
   enterChord: (app, seed) =>
-    app.get('editor').enterChord(parseChord(pick(CHORD_SYMBOLS, seed), C_MAJOR)),
+    app.get('editor').enterChord(parseChord(pickItem(CHORD_SYMBOLS, seed), C_MAJOR)),
   typeBars: (app) =>
     app.get('editor').enterBars(parseTypedBars('C G | F', C_MAJOR, '4/4', 1)['bars']),
   extendSelection: (app, seed) => app.get('editor').extendSelection(pickBarId(app, seed)),
@@ -71,16 +70,18 @@ const CHART_ACTIONS = {
 
 const STYLE_ACTIONS = {
   reopenSong: LIBRARY_ACTIONS.openSong,
-  selectStyle: (app, seed) => app.get('band').selectStyle(pick(BUILT_IN_STYLE_IDS, seed)),
+  selectStyle: (app, seed) => app.get('band').selectStyle(pickItem(BUILT_IN_STYLE_IDS, seed)),
   selectUserStyle: (app, seed) => app.get('band').selectStyle(pickUserStyleId(app, seed)),
-  copyStyle: (app, seed) => app.get('myStyles').copyStyle(pick(BUILT_IN_STYLE_IDS, seed)),
+  copyStyle: (app, seed) => app.get('myStyles').copyStyle(pickItem(BUILT_IN_STYLE_IDS, seed)),
   renameStyle: (app, seed) => app.get('myStyles').renameStyle(pickUserStyleId(app, seed), 'Mine'),
   deleteStyle: (app, seed) => app.get('styles').deleteUserStyle(pickUserStyleId(app, seed)),
   editStyle(app, seed) {
     const { openStyle, editStyle, togglePlayback, closeStyle } = app.get('styleEditor');
     openStyle(pickUserStyleId(app, seed));
     togglePlayback();
-    editStyle(pick([addPart('Organ'), removePart('Bass'), setStyleFeel({ tempo: 99 })], seed), 'x');
+    editStyle(pickItem([addPart('Organ'), removePart('Bass'), setStyleFeel({ tempo: 99 })], seed), {
+      mergeKey: 'style',
+    });
     if (seed % 4 > 0) closeStyle();
   },
   closeStyle: (app) => app.get('styleEditor').closeStyle(),
@@ -89,21 +90,21 @@ const STYLE_ACTIONS = {
     app.get('transport').startPreview({
       id: 'preview',
       song: getSong(app),
-      style: app.get('styles').findStyle(pick(BUILT_IN_STYLE_IDS, seed)),
+      style: app.get('styles').findStyle(pickItem(BUILT_IN_STYLE_IDS, seed)),
     }),
 };
 
 const PERFORMANCE_ACTIONS = {
   play: (app) => app.get('transport').play(),
-  runCommand: (app, seed) => runCommand(pick(Object.keys(COMMAND_LABELS), seed))(app),
+  runCommand: (app, seed) => runCommand(pickItem(Object.keys(COMMAND_LABELS), seed))(app),
   tapRecordPad: (app) => app.controller.tapKeys(RECORD_PAD),
-  pressKey: (app, seed) => app.controller.sendNote(pick(KEY_PITCHES, seed), 90),
+  pressKey: (app, seed) => app.controller.sendNote(pickItem(KEY_PITCHES, seed), 90),
   releaseKeys: (app) => KEY_PITCHES.forEach((pitch) => app.controller.sendNote(pitch, 0)),
   tapChord: (app) => app.controller.tapKeys(...KEY_PITCHES),
   moveSustainPedal: (app, seed) => app.controller.sendControlChanges(64, [seed % 2 ? 127 : 0]),
   moveFader: (app, seed) => app.controller.sendControlChanges(FADER_CONTROLLER, [9, seed % 128]),
   setRecordMode: (app, seed) => app.get('performance').setRecordMode(seed % 2 ? 'live' : 'step'),
-  takeStep: (app, seed) => app.get('performance')[pick(['enterTie', 'stepBack'], seed)](),
+  takeStep: (app, seed) => app.get('performance')[pickItem(['enterTie', 'stepBack'], seed)](),
   armTrack: (app, seed) => app.get('performance').armTrackOfKind(seed % 2 === 0),
   setKeyCycle: (app, seed) => app.get('transport').setKeyCycle(seed % 2 ? 'fourth' : null),
   setSpeedTrainer: (app) =>

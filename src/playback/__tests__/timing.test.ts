@@ -196,12 +196,10 @@ describe('locate', () => {
     advanceTo(3.6);
     expect(player.locate(startTime + 1.75)).toMatchObject({
       tick: 1920 + 1680,
-      loopPass: 0,
       jumpTick: 3840,
     });
     expect(player.locate(startTime + 2.25)).toMatchObject({
       tick: 1920 + 240,
-      loopPass: 1,
       tempo: 120,
     });
     expect(player.locate(startTime + 3.5)).toMatchObject({

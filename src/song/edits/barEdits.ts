@@ -32,7 +32,7 @@ export interface BarClipboard {
   bars: BarContent[];
 }
 
-export function getSectionOfBar(song: Song, barId: string): Section {
+function getSectionOfBar(song: Song, barId: string): Section {
   const section = listSections(song).find(({ barIds }) => barIds.includes(barId));
   if (!section) throw new MissingRecordError(`no section holds barId "${barId}"`);
   return section;

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { STANDARD_KIT } from '../../music/instruments';
 import { MIDDLE_C } from '../../music/units';
 import { createSongGrid } from '../../playback/recording/songGrid';
 import type { Services } from '../../services/Services';
@@ -14,8 +15,6 @@ import {
   type PerformanceStore,
   type Recorder,
 } from './performanceState';
-
-const STANDARD_KIT = { program: 0, isDrumKit: true };
 
 export function createPerformanceStore(
   services: Services,

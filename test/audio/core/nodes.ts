@@ -26,7 +26,7 @@ export class CoreBuffer implements SampleBuffer {
   }
 }
 
-export class CoreParameter implements Parameter {
+class CoreParameter implements Parameter {
   constructor(
     private readonly context: ContextReference,
     readonly handle: Handle,

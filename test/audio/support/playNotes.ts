@@ -7,7 +7,10 @@ import { createCoreEngine, type CoreEngine } from '../core/createCoreEngine';
 /** At this tempo a quarter note lasts one second. */
 const TEMPO = 60;
 
-export const DRY_MIX: Mix = { volume: 100, pan: 0, reverb: 0, chorus: 0 };
+export const ORGAN = { program: 16, isDrumKit: false };
+export const WOODBLOCK = { program: 115, isDrumKit: false };
+
+const DRY_MIX: Mix = { volume: 100, pan: 0, reverb: 0, chorus: 0 };
 
 export function createNote(
   trackId: string,

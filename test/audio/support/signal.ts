@@ -20,7 +20,7 @@ export function sliceAudio(audio: StereoAudio, start: Seconds, end = Infinity): 
   return { sampleRate, left: left.subarray(...range), right: right.subarray(...range) };
 }
 
-export function mixToMono({ left, right }: StereoAudio): Float32Array {
+function mixToMono({ left, right }: StereoAudio): Float32Array {
   return left.map((value, index) => (value + (right[index] ?? 0)) / 2);
 }
 
@@ -42,9 +42,13 @@ export function getPeak({ left, right }: StereoAudio): number {
 }
 
 export function subtractAudio(minuend: StereoAudio, subtrahend: StereoAudio): StereoAudio {
-  const subtract = (channel: 'left' | 'right'): Float32Array =>
+  const subtractChannel = (channel: 'left' | 'right'): Float32Array =>
     minuend[channel].map((value, index) => value - (subtrahend[channel][index] ?? 0));
-  return { sampleRate: minuend.sampleRate, left: subtract('left'), right: subtract('right') };
+  return {
+    sampleRate: minuend.sampleRate,
+    left: subtractChannel('left'),
+    right: subtractChannel('right'),
+  };
 }
 
 /** The times at which the signal exceeds `threshold` after at least `minGap` below it. */

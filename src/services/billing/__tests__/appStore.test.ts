@@ -1,4 +1,4 @@
-import { createFakeNativeModule } from '../../../../test/createFakeNativeModule';
+import { createFakeNativeModule, rejectWithCode } from '../../../../test/createFakeNativeModule';
 import { createAppStoreClient } from '../createAppStoreClient';
 import { createStoreBilling } from '../createStoreBilling';
 import { PRODUCT_IDS } from '../StoreClient';
@@ -25,8 +25,6 @@ function setUp(functions) {
     billing: createStoreBilling(createAppStoreClient(module), { now: () => NOW_MS }),
   };
 }
-
-const rejectWithCode = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
 
 test.each([
   [true, 'P1W', { count: 7, unit: 'day' }],

@@ -1,4 +1,4 @@
-import { createFakeNativeModule } from '../../../../test/createFakeNativeModule';
+import { createFakeNativeModule, rejectWithCode } from '../../../../test/createFakeNativeModule';
 import { createPlayStoreClient } from '../createPlayStoreClient';
 import { createStoreBilling } from '../createStoreBilling';
 import { PRODUCT_IDS } from '../StoreClient';
@@ -28,8 +28,6 @@ function setUp({ offers = [BASE_PLAN], purchases = [], ...functions } = {}) {
   });
   return { module, billing: createStoreBilling(createPlayStoreClient(module), Date) };
 }
-
-const rejectWithCode = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
 
 test('offers the free trial at the recurring price, and buys it with its token', async () => {
   const trialOffer = { offerToken: 'trial', pricingPhases: [FREE, YEAR] };
