@@ -3,10 +3,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePane } from '../hooks/usePane';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { Button, type ButtonProps } from './Button';
+import { joinClasses } from './joinClasses';
 import { useOverlayRegistration } from './overlays';
 import { Text } from './Text';
+
+const TWO_COLUMN_MAX_WIDTH = 680;
 
 export interface DialogProps {
   isOpen: boolean;
@@ -19,6 +23,8 @@ export interface DialogProps {
   /** Ignores a tap outside, so that typed text is not lost by accident. */
   hasUnsavedInput?: boolean;
   maxWidth?: number;
+  /** Drawn under the children, or beside them on a phone in landscape. */
+  secondColumn?: ReactNode;
   children?: ReactNode;
 }
 
@@ -35,10 +41,13 @@ function OpenDialog({
   onClose,
   hasUnsavedInput = false,
   maxWidth = 400,
+  secondColumn,
   children,
 }: Omit<DialogProps, 'isOpen'>): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const hasTwoColumns = usePane().isShort && secondColumn !== undefined;
+  const columnClasses = joinClasses('gap-3', hasTwoColumns && 'flex-1');
   useOverlayRegistration(true);
   return (
     <Modal
@@ -65,14 +74,19 @@ function OpenDialog({
             />
             <View
               className="max-h-full w-full rounded-sheet border border-outlineStrong/60 bg-surface"
-              style={{ maxWidth }}
+              style={{ maxWidth: hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : maxWidth }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
                 <Text variant="heading" role="heading">
                   {title}
                 </Text>
                 {message && <Text color="textSecondary">{message}</Text>}
-                {children}
+                {children && (
+                  <View className={joinClasses('gap-4', hasTwoColumns && 'flex-row')}>
+                    <View className={columnClasses}>{children}</View>
+                    {secondColumn && <View className={columnClasses}>{secondColumn}</View>}
+                  </View>
+                )}
               </ScrollView>
               <View className="flex-row flex-wrap gap-2 px-5 pb-5">
                 {actions.map((action) => (

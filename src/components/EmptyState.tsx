@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePane } from '../hooks/usePane';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { joinClasses } from './joinClasses';
@@ -23,11 +24,20 @@ export function EmptyState({
   action,
   className,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = usePane();
   return (
-    <View className={joinClasses('items-center justify-center gap-2 px-6 py-8', className)}>
-      <View className="mb-1 h-14 w-14 items-center justify-center rounded-card border border-outline bg-surfaceRaised">
-        <Icon name={icon} size={26} color="textSecondary" />
-      </View>
+    <View
+      className={joinClasses(
+        'items-center justify-center gap-2 px-6',
+        isShort ? 'py-5' : 'py-8',
+        className,
+      )}
+    >
+      {!isShort && (
+        <View className="mb-1 h-14 w-14 items-center justify-center rounded-card border border-outline bg-surfaceRaised">
+          <Icon name={icon} size={26} color="textSecondary" />
+        </View>
+      )}
       <Text variant="rowTitle" className="text-center">
         {title}
       </Text>

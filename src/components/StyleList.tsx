@@ -50,7 +50,8 @@ export function StyleList({ groups, getRowProps }: StyleListProps): ReactElement
         sections={sections}
         stickySectionHeadersEnabled={false}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={20}
+        initialNumToRender={14}
+        windowSize={5}
         keyExtractor={({ id }: StyleSummary) => id}
         ListEmptyComponent={
           <EmptyState

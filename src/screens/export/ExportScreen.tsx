@@ -1,10 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
+import { ActionScreen } from '../../components/ActionScreen';
+import type { BannerProps } from '../../components/Banner';
 import { ChipGroup } from '../../components/ChipGroup';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { listExportableTracks } from '../../formats/midi/encodeMidiFile';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import type { Track } from '../../song/tracks';
@@ -16,6 +14,12 @@ const FORMAT_OPTIONS: { value: ExportFormat; label: string }[] = [
   { value: 'midi', label: 'MIDI file' },
   { value: 'json', label: 'Song file' },
 ];
+
+const WRITE_FAILURE: BannerProps = {
+  tone: 'error',
+  title: 'The file could not be written',
+  message: 'Your song is safe. Free up some storage and try again.',
+};
 
 export function ExportScreen(): ReactElement {
   const { exporter } = useStores();
@@ -46,32 +50,18 @@ export function ExportScreen(): ReactElement {
   }
 
   const actionLabel = isMidi ? 'Export MIDI' : 'Share as JSON';
-  const footer = (
-    <>
-      {isMidi && hasMidiFailed && (
-        <Banner
-          tone="error"
-          title="The file could not be written"
-          message="Your song is safe. Free up some storage and try again."
-        />
-      )}
-      <Button
-        label={isWriting ? 'Writing the file…' : actionLabel}
-        icon={isMidi && !isMidiAllowed ? 'lock' : 'export-variant'}
-        variant="primary"
-        size="large"
-        isBusy={isWriting}
-        isDisabled={isMidi && chosenTracks.length === 0}
-        onPress={shareFile}
-      />
-    </>
-  );
-
   return (
-    <Screen
-      isScrollable
-      header={<ScreenHeader eyebrow={song.title} title="Export" />}
-      footer={footer}
+    <ActionScreen
+      eyebrow={song.title}
+      title="Export"
+      banner={isMidi && hasMidiFailed ? WRITE_FAILURE : undefined}
+      action={{
+        label: isWriting ? 'Writing the file…' : actionLabel,
+        icon: isMidi && !isMidiAllowed ? 'lock' : 'export-variant',
+        isBusy: isWriting,
+        isDisabled: isMidi && chosenTracks.length === 0,
+        onPress: shareFile,
+      }}
     >
       <ChipGroup
         accessibilityLabel="File format"
@@ -85,6 +75,6 @@ export function ExportScreen(): ReactElement {
       ) : (
         <JsonContents />
       )}
-    </Screen>
+    </ActionScreen>
   );
 }

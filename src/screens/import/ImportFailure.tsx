@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 
+import { ActionScreen } from '../../components/ActionScreen';
 import { Banner } from '../../components/Banner';
 import type { ButtonProps } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,8 +8,8 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { MAX_PROBLEM_COUNT } from '../../formats/importProblems';
 import { FILE_TOO_LARGE_MESSAGE } from '../../formats/readSong';
 import { useStores } from '../../hooks/useStores';
+import { formatQuantity } from '../../song/formatCount';
 import type { ImportStep } from '../../store/importStore';
-import { ImportFrame } from './ImportFrame';
 import { ProblemList } from './ProblemList';
 
 type EmptyStateProps = ComponentProps<typeof EmptyState>;
@@ -27,7 +28,7 @@ const UNREADABLE: EmptyStateProps = {
 
 function describeErrorCount(errorCount: number): string {
   if (errorCount >= MAX_PROBLEM_COUNT) return `The first ${MAX_PROBLEM_COUNT} errors`;
-  return errorCount === 1 ? '1 error' : `${errorCount} errors`;
+  return formatQuantity(errorCount, 'error');
 }
 
 /** Why a file or a text gives no song, and the way to try again. */
@@ -39,7 +40,7 @@ export function ImportFailure({ step }: { step: ImportStep }): ReactElement {
     : { label: 'Choose another file', icon: 'folder-open-outline', onPress: () => void pickFile() };
 
   return (
-    <ImportFrame title="Not imported" action={action}>
+    <ActionScreen eyebrow="Import" title="Not imported" action={action}>
       {step.status === 'read' ? (
         <>
           <Banner
@@ -59,6 +60,6 @@ export function ImportFailure({ step }: { step: ImportStep }): ReactElement {
       ) : (
         <EmptyState className="grow" {...(step.status === 'tooLarge' ? TOO_LARGE : UNREADABLE)} />
       )}
-    </ImportFrame>
+    </ActionScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ActionScreen } from '../../components/ActionScreen';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -9,17 +10,17 @@ import { ChartPreview } from '../../components/chart/ChartPreview';
 import { FormTextField } from '../../components/FormTextField';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { ImportedSong } from '../../formats/assembleSong';
-import { formatCount, type ImportProblem } from '../../formats/importProblems';
+import type { ImportProblem } from '../../formats/importProblems';
 import { getDefaultStyle, getFallbackStyle } from '../../formats/style/builtInStyles';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import { describeKey } from '../../music/key';
+import { formatCount, pluralizeNoun } from '../../song/formatCount';
 import { MAX_TEMPO, MAX_TRACK_COUNT, MIN_TEMPO } from '../../song/limits';
 import { getSongKey, type Song } from '../../song/song';
 import { getTimeline } from '../../song/timeline';
 import { countOmittedParts } from '../../song/tracks';
 import { FREE_SONG_LIMIT, isStyleLocked } from '../../store/accessStore';
 import { TITLE_RULES } from '../library/titleRules';
-import { ImportFrame } from './ImportFrame';
 import { ProblemList } from './ProblemList';
 import { StyleField } from './StyleField';
 
@@ -30,8 +31,8 @@ const TEMPO_RULES = {
   },
 };
 
-function formatQuantity(count: number, noun: string): string {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+function formatGroupedQuantity(count: number, noun: string): string {
+  return `${formatCount(count)} ${pluralizeNoun(count, noun)}`;
 }
 
 function listFacts(song: Song): string[] {
@@ -39,9 +40,9 @@ function listFacts(song: Song): string[] {
   return [
     describeKey(getSongKey(song)),
     song.timeSig,
-    formatQuantity(getTimeline(song).barCount, 'bar'),
-    formatQuantity(song.sectionOrder.length, 'section'),
-    ...(trackCount > 0 ? [formatQuantity(trackCount, 'recorded track')] : []),
+    formatGroupedQuantity(getTimeline(song).barCount, 'bar'),
+    formatGroupedQuantity(song.sectionOrder.length, 'section'),
+    ...(trackCount > 0 ? [formatGroupedQuantity(trackCount, 'recorded track')] : []),
   ];
 }
 
@@ -71,7 +72,8 @@ export function ImportPreview({
   );
 
   return (
-    <ImportFrame
+    <ActionScreen
+      eyebrow="Import"
       title="Preview"
       action={{
         label: 'Add to my songs',
@@ -126,16 +128,19 @@ export function ImportPreview({
       {omittedPartCount > 0 && (
         <Banner
           tone="warning"
-          message={`A song holds ${MAX_TRACK_COUNT} tracks, so the band plays without ${formatQuantity(omittedPartCount, 'part')} of this style.`}
+          message={`A song holds ${MAX_TRACK_COUNT} tracks, so the band plays without ${formatGroupedQuantity(omittedPartCount, 'part')} of this style.`}
         />
       )}
       {warnings.length > 0 && (
         <>
-          <SectionHeading title={formatQuantity(warnings.length, 'warning')} className="mt-2" />
+          <SectionHeading
+            title={formatGroupedQuantity(warnings.length, 'warning')}
+            className="mt-2"
+          />
           <ProblemList problems={warnings} tone="warning" collapsedCount={3} />
         </>
       )}
       <ChartPreview song={song} />
-    </ImportFrame>
+    </ActionScreen>
   );
 }

@@ -2,11 +2,11 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { ActionScreen } from '../../components/ActionScreen';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { LoadingState } from '../../components/LoadingState';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import { ImportFailure } from './ImportFailure';
-import { ImportFrame } from './ImportFrame';
 import { ImportPreview } from './ImportPreview';
 import { SourceForm, type SourceValues } from './SourceForm';
 
@@ -38,9 +38,9 @@ export function ImportScreen(): ReactElement {
     if (step.status === 'choosing') return <SourceForm form={form} />;
     if (step.status === 'reading') {
       return (
-        <ImportFrame title="Preview">
+        <ActionScreen eyebrow="Import" title="Preview">
           <LoadingState label="Reading the song…" />
-        </ImportFrame>
+        </ActionScreen>
       );
     }
     if (step.status === 'read' && content) {

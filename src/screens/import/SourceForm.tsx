@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { ActionScreen } from '../../components/ActionScreen';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +10,6 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { usePane } from '../../hooks/usePane';
 import { useStores } from '../../hooks/useStores';
-import { ImportFrame } from './ImportFrame';
 
 export interface SourceValues {
   text: string;
@@ -33,7 +33,7 @@ export function SourceForm({ form }: { form: UseFormReturn<SourceValues> }): Rea
   const previewText = form.handleSubmit(({ text }) => void importer.getState().previewText(text));
 
   return (
-    <ImportFrame
+    <ActionScreen
       eyebrow="Songs"
       title="Import"
       action={{ label: 'Preview', onPress: () => void previewText() }}
@@ -75,6 +75,6 @@ export function SourceForm({ form }: { form: UseFormReturn<SourceValues> }): Rea
       <Text variant="meta" className="px-1">
         You can also share a song to Barline from another app. Lyrics are not stored.
       </Text>
-    </ImportFrame>
+    </ActionScreen>
   );
 }

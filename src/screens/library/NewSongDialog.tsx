@@ -5,10 +5,8 @@ import { View } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import { Dialog } from '../../components/Dialog';
 import { FormTextField } from '../../components/FormTextField';
-import { joinClasses } from '../../components/joinClasses';
 import { KeyPicker } from '../../components/KeyPicker';
 import { Text } from '../../components/Text';
-import { usePane } from '../../hooks/usePane';
 import { useStores } from '../../hooks/useStores';
 import { C_MAJOR } from '../../music/key';
 import { BLANK_FORM, STARTING_FORMS, type StartingForm } from '../../song/startingForms';
@@ -48,8 +46,6 @@ function FormPicker({ value, onChange }: FormPickerProps): ReactElement {
 
 export function NewSongDialog({ onClose }: { onClose: () => void }): ReactElement {
   const stores = useStores();
-  const { isShort } = usePane();
-  const columnClasses = joinClasses('gap-2', isShort && 'flex-1');
   const { control, handleSubmit, formState } = useForm<NewSongOptions>({
     defaultValues: {
       title: suggestTitle(stores.songIndex.getState().songs),
@@ -65,7 +61,7 @@ export function NewSongDialog({ onClose }: { onClose: () => void }): ReactElemen
     <Dialog
       isOpen
       title="New song"
-      maxWidth={isShort ? 680 : 356}
+      maxWidth={356}
       hasUnsavedInput={formState.isDirty}
       onClose={onClose}
       actions={[
@@ -77,36 +73,32 @@ export function NewSongDialog({ onClose }: { onClose: () => void }): ReactElemen
           onPress: submit,
         },
       ]}
-    >
-      <View className={joinClasses('gap-4', isShort && 'flex-row')}>
-        <View className={columnClasses}>
-          <FormTextField
-            control={control}
-            name="title"
-            rules={TITLE_RULES}
-            label="Title"
-            selectTextOnFocus
-            autoCapitalize="words"
-            enterKeyHint="done"
-          />
-          <Text variant="eyebrow" className="mt-2">
-            Start with
-          </Text>
-          <Controller
-            control={control}
-            name="form"
-            render={({ field }) => <FormPicker value={field.value} onChange={field.onChange} />}
-          />
-        </View>
-        <View className={columnClasses}>
+      secondColumn={
+        <>
           <Text variant="eyebrow">Key</Text>
           <Controller
             control={control}
             name="key"
             render={({ field }) => <KeyPicker value={field.value} onChange={field.onChange} />}
           />
-        </View>
-      </View>
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        rules={TITLE_RULES}
+        label="Title"
+        selectTextOnFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <Text variant="eyebrow">Start with</Text>
+      <Controller
+        control={control}
+        name="form"
+        render={({ field }) => <FormPicker value={field.value} onChange={field.onChange} />}
+      />
     </Dialog>
   );
 }

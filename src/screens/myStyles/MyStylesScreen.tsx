@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ActionScreen } from '../../components/ActionScreen';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatQuantity } from '../../song/formatCount';
 import type { Style } from '../../song/style';
 import { CopyStyleSheet } from './CopyStyleSheet';
 import { MyStylesIntro } from './MyStylesIntro';
@@ -26,21 +25,6 @@ export function MyStylesScreen({ navigation }: ScreenProps<'MyStyles'>): ReactEl
   const openEditor = (styleId: string): void =>
     void requirePro(() => navigation.navigate('StyleEditor', { styleId }));
   const styleCount = userStyles.length;
-  const header = (
-    <ScreenHeader
-      title="My Styles"
-      eyebrow={styleCount === 0 ? 'Pro' : `${styleCount} ${styleCount === 1 ? 'style' : 'styles'}`}
-    />
-  );
-  const footer = (
-    <Button
-      variant="primary"
-      size="large"
-      icon={isAllowed ? 'plus' : 'lock'}
-      label={isAllowed ? 'Copy a style' : 'Unlock with Pro'}
-      onPress={() => requirePro(() => setIsChoosing(styleCount === 0 || isAllowed))}
-    />
-  );
   const lapsedBanner = (
     <Banner
       tone="warning"
@@ -51,11 +35,20 @@ export function MyStylesScreen({ navigation }: ScreenProps<'MyStyles'>): ReactEl
     />
   );
   return (
-    <Screen header={header} footer={footer} isScrollable={styleCount === 0}>
+    <ActionScreen
+      eyebrow={styleCount === 0 ? 'Pro' : formatQuantity(styleCount, 'style')}
+      title="My Styles"
+      isScrollable={styleCount === 0}
+      action={{
+        label: isAllowed ? 'Copy a style' : 'Unlock with Pro',
+        icon: isAllowed ? 'plus' : 'lock',
+        onPress: () => requirePro(() => setIsChoosing(styleCount === 0 || isAllowed)),
+      }}
+    >
       {styleCount === 0 ? (
         <MyStylesIntro isAllowed={isAllowed} />
       ) : (
-        <View className="flex-1 px-4">
+        <View className="flex-1 px-4 pt-1">
           <FlashList
             data={userStyles}
             keyExtractor={({ id }) => id}
@@ -77,6 +70,6 @@ export function MyStylesScreen({ navigation }: ScreenProps<'MyStyles'>): ReactEl
         onClose={() => setIsChoosing(false)}
       />
       <StyleMenu style={menuStyle} onEdit={openEditor} onClose={() => setMenuStyle(null)} />
-    </Screen>
+    </ActionScreen>
   );
 }

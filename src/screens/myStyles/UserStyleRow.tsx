@@ -6,6 +6,7 @@ import { DrumPatternArtwork } from '../../components/DrumPatternArtwork';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { pluralizeNoun } from '../../song/formatCount';
 import type { Style } from '../../song/style';
 import { useSongTitles } from './useSongTitles';
 
@@ -25,7 +26,7 @@ export function UserStyleRow({
   onOpenMenu,
 }: UserStyleRowProps): ReactElement {
   const songCount = useSongTitles(style.id).length;
-  const usage = songCount > 0 && `In\u00a0${songCount}\u00a0${songCount === 1 ? 'song' : 'songs'}`;
+  const usage = songCount > 0 && `In\u00a0${songCount}\u00a0${pluralizeNoun(songCount, 'song')}`;
   const details = [style.genre, style.timeSig, `${style.tempo}\u00a0bpm`, usage]
     .filter(Boolean)
     .join(' · ');
@@ -40,7 +41,7 @@ export function UserStyleRow({
       >
         <DrumPatternArtwork style={style} width={TILE_SIZE} height={TILE_SIZE} />
         <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle" numberOfLines={1}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {style.name}
           </Text>
           <Text variant="meta" numberOfLines={2}>

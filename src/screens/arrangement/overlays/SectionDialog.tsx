@@ -54,6 +54,43 @@ export function SectionDialog({
         { label: 'Cancel', onPress: onClose },
         { label: 'Save', variant: 'primary', onPress: submit },
       ]}
+      secondColumn={
+        <>
+          <View className="flex-row items-center justify-between">
+            <Text variant="eyebrow">Bars</Text>
+            <Stepper
+              label="bars"
+              value={barCount.value}
+              min={1}
+              max={MAX_BARS_PER_SECTION}
+              onChange={barCount.onChange}
+            />
+          </View>
+          <ChipGroup
+            isSegmented
+            accessibilityLabel="Usual lengths"
+            options={BAR_COUNT_OPTIONS}
+            value={barCount.value}
+            onChange={barCount.onChange}
+          />
+          <View className="flex-row items-center justify-between">
+            <Text variant="eyebrow">Times played</Text>
+            <Stepper
+              label="repeats"
+              value={repeatCount.value}
+              min={1}
+              max={MAX_REPEAT_COUNT}
+              formatValue={(count) => `×${count}`}
+              onChange={repeatCount.onChange}
+            />
+          </View>
+          {removedBarCount > 0 && (
+            <Text variant="meta" color="warning">
+              {`Saving removes ${formatBarCount(removedBarCount)} from the end. You can undo it.`}
+            </Text>
+          )}
+        </>
+      }
     >
       <ChipGroup
         isSegmented
@@ -71,39 +108,6 @@ export function SectionDialog({
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <View className="flex-row items-center justify-between">
-        <Text variant="eyebrow">Bars</Text>
-        <Stepper
-          label="bars"
-          value={barCount.value}
-          min={1}
-          max={MAX_BARS_PER_SECTION}
-          onChange={barCount.onChange}
-        />
-      </View>
-      <ChipGroup
-        isSegmented
-        accessibilityLabel="Usual lengths"
-        options={BAR_COUNT_OPTIONS}
-        value={barCount.value}
-        onChange={barCount.onChange}
-      />
-      <View className="flex-row items-center justify-between">
-        <Text variant="eyebrow">Times played</Text>
-        <Stepper
-          label="repeats"
-          value={repeatCount.value}
-          min={1}
-          max={MAX_REPEAT_COUNT}
-          formatValue={(count) => `×${count}`}
-          onChange={repeatCount.onChange}
-        />
-      </View>
-      {removedBarCount > 0 && (
-        <Text variant="meta" color="warning">
-          {`Saving removes ${formatBarCount(removedBarCount)} from the end. You can undo it.`}
-        </Text>
-      )}
     </Dialog>
   );
 }

@@ -81,6 +81,15 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
         { label: 'Cancel', onPress: onClose },
         { label: 'Save', variant: 'primary', onPress: submit },
       ]}
+      secondColumn={
+        <>
+          <Text variant="eyebrow">Key</Text>
+          <KeyPicker value={key.value} onChange={key.onChange} />
+          <Text variant="meta">
+            Correcting the key keeps every chord. To transpose, use Key beside Play.
+          </Text>
+        </>
+      }
     >
       <FormTextField
         control={control}
@@ -104,11 +113,6 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
         value={timeSig.value}
         onChange={timeSig.onChange}
       />
-      <Text variant="eyebrow">Key</Text>
-      <KeyPicker value={key.value} onChange={key.onChange} />
-      <Text variant="meta">
-        Correcting the key keeps every chord. To transpose, use Key beside Play.
-      </Text>
     </Dialog>
   );
 }
