@@ -73,7 +73,7 @@ export const MixerStrip = memo(function MixerStrip({
               <Text variant="rowTitle" numberOfLines={1}>
                 {part}
               </Text>
-              <Text variant="meta" numberOfLines={1}>
+              <Text variant="meta" numberOfLines={2}>
                 {describeTrack(track, isAudible)}
               </Text>
             </View>
@@ -111,7 +111,7 @@ export const MixerStrip = memo(function MixerStrip({
             <LevelSlider track={track} level="pan" tint={tint} />
             <LevelSlider track={track} level="reverb" tint={tint} />
             <LevelSlider track={track} level="chorus" tint={tint} />
-            <View className="flex-row gap-2 pb-3 pt-1">
+            <View className="flex-row items-center gap-2 pb-3 pt-1">
               <Button
                 label={instrumentName}
                 accessibilityLabel={`${part} instrument: ${instrumentName}`}

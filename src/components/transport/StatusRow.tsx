@@ -17,13 +17,13 @@ function TrainerChip(): ReactElement {
   const { transport } = useStores();
   const targetTempo = useAppStore('transport', ({ speedTrainer }) => speedTrainer?.targetTempo);
   const keyCycle = useAppStore('transport', (state) => state.keyCycle);
-  const comingSemitones = useAppStore('transport', ({ keyShift, nextKeyShift }) =>
+  const nextShiftSemitones = useAppStore('transport', ({ keyShift, nextKeyShift }) =>
     nextKeyShift === null ? null : nextKeyShift - keyShift,
   );
   const tempo = useSoundingTempo();
   const key = useSoundingKey();
   const nextKeyText =
-    comingSemitones !== null && `Next key ${formatKey(transposeKey(key, comingSemitones))}`;
+    nextShiftSemitones !== null && `Next key ${formatKey(transposeKey(key, nextShiftSemitones))}`;
   const text = [
     keyCycle && (nextKeyText || `Keys: ${KEY_CYCLE_LABELS[keyCycle].toLowerCase()}`),
     targetTempo && (tempo === targetTempo ? `At ${tempo}` : `${tempo} to ${targetTempo}`),
@@ -39,7 +39,13 @@ function TrainerChip(): ReactElement {
       className="min-h-9 shrink flex-row items-center gap-1.5 rounded-full border border-warning/50 bg-warning/10 px-3"
     >
       <Icon name="speedometer" size={16} color="warning" />
-      <Text variant="label" isTabular numberOfLines={1} className="shrink text-[13px]">
+      <Text
+        variant="label"
+        isTabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        className="shrink text-[13px]"
+      >
         {text}
       </Text>
       <Icon name="close" size={16} color="textSecondary" />
