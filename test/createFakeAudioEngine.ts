@@ -39,7 +39,7 @@ export function createFakeAudioEngine() {
   const calls: { method: string; time: Seconds; args: unknown[] }[] = [];
   let notes: SoundedNote[] = [];
   /** Notes that have not started, or that started on a track with a volume of 0. */
-  const unheardNotes = new Set<SoundedNote>();
+  const inaudibleNotes = new Set<SoundedNote>();
   const futureNotes = new Set<SoundedNote>();
   let time = 0;
   let isRunning = false;
@@ -54,7 +54,7 @@ export function createFakeAudioEngine() {
     for (const note of futureNotes) {
       if (note.startTime > time) continue;
       futureNotes.delete(note);
-      if (getMix(note.trackId).volume > 0) unheardNotes.delete(note);
+      if (getMix(note.trackId).volume > 0) inaudibleNotes.delete(note);
     }
   }
 
@@ -64,7 +64,7 @@ export function createFakeAudioEngine() {
     const soundedNote = { ...note, instrument };
     notes.push(soundedNote);
     futureNotes.add(soundedNote);
-    unheardNotes.add(soundedNote);
+    inaudibleNotes.add(soundedNote);
   }
 
   function releaseNotes(shouldRelease: (note: SoundedNote) => boolean) {
@@ -168,7 +168,7 @@ export function createFakeAudioEngine() {
   /** The notes heard so far, in order of their start. Muted and unloaded tracks have none. */
   function getSoundedNotes(trackId?: string): SoundedNote[] {
     return notes
-      .filter((note) => !unheardNotes.has(note) && (!trackId || note.trackId === trackId))
+      .filter((note) => !inaudibleNotes.has(note) && (!trackId || note.trackId === trackId))
       .sort((first, second) => first.startTime - second.startTime);
   }
 

@@ -17,7 +17,7 @@ export function createMemorySongStore(): MemorySongStore {
   let bindings: MidiBinding[] = [];
   let settings = DEFAULT_SETTINGS;
 
-  async function write(change: () => unknown) {
+  async function applyWrite(change: () => unknown) {
     if (store.isFull) throw new Error('database or disk is full');
     change();
   }
@@ -31,24 +31,24 @@ export function createMemorySongStore(): MemorySongStore {
       return clone(documents.get(songId));
     },
     saveSong: (document) =>
-      write(() => {
+      applyWrite(() => {
         documents.set(document.song.id, clone(document));
         store.saveSongCount += 1;
       }),
-    deleteSong: (songId) => write(() => documents.delete(songId)),
+    deleteSong: (songId) => applyWrite(() => documents.delete(songId)),
     listStyles: async () => clone([...styles.values()]),
-    saveStyle: (style) => write(() => styles.set(style.id, clone(style))),
+    saveStyle: (style) => applyWrite(() => styles.set(style.id, clone(style))),
     deleteStyle: (styleId, replacementStyleId) =>
-      write(() => {
+      applyWrite(() => {
         styles.delete(styleId);
         for (const [songId, document] of documents) {
           documents.set(songId, replaceStyle(document, styleId, replacementStyleId));
         }
       }),
     listBindings: async () => clone(bindings),
-    saveBindings: (newBindings) => write(() => (bindings = clone([...newBindings]))),
+    saveBindings: (newBindings) => applyWrite(() => (bindings = clone([...newBindings]))),
     loadSettings: async () => clone(settings),
-    saveSettings: (newSettings) => write(() => (settings = clone(newSettings))),
+    saveSettings: (newSettings) => applyWrite(() => (settings = clone(newSettings))),
   };
   return store;
 }

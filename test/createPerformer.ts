@@ -9,7 +9,7 @@ export function createPerformer({ stores, services }: { stores: Stores; services
   const { audioEngine, clock } = services;
   const getState = stores.performance.getState;
 
-  function advance(seconds: Seconds) {
+  function advanceClocks(seconds: Seconds) {
     audioEngine.advance(seconds);
     clock.advance(seconds * 1000);
   }
@@ -18,7 +18,7 @@ export function createPerformer({ stores, services }: { stores: Stores; services
   function advanceToTick(tick: number) {
     const tempoCall = audioEngine.calls.find(({ method }) => method === 'setTempo')!;
     const countInSeconds = 2 * stores.settings.getState().settings.countInBars;
-    advance(
+    advanceClocks(
       (tempoCall.args[2] as number) + countInSeconds + tick / 960 - audioEngine.getCurrentTime(),
     );
   }
@@ -27,7 +27,7 @@ export function createPerformer({ stores, services }: { stores: Stores; services
   const releaseKey = (pitch: number) => getState().stopNote(`key ${pitch}`, clock.now());
 
   return {
-    advance,
+    advance: advanceClocks,
     advanceToTick,
     pressKey,
     releaseKey,

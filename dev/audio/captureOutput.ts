@@ -19,7 +19,7 @@ export function captureOutput(): { output: CapturedOutput; isRecording: boolean 
   const capture = { output, isRecording: false };
   const connectNode: (destination: AudioNode) => AudioNode = AudioNode.prototype.connect;
 
-  async function record(source: AudioNode): Promise<void> {
+  async function recordSource(source: AudioNode): Promise<void> {
     const { context } = source;
     await context.audioWorklet.addModule(
       `data:text/javascript,${encodeURIComponent(processorSource)}`,
@@ -36,7 +36,7 @@ export function captureOutput(): { output: CapturedOutput; isRecording: boolean 
 
   Object.assign(AudioNode.prototype, {
     connect(this: AudioNode, destination: AudioNode): AudioNode {
-      if (destination instanceof AudioDestinationNode) void record(this);
+      if (destination instanceof AudioDestinationNode) void recordSource(this);
       return connectNode.call(this, destination);
     },
   });

@@ -40,13 +40,15 @@ function unrollLayer({ sample, loop }: Layer, frameCount: number): Float32Array 
 }
 
 /** Fades the end of `frames` into the frames before `loopStart`, at a steady power. */
-function reloop(frames: Float32Array, loopStart: number): void {
+function crossfadeLoopEnd(frames: Float32Array, loopStart: number): void {
   const outgoing = frames.subarray(frames.length - RELOOP_CROSSFADE_FRAMES);
   const incoming = frames.subarray(loopStart - RELOOP_CROSSFADE_FRAMES, loopStart);
-  const multiply = (left: Float32Array, right: Float32Array): number =>
+  const computeDotProduct = (left: Float32Array, right: Float32Array): number =>
     left.reduce((sum, value, index) => sum + value * (right[index] ?? 0), 0);
-  const energy = Math.sqrt(multiply(outgoing, outgoing) * multiply(incoming, incoming));
-  const correlation = Math.max(-0.5, multiply(outgoing, incoming) / energy);
+  const energy = Math.sqrt(
+    computeDotProduct(outgoing, outgoing) * computeDotProduct(incoming, incoming),
+  );
+  const correlation = Math.max(-0.5, computeDotProduct(outgoing, incoming) / energy);
   incoming.forEach((value, index) => {
     const weight = (index + 1) / RELOOP_CROSSFADE_FRAMES;
     const power = weight ** 2 + (1 - weight) ** 2 + 2 * correlation * weight * (1 - weight);
@@ -88,7 +90,8 @@ export function mixLayers(layers: [Layer, ...Layer[]]): MixedSample {
 
   for (const layer of layers) {
     const frames = unrollLayer(layer, frameCount);
-    if (loop && layer.loop && loop.length % layer.loop.length !== 0) reloop(frames, loop.start);
+    if (loop && layer.loop && loop.length % layer.loop.length !== 0)
+      crossfadeLoopEnd(frames, loop.start);
     const angle = ((layer.pan + 1) * Math.PI) / 4;
     channels.forEach((channel, channelIndex) => {
       const panGain = channelIndex === 0 ? Math.cos(angle) : Math.sin(angle);

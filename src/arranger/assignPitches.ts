@@ -15,7 +15,7 @@ import {
 import type { PatternProfile } from './patternChords';
 import { getPitchRange, KEYS_RANGE } from './pitchRange';
 import { SOURCE_BASS_ROOT } from './sourcePitches';
-import { walkLine } from './walkingLine';
+import { assignWalkingPitches } from './walkingLine';
 
 /** Called for each hit in tick order. `restarts` is true where voice leading starts afresh. */
 type PitchRule = (hit: Hit, harmony: Harmony, restarts: boolean) => readonly Pitch[];
@@ -95,5 +95,5 @@ export function assignPitches({ part, hits }: PartLayout, block: Block): void {
     if (hit.tick >= block.endTick && hit.source.role !== 'walk') break;
   }
   if (part.followMode === 'bass' || part.voicing === 'line')
-    walkLine(hits, block, getPitchRange(part));
+    assignWalkingPitches(hits, block, getPitchRange(part));
 }

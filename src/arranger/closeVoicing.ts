@@ -3,10 +3,10 @@ import { hasPitchClass, toPitchClassSet, type Harmony, type PitchClassSet } from
 import type { PatternProfile } from './patternChords';
 import { KEYS_RANGE } from './pitchRange';
 
-/** Voice `n` plays `ladder[startIndex + n]`. */
+/** Voice `n` plays `tonePitches[startIndex + n]`. */
 export interface CloseVoicing {
   /** Every pitch in range that is one of the chosen tones, ascending. */
-  ladder: readonly Pitch[];
+  tonePitches: readonly Pitch[];
   startIndex: number;
   voiceCount: number;
   toneCount: number;
@@ -17,28 +17,28 @@ const CLASH_COST = 8;
 /** A second below this pitch sounds muddy. */
 const LOWEST_SECOND_PITCH = 52;
 
-const ladders = new Map<PitchClassSet, Pitch[]>();
+const tonePitchCache = new Map<PitchClassSet, Pitch[]>();
 
-function getLadder(toneSet: PitchClassSet): Pitch[] {
-  let ladder = ladders.get(toneSet);
-  if (!ladder) {
-    ladder = [];
+function listTonePitches(toneSet: PitchClassSet): Pitch[] {
+  let tonePitches = tonePitchCache.get(toneSet);
+  if (!tonePitches) {
+    tonePitches = [];
     for (let pitch = KEYS_RANGE.lowest; pitch <= KEYS_RANGE.highest; pitch++) {
-      if (hasPitchClass(toneSet, pitch)) ladder.push(pitch);
+      if (hasPitchClass(toneSet, pitch)) tonePitches.push(pitch);
     }
-    ladders.set(toneSet, ladder);
+    tonePitchCache.set(toneSet, tonePitches);
   }
-  return ladder;
+  return tonePitches;
 }
 
 /** A voice above the range drops by octaves. */
 export function getVoicePitch(
-  { ladder, startIndex, toneCount }: CloseVoicing,
+  { tonePitches, startIndex, toneCount }: CloseVoicing,
   voiceIndex: number,
 ): Pitch {
   let index = startIndex + voiceIndex;
-  while (index >= ladder.length) index -= toneCount;
-  return ladder[index] ?? KEYS_RANGE.lowest;
+  while (index >= tonePitches.length) index -= toneCount;
+  return tonePitches[index] ?? KEYS_RANGE.lowest;
 }
 
 /**
@@ -65,15 +65,17 @@ function getCost(
   sourcePitches: readonly Pitch[],
   previous: CloseVoicing | null,
 ): number {
-  const { ladder, startIndex, voiceCount } = voicing;
+  const { tonePitches, startIndex, voiceCount } = voicing;
   let cost = 0;
   let lowerPitch = -Infinity;
   for (let voice = 0; voice < voiceCount; voice++) {
-    const pitch = ladder[startIndex + voice] ?? 0;
+    const pitch = tonePitches[startIndex + voice] ?? 0;
     const isTopVoice = voice === voiceCount - 1;
     cost += SOURCE_DISTANCE_WEIGHT * Math.abs(pitch - (sourcePitches[voice] ?? pitch));
     if (previous && voice < previous.voiceCount) {
-      const distance = Math.abs(pitch - (previous.ladder[previous.startIndex + voice] ?? pitch));
+      const distance = Math.abs(
+        pitch - (previous.tonePitches[previous.startIndex + voice] ?? pitch),
+      );
       cost += isTopVoice ? 2 * distance : distance;
     }
     if (isTopVoice && pitch - lowerPitch === 1) cost += CLASH_COST;
@@ -91,17 +93,20 @@ export function chooseCloseVoicing(
   isRootless: boolean,
 ): CloseVoicing {
   const { voicePitches, highestVoiceIndex } = profile;
-  let best: CloseVoicing = { ladder: [], startIndex: 0, voiceCount: 0, toneCount: 1 };
+  let best: CloseVoicing = { tonePitches: [], startIndex: 0, voiceCount: 0, toneCount: 1 };
   let bestCost = Infinity;
   for (const tones of listToneChoices(harmony, voicePitches.length, isRootless)) {
-    const ladder = getLadder(toPitchClassSet(tones));
-    const voiceCount = Math.min(voicePitches.length, ladder.length);
-    const lastStartIndex = Math.max(0, ladder.length - Math.max(voiceCount, highestVoiceIndex + 1));
+    const tonePitches = listTonePitches(toPitchClassSet(tones));
+    const voiceCount = Math.min(voicePitches.length, tonePitches.length);
+    const lastStartIndex = Math.max(
+      0,
+      tonePitches.length - Math.max(voiceCount, highestVoiceIndex + 1),
+    );
     for (let startIndex = 0; startIndex <= lastStartIndex; startIndex++) {
-      const distance = (ladder[startIndex] ?? 0) - (voicePitches[0] ?? 0);
+      const distance = (tonePitches[startIndex] ?? 0) - (voicePitches[0] ?? 0);
       if (distance < -12 && startIndex < lastStartIndex) continue;
       if (distance > 12 && startIndex > 0) break;
-      const voicing = { ladder, startIndex, voiceCount, toneCount: tones.length };
+      const voicing = { tonePitches, startIndex, voiceCount, toneCount: tones.length };
       const cost = getCost(voicing, voicePitches, previous);
       if (cost < bestCost) {
         bestCost = cost;

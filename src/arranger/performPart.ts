@@ -40,7 +40,11 @@ function getLatestEndTick(hit: Hit, hits: readonly Hit[], block: Block): Ticks {
 }
 
 /** Holds each chord tone of the part's last stroke past the end of the song. */
-function ringOut(notes: readonly TrackNoteEvent[], lastHits: readonly Hit[], block: Block): void {
+function sustainFinalChord(
+  notes: readonly TrackNoteEvent[],
+  lastHits: readonly Hit[],
+  block: Block,
+): void {
   const harmony = block.spans[block.spans.length - 1]?.harmony;
   const endTick = block.endTick + RING_OUT_BEATS * block.timing.songMeter.chordBeatTicks;
   for (const pitch of lastHits.flatMap((hit) => hit.pitches)) {
@@ -130,6 +134,6 @@ export function performPart(
       lastNoteByPitch[pitch] = note;
     }
   }
-  if (!isDrumPart) ringOut(notes, listRingingHits(layout, block), block);
+  if (!isDrumPart) sustainFinalChord(notes, listRingingHits(layout, block), block);
   return notes;
 }

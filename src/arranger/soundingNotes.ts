@@ -30,9 +30,9 @@ function listEarlierStyleNotes(context: ArrangeContext, barIndex: number): Track
   const bar = findPlayedBar(timeline, Math.min(barIndex, timeline.barCount - 1));
   if (!bar) return [];
   const { startBar } = getBlockRange(context, bar);
-  const looksBack = startBar === barIndex && !isEntryBar(context, startBar);
+  const needsPreviousBar = startBar === barIndex && !isEntryBar(context, startBar);
   const notes: TrackNoteEvent[] = [];
-  for (let index = looksBack ? startBar - 1 : startBar; index <= bar.barIndex; index++) {
+  for (let index = needsPreviousBar ? startBar - 1 : startBar; index <= bar.barIndex; index++) {
     notes.push(...listStyleNotes(context, index));
   }
   return notes;

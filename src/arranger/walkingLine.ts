@@ -27,7 +27,7 @@ interface Walk {
   targetPitch: Pitch;
 }
 
-function chooseCheapest(
+function chooseLowestCostPitch(
   candidates: readonly Pitch[],
   walk: Walk,
   getExtraCost: (pitch: Pitch) => number,
@@ -55,7 +55,7 @@ function chooseCheapest(
 function chooseApproach(walk: Walk): Pitch {
   const { hit, harmony, targetPitch } = walk;
   const candidates = APPROACH_INTERVALS.map((interval) => targetPitch + interval);
-  return chooseCheapest(candidates, walk, (pitch) => {
+  return chooseLowestCostPitch(candidates, walk, (pitch) => {
     const interval = pitch - targetPitch;
     if (hasPitchClass(harmony.scaleSet, pitch)) return Math.abs(interval) > 2 ? 1 : 0;
     if (Math.abs(interval) > 1) return EXCLUDED_COST;
@@ -69,7 +69,7 @@ function chooseStep(walk: Walk, remainingCount: number, isStrongBeat: boolean): 
   for (let pitch = previousPitch - 5; pitch <= previousPitch + 5; pitch++) {
     if (hasPitchClass(harmony.scaleSet, pitch)) candidates.push(pitch);
   }
-  return chooseCheapest(candidates, walk, (pitch) => {
+  return chooseLowestCostPitch(candidates, walk, (pitch) => {
     const distance = Math.abs(pitch - targetPitch);
     return (
       (isStrongBeat && !hasPitchClass(harmony.toneSet, pitch) ? WEAK_TONE_COST : 0) +
@@ -83,7 +83,7 @@ function chooseStep(walk: Walk, remainingCount: number, isStrongBeat: boolean): 
 function chooseWalkUp(walk: Walk): Pitch {
   const { harmony, targetPitch } = walk;
   const candidates = [-4, -3, 3, 4].map((interval) => targetPitch + interval);
-  return chooseCheapest(candidates, walk, (pitch) =>
+  return chooseLowestCostPitch(candidates, walk, (pitch) =>
     hasPitchClass(harmony.scaleSet, pitch) ? 0 : EXCLUDED_COST,
   );
 }
@@ -93,7 +93,7 @@ function isFree({ isRoot, source }: Hit): boolean {
 }
 
 /** Replaces the written pitches of `walk` and `approach` hits. The other hits are their targets. */
-export function walkLine(hits: readonly Hit[], block: Block, range: PitchRange): void {
+export function assignWalkingPitches(hits: readonly Hit[], block: Block, range: PitchRange): void {
   const { barTicks, chordBeatTicks } = block.timing.songMeter;
   hits.forEach((hit, index) => {
     const span = block.spans[hit.spanIndex];
@@ -114,17 +114,17 @@ export function walkLine(hits: readonly Hit[], block: Block, range: PitchRange):
 
     const previousHit = hits[index - 1];
     const isFirstInBlock = !previousHit || previousHit.tick < block.startTick;
-    const homePitch = moveIntoRange(
+    const referencePitch = moveIntoRange(
       findNearestPitch(harmony.bass, centerPitch),
       range.lowest,
       range.highest,
     );
     // The previous block's line is unknown, so the walk restarts on the bass note.
     if (isFirstInBlock && hit.source.role === 'walk') {
-      hit.pitches = [homePitch];
+      hit.pitches = [referencePitch];
       return;
     }
-    const previousPitch = previousHit?.pitches[0] ?? homePitch;
+    const previousPitch = previousHit?.pitches[0] ?? referencePitch;
     const earlierPitch = hits[index - 2]?.pitches[0] ?? previousPitch;
     const walk: Walk = { hit, harmony, range, previousPitch, earlierPitch, targetPitch };
     const remainingCount = targetIndex - index - 1;

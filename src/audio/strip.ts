@@ -50,7 +50,7 @@ function createSend(
   let currentLevel = initialLevel;
   let changeTime = 0;
 
-  function connect(level: number): Gain {
+  function connectSend(level: number): Gain {
     node = createBus(platform, level / MAX_MIDI_VALUE);
     source.connect(node);
     node.connect(bus);
@@ -64,11 +64,11 @@ function createSend(
     node = undefined;
   }
 
-  if (initialLevel > 0) connect(initialLevel);
+  if (initialLevel > 0) connectSend(initialLevel);
   return {
     update(level, time) {
       if (level !== currentLevel) {
-        moveFader((node ?? connect(0)).gain, level / MAX_MIDI_VALUE, time);
+        moveFader((node ?? connectSend(0)).gain, level / MAX_MIDI_VALUE, time);
         currentLevel = level;
         changeTime = time;
       } else if (level === 0 && time > changeTime + FADER_TIME_CONSTANT * TIME_CONSTANTS_PER_FADE) {

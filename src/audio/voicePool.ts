@@ -49,7 +49,7 @@ export function createVoicePool(): VoicePool {
   /** Cancelled and stopped voices, which no later call may revive. */
   let discardedVoices: Voice[] = [];
 
-  function discard(voice: Voice, time: Seconds, timeConstant: Seconds): void {
+  function discardVoice(voice: Voice, time: Seconds, timeConstant: Seconds): void {
     voice.cutOff(time, timeConstant);
     voices = voices.filter((other) => other !== voice);
     discardedVoices.push(voice);
@@ -90,13 +90,17 @@ export function createVoicePool(): VoicePool {
         const { ticks } = voice.note;
         if (!ticks) continue;
         if (ticks.start < tick) voice.cancelCutoffsFrom(Math.max(time, earliestTime));
-        else discard(voice, earliestTime, MIN_TIME_CONSTANT);
+        else discardVoice(voice, earliestTime, MIN_TIME_CONSTANT);
       }
     },
 
     stopAll(time) {
       for (const voice of voices) {
-        discard(voice, time, voice.note.startTime < time ? STOP_TIME_CONSTANT : MIN_TIME_CONSTANT);
+        discardVoice(
+          voice,
+          time,
+          voice.note.startTime < time ? STOP_TIME_CONSTANT : MIN_TIME_CONSTANT,
+        );
       }
     },
 

@@ -14,7 +14,7 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
   let connection: SqlDatabase | null = null;
   const queue = createTaskQueue();
 
-  async function connect(): Promise<SqlDatabase> {
+  async function connectDatabase(): Promise<SqlDatabase> {
     const database = await openDatabase();
     await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
     await migrateDatabase(database);
@@ -22,12 +22,12 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
   }
 
   // `withTransactionAsync` does not isolate concurrent queries, so tasks run one at a time.
-  function enqueue<Result>(task: Task<Result>): Promise<Result> {
-    return queue(async () => task((connection ??= await connect())));
+  function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
+    return queue(async () => task((connection ??= await connectDatabase())));
   }
 
-  function write(task: Task<unknown>): Promise<void> {
-    return enqueue((database) =>
+  function enqueueWrite(task: Task<unknown>): Promise<void> {
+    return enqueueTask((database) =>
       database.withTransactionAsync(async () => {
         await task(database);
       }),
@@ -35,7 +35,7 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
   }
 
   function readAppRecord(name: string): Promise<unknown> {
-    return enqueue(async (database) => {
+    return enqueueTask(async (database) => {
       const [row] = await database.getAllAsync<{ value: string }>(
         'SELECT value FROM app_records WHERE name = ? AND json_valid(value)',
         [name],
@@ -45,7 +45,7 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
   }
 
   function writeAppRecord(name: string, value: unknown): Promise<void> {
-    return write((database) =>
+    return enqueueWrite((database) =>
       database.runAsync('INSERT OR REPLACE INTO app_records VALUES (?, ?)', [
         name,
         JSON.stringify(value),
@@ -54,15 +54,15 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
   }
 
   return {
-    listSongs: () => enqueue(readSongSummaries),
-    loadSong: (songId) => enqueue((database) => readSongRows(database, songId)),
+    listSongs: () => enqueueTask(readSongSummaries),
+    loadSong: (songId) => enqueueTask((database) => readSongRows(database, songId)),
     saveSong: (document, savedDocument) =>
-      write((database) => writeSongRows(database, document, savedDocument)),
+      enqueueWrite((database) => writeSongRows(database, document, savedDocument)),
     deleteSong: (songId) =>
-      write((database) => database.runAsync('DELETE FROM songs WHERE id = ?', [songId])),
+      enqueueWrite((database) => database.runAsync('DELETE FROM songs WHERE id = ?', [songId])),
 
     listStyles: () =>
-      enqueue(async (database) => {
+      enqueueTask(async (database) => {
         const rows = await database.getAllAsync<{ value: string }>(
           'SELECT value FROM styles WHERE json_valid(value) ORDER BY rowid',
           [],
@@ -70,14 +70,14 @@ export function createSqliteSongStore(openDatabase: () => Promise<SqlDatabase>):
         return rows.map((row) => JSON.parse(row.value) as Style);
       }),
     saveStyle: (style) =>
-      write((database) =>
+      enqueueWrite((database) =>
         database.runAsync(
           'INSERT INTO styles VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET value = excluded.value',
           [style.id, JSON.stringify(style)],
         ),
       ),
     deleteStyle: (styleId, replacementStyleId) =>
-      write(async (database) => {
+      enqueueWrite(async (database) => {
         await replaceStyleInRows(database, styleId, replacementStyleId);
         await database.runAsync('DELETE FROM styles WHERE id = ?', [styleId]);
       }),

@@ -39,14 +39,14 @@ export function inferKey(
   chords: readonly Chord[],
   known: { pitchClass?: PitchClass; mode?: Mode },
 ): Key {
-  const tallies = new Map<string, { chord: Chord; count: number }>();
+  const chordCounts = new Map<string, { chord: Chord; count: number }>();
   for (const chord of chords) {
     const name = `${chord.root} ${chord.quality}`;
-    tallies.set(name, { chord, count: (tallies.get(name)?.count ?? 0) + 1 });
+    chordCounts.set(name, { chord, count: (chordCounts.get(name)?.count ?? 0) + 1 });
   }
   const scoreKey = (key: Key): number => {
     let score = 0;
-    tallies.forEach(({ chord, count }) => {
+    chordCounts.forEach(({ chord, count }) => {
       const fit =
         Number(isDiatonicChord(chord, key)) + TONIC_WEIGHT * Number(isTonicChord(chord, key));
       score += (fit * count) / chords.length;

@@ -121,11 +121,11 @@ function splitModifiers(text: string): string[] | null {
 }
 
 function splitQuality(text: string): QualityParts | null {
-  const usualText = SPELLING_REWRITES.reduce(
+  const normalizedText = SPELLING_REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text,
   );
-  const head = HEAD_PATTERN.exec(usualText.replace(/[(),]/g, ''));
+  const head = HEAD_PATTERN.exec(normalizedText.replace(/[(),]/g, ''));
   const tokens = splitModifiers(head?.[7] ?? '');
   if (!head || !tokens) return null;
   const [, minor, diminished, halfDiminished, augmented, majorMark] = head;

@@ -22,7 +22,7 @@ export interface NoteFeed {
     restartedTrackIds: readonly string[],
   ): void;
   /** Cancels the notes that start from `tick` on, and lets the others end. */
-  ringOut(tick: Ticks): void;
+  cancelUpcomingNotes(tick: Ticks): void;
 }
 
 function getEndTick(note: TrackNoteEvent): Ticks {
@@ -90,7 +90,7 @@ export function createNoteFeed(engine: AudioEngine): NoteFeed {
         .filter(({ duration }) => duration > TICKS_PER_SIXTEENTH);
     },
 
-    ringOut(tick) {
+    cancelUpcomingNotes(tick) {
       cancelFrom(
         tick,
         sentNotes.filter((note) => note.tick < tick && getEndTick(note) > tick),

@@ -112,7 +112,7 @@ export function createScheduler(
     feed.send(getTick(now), changeTick);
     feed.setTracks(listTracks(plan.song, plan.style));
     const segment = createNextSegment(lastSegment, plan);
-    if (!segment) return feed.ringOut(changeTick);
+    if (!segment) return feed.cancelUpcomingNotes(changeTick);
     appendSegment(segment);
     sendTempo(segment);
     feed.replaceFrom(changeTick, listHeldNotes(segment), restartedTrackIds);

@@ -21,7 +21,7 @@ export function moveRange(range: BarRange, oldSong: Song, newSong: Song): BarRan
   const newTimeline = getTimeline(newSong);
   if (oldTimeline === newTimeline) return range;
 
-  const pieces = oldTimeline.spans.flatMap((span): BarRange[] => {
+  const subranges = oldTimeline.spans.flatMap((span): BarRange[] => {
     const startBar = Math.max(span.startBar, range.startBar);
     const endBar = Math.min(span.endBar, range.endBar);
     if (startBar >= endBar) return [];
@@ -33,10 +33,10 @@ export function moveRange(range: BarRange, oldSong: Song, newSong: Song): BarRan
       barIndex === null ? [] : [{ startBar: barIndex, endBar: barIndex + 1 }],
     );
   });
-  if (pieces.length === 0) return null;
+  if (subranges.length === 0) return null;
   const movedRange = {
-    startBar: Math.min(...pieces.map(({ startBar }) => startBar)),
-    endBar: Math.max(...pieces.map(({ endBar }) => endBar)),
+    startBar: Math.min(...subranges.map(({ startBar }) => startBar)),
+    endBar: Math.max(...subranges.map(({ endBar }) => endBar)),
   };
   return isSameRange(range, movedRange) ? range : movedRange;
 }

@@ -75,7 +75,7 @@ test('acceptance 2: after eight taps enter C | Am | F | G, every part plays and 
 });
 
 describe('acceptance 9: after 51 edits, exactly 50 can be undone', () => {
-  async function make51Edits() {
+  async function applyEditsPastUndoLimit() {
     const app = await renderApp({ openSong: createTestSong('C') });
     const { bars } = app.stores.song.getState().song!;
     const editor = app.stores.editor.getState();
@@ -103,7 +103,7 @@ describe('acceptance 9: after 51 edits, exactly 50 can be undone', () => {
     ['in one session', async (app: App) => app],
     ['across a restart', restartApp],
   ])('%s', async (_, continueWith) => {
-    const { stores } = await continueWith(await make51Edits());
+    const { stores } = await continueWith(await applyEditsPastUndoLimit());
     expect(await undoAll()).toBe(50);
     expect(formatChart(stores.song.getState().song!)).toBe('Dm');
   });

@@ -31,7 +31,7 @@ const FIRST_SONG = addTestTrack(
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launch(isPro) {
+async function launchStores(isPro) {
   const services = createSqliteTestServices({ isPro });
   await services.songStore.saveBindings(BINDINGS.map((binding) => ({ ...CONTROL, ...binding })));
   const songs = [createTestSong('D | A', { timeSig: '6/8' })];
@@ -130,7 +130,7 @@ it('no sequence of actions throws, strands a note, passes a limit or desynchroni
       fc.boolean(),
       arbitrarySteps,
       async (isPro, isPlaying, steps) => {
-        const app = await launch(isPro);
+        const app = await launchStores(isPro);
         if (isPlaying) await app.get('transport').play();
         const results = [];
         for (const [action, pause] of steps) {

@@ -19,12 +19,12 @@ import { listTestSongs } from './progressions';
 
 const ELECTRONIC_KITS = [24, 25];
 
-function sum(values: number[]): number {
+function computeSum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-function mean(values: number[]): number {
-  return sum(values) / values.length;
+function computeMean(values: number[]): number {
+  return computeSum(values) / values.length;
 }
 
 function describeTick({ song }: Performance, tick: number): string {
@@ -60,11 +60,12 @@ function checkChords(performances: Performance[], style: Style, part: StylePart)
   const failures: string[] = [];
   const ticks = performances.map((performance) => measureChordTones(performance, part));
   const share =
-    sum(ticks.map(({ chordTones }) => chordTones)) / sum(ticks.map(({ total }) => total));
+    computeSum(ticks.map(({ chordTones }) => chordTones)) /
+    computeSum(ticks.map(({ total }) => total));
   if (!(share >= 0.995))
     failures.push(`chord tones are ${(100 * share).toFixed(1)}%, expected 99.5%`);
   if (part.voicing === 'close') {
-    const movement = mean(
+    const movement = computeMean(
       performances.flatMap(({ song }) => listVoiceMovements(song, style, part)),
     );
     if (movement > 1.3)
@@ -94,8 +95,10 @@ function checkDrums(style: Style, part: StylePart): string[] {
     for (const { tick, pitch } of notes)
       bars[Math.floor(tick / barTicks)] += ` ${tick % barTicks}:${pitch}`;
     const barCount = new Set(bars).size;
-    const meanVelocity = mean(notes.map((note) => note.velocity));
-    const deviation = Math.sqrt(mean(notes.map((note) => (note.velocity - meanVelocity) ** 2)));
+    const meanVelocity = computeMean(notes.map((note) => note.velocity));
+    const deviation = Math.sqrt(
+      computeMean(notes.map((note) => (note.velocity - meanVelocity) ** 2)),
+    );
     return [
       ...(barCount >= 8 ? [] : [`${type} has ${barCount} distinct bars in 16, expected 8`]),
       ...(deviation >= 18 ? [] : [`${type} velocity SD is ${deviation.toFixed(1)}, expected 18`]),
@@ -122,7 +125,7 @@ function checkForm(style: Style): string[] {
       failures.push(`${part}: no hit on beat 1 of the ending's last bar`);
   }
   const getEnergy = (type: SectionType) =>
-    sum(arrangeSection(style, type, 8).map(({ velocity }) => velocity ** 2));
+    computeSum(arrangeSection(style, type, 8).map(({ velocity }) => velocity ** 2));
   const ratio = getEnergy('chorus') / getEnergy('verse');
   if (ratio < 1.25)
     failures.push(`chorus has ${ratio.toFixed(2)} times the verse's energy, expected 1.25`);

@@ -10,7 +10,7 @@ import { findBuiltInStyle } from '../../formats/style/builtInStyles';
 type Parts = Parameters<typeof createTestStyle>[0];
 
 /** A bar of N.C. follows the chords, so that the last one does not ring out. */
-function play(bars: string, parts: Parts, key = 'C') {
+function arrangeChart(bars: string, parts: Parts, key = 'C') {
   return arrangeSong(createTestSong(`${bars} | N.C.`, { key }), createTestStyle(parts));
 }
 
@@ -28,7 +28,7 @@ describe('regression cases', () => {
   });
 
   it('holds no Bb from Gm7 into Cmaj7', () => {
-    const notes = play('Gm7 | Cmaj7', [{ plays: 'close', verse: 'x - - - | -' }]);
+    const notes = arrangeChart('Gm7 | Cmaj7', [{ plays: 'close', verse: 'x - - - | -' }]);
     const flats = notes.filter(({ pitch }) => pitch % 12 === 10);
     expect(flats.map(({ tick, duration }) => tick + duration)).toEqual([1920]);
   });
@@ -36,27 +36,29 @@ describe('regression cases', () => {
 
 describe('bass', () => {
   it('inserts the root at a change that the pattern rests on', () => {
-    const notes = play('C F', [{ plays: 'bass', verse: '1 . . 5' }]);
+    const notes = arrangeChart('C F', [{ plays: 'bass', verse: '1 . . 5' }]);
     expect(listNoteNames(notes)).toBe('C2 F2 C3');
   });
 
   it('inserts nothing with restsOnChanges, and starts the chord on its root', () => {
-    const notes = play('C F', [{ plays: 'bass', restsOnChanges: true, verse: '1 . . 5' }]);
+    const notes = arrangeChart('C F', [{ plays: 'bass', restsOnChanges: true, verse: '1 . . 5' }]);
     expect(listNoteNames(notes)).toBe('C2 F2');
     expect(listOnsetBeats(notes)).toEqual([0, 3]);
   });
 
   it('plays the slash note for both root and fifth', () => {
-    expect(listNoteNames(play('C/E', [{ plays: 'bass', verse: '1 5 v 1' }]))).toBe('E2 E2 E2 E2');
+    expect(listNoteNames(arrangeChart('C/E', [{ plays: 'bass', verse: '1 5 v 1' }]))).toBe(
+      'E2 E2 E2 E2',
+    );
   });
 
   it('approaches the next root by a step or a fifth', () => {
-    const [, approach, root] = play('C | F', [{ plays: 'bass', verse: '1 - - a' }]);
+    const [, approach, root] = arrangeChart('C | F', [{ plays: 'bass', verse: '1 - - a' }]);
     expect([-2, -1, 1, 2, -5, 7]).toContain(approach!.pitch - root!.pitch);
   });
 
   it('walks without repeating a note, mostly by step', () => {
-    const notes = play('Dm7 | G7 | Cmaj7 | A7 | Dm7 | G7 | C6', [
+    const notes = arrangeChart('Dm7 | G7 | Cmaj7 | A7 | Dm7 | G7 | C6', [
       { plays: 'bass', verse: '1 w w w' },
     ]);
     const steps = notes.slice(1).map((note, index) => Math.abs(note.pitch - notes[index]!.pitch));
@@ -65,7 +67,7 @@ describe('bass', () => {
   });
 
   it('takes the walk-up only before a change', () => {
-    const notes = play('C | C | F', [{ plays: 'bass', verse: '1 . . . > 1 . w w' }]);
+    const notes = arrangeChart('C | C | F', [{ plays: 'bass', verse: '1 . . . > 1 . w w' }]);
     expect(listNoteNames(notes)).toBe('C2 C2 D2 E2 F2');
   });
 });
@@ -81,31 +83,33 @@ describe('lines', () => {
     ['A7', 'A3 B3 Db4 D4 E4 Gb4 G4 G4'],
     ['Csus4', 'C4 D4 F4 F4 G4 A4 C5 Bb4'],
   ])('takes the degrees of %s from the chord, the key or its mode', (chord, expected) => {
-    expect(listNoteNames(play(chord, parts))).toBe(expected);
+    expect(listNoteNames(arrangeChart(chord, parts))).toBe(expected);
   });
 
   it('drops a held note that is a semitone above a chord tone', () => {
-    expect(listNoteNames(play('Em', [{ plays: 'line', verse: '2 2 - -' }]))).toBe('F4 E4');
+    expect(listNoteNames(arrangeChart('Em', [{ plays: 'line', verse: '2 2 - -' }]))).toBe('F4 E4');
   });
 
   it('plays two voices as a power chord', () => {
-    expect(listNoteNames(play('Dm', [{ plays: 'close', verse: '[13] - - -' }]))).toBe('D4 A4');
+    expect(listNoteNames(arrangeChart('Dm', [{ plays: 'close', verse: '[13] - - -' }]))).toBe(
+      'D4 A4',
+    );
   });
 });
 
 describe('keys', () => {
   it('moves to the nearest inversion', () => {
-    const notes = play('C | F | G', [{ plays: 'close', voices: 3, verse: 'x - - -' }]);
+    const notes = arrangeChart('C | F | G', [{ plays: 'close', voices: 3, verse: 'x - - -' }]);
     expect(listNoteNames(notes)).toBe('C4 E4 G4 C4 F4 A4 B3 D4 G4');
   });
 
   it('leaves out the root when rootless', () => {
-    const notes = play('C9', [{ plays: 'close', isRootless: true, verse: 'x - - -' }]);
+    const notes = arrangeChart('C9', [{ plays: 'close', isRootless: true, verse: 'x - - -' }]);
     expect(listNoteNames(notes)).toBe('D4 E4 G4 Bb4');
   });
 
   it('ties the common tones of a held chord', () => {
-    const notes = play('C Am', [{ plays: 'close', voices: 3, verse: 'x - - -' }]);
+    const notes = arrangeChart('C Am', [{ plays: 'close', voices: 3, verse: 'x - - -' }]);
     expect(notes.map(({ pitch, duration }) => [pitch, duration])).toEqual([
       [60, 1920],
       [64, 1920],
@@ -115,11 +119,13 @@ describe('keys', () => {
   });
 
   it('drops a remainder of a sixteenth', () => {
-    expect(listOnsetBeats(play('C F', [{ plays: 'close', verse: 'x - -... x' }]))).toEqual([0, 3]);
+    expect(listOnsetBeats(arrangeChart('C F', [{ plays: 'close', verse: 'x - -... x' }]))).toEqual([
+      0, 3,
+    ]);
   });
 
   it('adds a soft chord for a chord that the pattern misses', () => {
-    const notes = play('C F | C', [{ plays: 'close', voices: 3, verse: 'X . . .' }]);
+    const notes = arrangeChart('C F | C', [{ plays: 'close', voices: 3, verse: 'X . . .' }]);
     expect(listNoteNames(notes, 2, 3)).toBe('C4 F4 A4');
     expect(notes[3]!.velocity).toBeLessThan(notes[0]!.velocity);
   });
@@ -129,20 +135,20 @@ describe('pushes', () => {
   const piano = { plays: 'close', voices: 3, verse: 'x . . .P | - . . .' };
 
   it('takes the next chord and holds it over the bar line', () => {
-    const notes = play('C | F', [piano]);
+    const notes = arrangeChart('C | F', [piano]);
     expect(listNoteNames(notes, 3, 8)).toBe('C4 F4 A4');
     expect(notes[3]).toMatchObject({ tick: 1680, duration: 720 });
   });
 
   it('is held into the next block', () => {
-    const notes = play('C | C | C | C | C | C | C | C | F', [
+    const notes = arrangeChart('C | C | C | C | C | C | C | C | F', [
       { ...piano, verse: '- . . . | x . . .P' },
     ]);
     expect(listNoteNames(notes, 31, 36)).toBe('C4 F4 A4');
   });
 
   it('makes other parts push or stop with it', () => {
-    const notes = play('C | D', [
+    const notes = arrangeChart('C | D', [
       piano,
       { plays: 'bass', verse: '1 . . .5' },
       { plays: 'line', verse: '3 - - -' },
@@ -154,7 +160,7 @@ describe('pushes', () => {
 
 describe('guitar', () => {
   it('strums down from the bass, and up over four strings more softly', () => {
-    const notes = play('G', [{ plays: 'guitar', verse: 'D . U .' }]);
+    const notes = arrangeChart('G', [{ plays: 'guitar', verse: 'D . U .' }]);
     expect(listNoteNames(notes, 0, 1)).toBe('G2 B2 D3 G3 B3 G4');
     expect(listNoteNames(notes, 2, 3)).toBe('G4 B3 G3 D3');
     expect(notes[1]!.tick - notes[0]!.tick).toBe(8);
@@ -162,14 +168,14 @@ describe('guitar', () => {
   });
 
   it('alternates the bass, but starts a new chord on its root', () => {
-    expect(listNoteNames(play('C | C D', [{ plays: 'guitar', verse: 'B . b .' }]))).toBe(
+    expect(listNoteNames(arrangeChart('C | C D', [{ plays: 'guitar', verse: 'B . b .' }]))).toBe(
       'C3 G2 C3 D3',
     );
   });
 });
 
 it('plays only the drums during N.C. and before the first chord', () => {
-  const notes = play('% | C N.C.', [
+  const notes = arrangeChart('% | C N.C.', [
     { plays: 'drums', verse: { kick: 'x . x .' } },
     { plays: 'bass', verse: '1 - - -' },
   ]);

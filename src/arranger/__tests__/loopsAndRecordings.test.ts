@@ -134,9 +134,10 @@ describe('recorded tracks', () => {
   });
 
   it("leaves out the style's last parts beyond 32 tracks", () => {
-    let crowded = song;
-    for (let index = 0; index < 30; index++) crowded = addTrack(crowded, [], `track${index}`);
-    const trackIds = new Set(arrangeSong(crowded, campfirePop).map((note) => note.trackId));
+    let multitrackSong = song;
+    for (let index = 0; index < 30; index++)
+      multitrackSong = addTrack(multitrackSong, [], `track${index}`);
+    const trackIds = new Set(arrangeSong(multitrackSong, campfirePop).map((note) => note.trackId));
     expect(trackIds).toEqual(new Set(['part:Drums', 'part:Bass']));
   });
 });

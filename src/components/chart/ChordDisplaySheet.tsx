@@ -34,7 +34,7 @@ function ChordDisplayOptions(): ReactElement {
   const { chordDisplay } = useStores();
   const preference = useAppStore('chordDisplay', (state) => state.value);
   const { concertKey, writtenKey } = useChordSpeller();
-  const update = (changes: Partial<ChordDisplayPreference>): void =>
+  const updateDisplay = (changes: Partial<ChordDisplayPreference>): void =>
     chordDisplay.getState().setValue({ ...preference, ...changes });
   const reading =
     writtenKey === concertKey ? '' : ` You read and enter chords in ${describeKey(writtenKey)}.`;
@@ -44,7 +44,7 @@ function ChordDisplayOptions(): ReactElement {
         accessibilityLabel="Write chords for"
         options={NOTATION_OPTIONS}
         value={preference.notation}
-        onChange={(notation) => update({ notation })}
+        onChange={(notation) => updateDisplay({ notation })}
       />
       {preference.notation === 'capo' && (
         <View className="flex-row items-center justify-between">
@@ -54,7 +54,7 @@ function ChordDisplayOptions(): ReactElement {
             value={preference.capoFret}
             min={1}
             max={MAX_CAPO_FRET}
-            onChange={(capoFret) => update({ capoFret })}
+            onChange={(capoFret) => updateDisplay({ capoFret })}
           />
         </View>
       )}
@@ -65,7 +65,7 @@ function ChordDisplayOptions(): ReactElement {
         isSegmented
         options={DIAGRAM_OPTIONS}
         value={preference.diagramInstrument}
-        onChange={(diagramInstrument) => update({ diagramInstrument })}
+        onChange={(diagramInstrument) => updateDisplay({ diagramInstrument })}
       />
     </>
   );

@@ -34,7 +34,7 @@ export function KeySurface({
   const isHeld = useAppStore('performance', ({ heldPitches }) => heldPitches.includes(pitch));
 
   /** A screen reader delivers no touches, only an activation. */
-  function playBriefly(): void {
+  function triggerNote(): void {
     const sourceId = `${SCREEN_SOURCE_PREFIX}activation:${pitch}`;
     startNote(sourceId, pitch, ACTIVATION_VELOCITY, Date.now());
     setTimeout(() => stopNote(sourceId, Date.now()), ACTIVATION_DURATION_MS);
@@ -47,7 +47,7 @@ export function KeySurface({
       aria-label={accessibilityLabel}
       aria-selected={isHeld}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={playBriefly}
+      onAccessibilityAction={triggerNote}
       className={className}
       style={[
         { position: 'absolute', pointerEvents: 'box-only' },

@@ -102,8 +102,8 @@ describe('song JSON', () => {
   });
 
   it('stops at 100 errors', () => {
-    const badSection = { bars: new Array(60).fill('H') };
-    expect(listImportErrors({ sections: [badSection, badSection] })).toHaveLength(100);
+    const invalidSection = { bars: new Array(60).fill('H') };
+    expect(listImportErrors({ sections: [invalidSection, invalidSection] })).toHaveLength(100);
   });
 
   it.each([

@@ -101,8 +101,9 @@ function trimOverlaps(notes: readonly PatternNote[]): void {
     for (let nextIndex = index + 1; nextIndex < notes.length; nextIndex++) {
       const next = notes[nextIndex];
       if (!next || next.tick >= note.tick + note.duration) return;
-      const isCertain = !next.isOptional && (!next.variation || next.variation === note.variation);
-      if (isCertain && next.pitch === note.pitch && next.tick > note.tick) {
+      const isUnconditional =
+        !next.isOptional && (!next.variation || next.variation === note.variation);
+      if (isUnconditional && next.pitch === note.pitch && next.tick > note.tick) {
         note.duration = next.tick - note.tick;
       }
     }

@@ -46,11 +46,11 @@ export function createDrumSymbols(voice: string): SymbolTable {
 
 function createCloseSymbols(lowestPitch: Pitch, voiceCount: number): SymbolTable {
   const pitchClasses = [0, 4, 7, 11].slice(0, voiceCount);
-  const ladder: Pitch[] = [];
-  for (let pitch = lowestPitch; ladder.length < 9; pitch++) {
-    if (pitchClasses.includes(toPitchClass(pitch))) ladder.push(pitch);
+  const tonePitches: Pitch[] = [];
+  for (let pitch = lowestPitch; tonePitches.length < 9; pitch++) {
+    if (pitchClasses.includes(toPitchClass(pitch))) tonePitches.push(pitch);
   }
-  const pitches = ladder.slice(0, voiceCount);
+  const pitches = tonePitches.slice(0, voiceCount);
   const symbols: SymbolTable = {
     X: { pitches, velocity: 94 },
     x: { pitches, velocity: 76 },
@@ -59,7 +59,7 @@ function createCloseSymbols(lowestPitch: Pitch, voiceCount: number): SymbolTable
     L: { pitches: [SOURCE_BASS_ROOT], velocity: 78 },
     l: { pitches: [SOURCE_BASS_ROOT + 7], velocity: 72 },
   };
-  ladder.forEach((pitch, index) => (symbols[index + 1] = { pitches: [pitch], velocity: 76 }));
+  tonePitches.forEach((pitch, index) => (symbols[index + 1] = { pitches: [pitch], velocity: 76 }));
   return symbols;
 }
 

@@ -44,8 +44,8 @@ function removeLyrics(text: string): string {
     isChordToken(content.trim()),
   );
   if (!hasInlineChord) return text;
-  const pieces = text.match(/\[[^[\]]*\]|:?\|+:?|(?:^| )[/.%](?= |$)/g) ?? [];
-  return pieces.join(' ').replace(BRACKET_PATTERN, '$1').replace(/ +/g, ' ');
+  const marks = text.match(/\[[^[\]]*\]|:?\|+:?|(?:^| )[/.%](?= |$)/g) ?? [];
+  return marks.join(' ').replace(BRACKET_PATTERN, '$1').replace(/ +/g, ' ');
 }
 
 /** iReal Pro writes repeats as braces, and double bar lines as brackets. */
@@ -120,10 +120,10 @@ export function parseBarLine(text: string, beatCount: number): ChartItem[] | nul
 
   const items: ChartItem[] = [];
   // Cells are at even indexes, and the bar lines between them at odd ones.
-  const pieces = chart.split(BAR_LINE_PATTERN).map((piece) => piece.trim());
-  for (let index = 0; index < pieces.length; index += 2) {
-    const [opening, closing] = [pieces[index - 1], pieces[index + 1]];
-    let cell = pieces[index] ?? '';
+  const tokens = chart.split(BAR_LINE_PATTERN).map((token) => token.trim());
+  for (let index = 0; index < tokens.length; index += 2) {
+    const [opening, closing] = [tokens[index - 1], tokens[index + 1]];
+    let cell = tokens[index] ?? '';
     if (opening?.startsWith(':')) {
       const countMark = COUNT_PATTERN.exec(cell)?.[0] ?? '';
       items.push({ kind: 'repeatEnd', playCount: splitRepeatCount(countMark).repeatCount });
@@ -132,7 +132,7 @@ export function parseBarLine(text: string, beatCount: number): ChartItem[] | nul
     if (opening?.endsWith(':')) items.push({ kind: 'repeatStart' });
     const isBetweenRepeats = opening?.startsWith(':') || closing?.endsWith(':');
     const isBounded = opening !== undefined && closing !== undefined && !isBetweenRepeats;
-    const isTwoBarRemainder = cell === '' && pieces[index - 2] === '%%';
+    const isTwoBarRemainder = cell === '' && tokens[index - 2] === '%%';
     if (!isTwoBarRemainder) items.push(...parseCell(cell, isBounded, beatCount));
   }
   return items;

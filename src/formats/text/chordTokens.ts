@@ -47,10 +47,11 @@ export function splitRepeatCount(text: string): { text: string; repeatCount: num
 /** Undoes the ways in which people join chords: `C///`, `Am-G-F`, `C,G` and `G*`. */
 function splitToken(token: string): string[] {
   if (!token.endsWith(',') && isChordToken(token)) return [token];
-  const pieces = token.split(/([/.](?=[/.]*$))|->|[-,;*>→]/).filter(Boolean);
+  const substrings = token.split(/([/.](?=[/.]*$))|->|[-,;*>→]/).filter(Boolean);
   const isJoined =
-    pieces.length > 0 && pieces.every((piece) => isBeatMark(piece) || isChordToken(piece));
-  if (isJoined) return pieces;
+    substrings.length > 0 &&
+    substrings.every((substring) => isBeatMark(substring) || isChordToken(substring));
+  if (isJoined) return substrings;
   return /^[,;>→]$|^->$/.test(token) ? [] : [token];
 }
 

@@ -159,7 +159,7 @@ function readSourceLine(state: TextState, sourceText: string, nextText: string):
       `${quoteText(text)} is not a ChordPro directive, so it is ignored.`,
     );
   } else {
-    for (const piece of splitHeaders(text)) readLine(state, piece, nextText);
+    for (const segmentText of splitHeaders(text)) readLine(state, segmentText, nextText);
   }
 }
 

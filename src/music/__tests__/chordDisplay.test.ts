@@ -55,8 +55,8 @@ test('a degree that would need a double accidental takes the simpler name', () =
 
 test('only a minor chord has a minor mark', () => {
   const key = createKey(0, 'major');
-  const spell = (symbol: string) =>
+  const spellSymbol = (symbol: string) =>
     spellDisplayedChord(parseChord(symbol, key)!, key, { notation: 'concert', capoFret: 1 });
-  expect(spell('Cmaj7')).toMatchObject({ minorMark: '', extension: 'maj7' });
-  expect(spell('Cmadd9')).toMatchObject({ minorMark: 'm', extension: 'add9' });
+  expect(spellSymbol('Cmaj7')).toMatchObject({ minorMark: '', extension: 'maj7' });
+  expect(spellSymbol('Cmadd9')).toMatchObject({ minorMark: 'm', extension: 'add9' });
 });

@@ -127,12 +127,12 @@ describe('commands', () => {
 });
 
 describe('trainers', () => {
-  const drill = createTestSong('C | Am | F | G');
+  const fourBarSong = createTestSong('C | Am | F | G');
   const loop = { startBar: 0, endBar: 4 };
 
   it('the speed trainer steps from 80 to 120 exactly on the loop’s first beat', async () => {
     const speedTrainer = { startTempo: 80, targetTempo: 120, step: 10, passesPerStep: 1 };
-    const { engine, advanceTo } = await startTestPlayer({ song: drill, loop, speedTrainer });
+    const { engine, advanceTo } = await startTestPlayer({ song: fourBarSong, loop, speedTrainer });
     advanceTo(58);
     const expected = [80, 90, 100, 110, 120, 120].flatMap((tempo) =>
       Array(16).fill(Number((60 / tempo).toFixed(3))),
@@ -149,7 +149,7 @@ describe('trainers', () => {
 
   it('the key cycle goes through twelve keys by fourths, with no note in the old key', async () => {
     const keyShifts = listKeyShifts('fourth', Math.random);
-    const { engine, advanceTo } = await startTestPlayer({ song: drill, loop, keyShifts });
+    const { engine, advanceTo } = await startTestPlayer({ song: fourBarSong, loop, keyShifts });
     advanceTo(12 * 8 + 0.1);
     const passTicks = 4 * 1920;
     const passRoots = engine.getSoundedNotes(BASS).filter(({ tick }) => tick! % passTicks === 0);

@@ -11,7 +11,7 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { LibraryPane } from './LibraryPane';
 
 /** Fills the main pane of a wide window until a song is chosen in the Library pane. */
-function Welcome(): ReactElement {
+function NoSongPlaceholder(): ReactElement {
   const { demos, showSong } = useAppStore('library', (state) => state);
   const openSong = useAppStore('song', (state) => state.song);
   const suggestedSong = openSong ?? demos[0];
@@ -42,5 +42,5 @@ export function LibraryScreen(): ReactElement {
   const { transport } = useStores();
   // This screen has no transport bar, so returning to it stops the band.
   useFocusEffect(useCallback(() => transport.getState().stop(), [transport]));
-  return usePane().hasLibraryPane ? <Welcome /> : <LibraryPane />;
+  return usePane().hasLibraryPane ? <NoSongPlaceholder /> : <LibraryPane />;
 }

@@ -15,9 +15,9 @@ interface PreviewPlayheadProps {
 export function PreviewPlayhead({ barTicks, artworkWidth }: PreviewPlayheadProps): ReactElement {
   const { colors } = useTheme();
   const tick = usePlayheadTick('preview');
-  const travel = artworkWidth - 2 * INSET;
+  const maxOffset = artworkWidth - 2 * INSET;
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: ((tick.get() % barTicks) / barTicks) * travel }],
+    transform: [{ translateX: ((tick.get() % barTicks) / barTicks) * maxOffset }],
   }));
   return (
     <Animated.View

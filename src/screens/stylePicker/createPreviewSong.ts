@@ -31,8 +31,8 @@ function listSongChords(song: Song, cursorTick: Ticks): ChordSlot[][] {
     return listBarChords(song, barIndex);
   }
   const [firstChords = [], ...otherBars] = listBarChords(song, cursorBarIndex);
-  const carriedSlots = firstChords[0]?.beat === 0 ? [] : [{ beat: 0, chord: soundingChord }];
-  return [[...carriedSlots, ...firstChords], ...otherBars];
+  const heldSlots = firstChords[0]?.beat === 0 ? [] : [{ beat: 0, chord: soundingChord }];
+  return [[...heldSlots, ...firstChords], ...otherBars];
 }
 
 /** For a song without chords: the start of the verse in the verse and chorus form. */

@@ -10,7 +10,7 @@ const song = createTestSong([{ bars: 'C' }, { bars: 'G' }], { title: 'Tune' });
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launch() {
+async function launchStores() {
   const services = createSqliteTestServices();
   const { stores } = await createTestStores({ services, songs: [song] });
   return {
@@ -23,7 +23,7 @@ async function launch() {
 }
 
 it('keeps the last edit of a song that is renamed just after it closes', async () => {
-  const app = await launch();
+  const app = await launchStores();
   await app.openSong(song.id);
   app.editSong(deleteSection(song.sectionOrder[1]));
   void app.closeSong();
@@ -32,7 +32,7 @@ it('keeps the last edit of a song that is renamed just after it closes', async (
 });
 
 it.each(['before', 'after'])('keeps a rename that starts just %s opening', async (order) => {
-  const app = await launch();
+  const app = await launchStores();
   const actions = [() => app.renameSong(song.id, 'Waltz'), () => app.openSong(song.id)];
   await Promise.all((order === 'before' ? actions : actions.reverse()).map((start) => start()));
   app.editSong(setTempo(90));
@@ -41,13 +41,13 @@ it.each(['before', 'after'])('keeps a rename that starts just %s opening', async
 });
 
 it('does not list a song that is deleted during its rename', async () => {
-  const app = await launch();
+  const app = await launchStores();
   await Promise.all([app.renameSong(song.id, 'Waltz'), app.deleteSong(song.id)]);
   expect(app.listIndexedSongs()).toEqual([]);
 });
 
 it('reports no failure when a song is edited during its deletion', async () => {
-  const app = await launch();
+  const app = await launchStores();
   await app.openSong(song.id);
   const deletion = app.deleteSong(song.id);
   for (let turn = 0; turn < 20; turn++) {
@@ -60,7 +60,7 @@ it('reports no failure when a song is edited during its deletion', async () => {
 });
 
 it("closes a demo's copy that is reopened while Undo deletes it", async () => {
-  const app = await launch();
+  const app = await launchStores();
   const [demo] = app.demos;
   await app.openSong(demo.id);
   app.editSong(setBarChords(listBarIds(demo)[0], []));

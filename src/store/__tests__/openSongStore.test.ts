@@ -10,7 +10,7 @@ import { listBarIds } from '../../song/timeline';
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launch(options) {
+async function launchStores(options) {
   const { stores, services } = await createTestStores(options);
   const getState = stores.song.getState;
   return {
@@ -27,7 +27,7 @@ describe('an own song', () => {
   let app;
 
   beforeEach(async () => {
-    app = await launch({ openSong: song });
+    app = await launchStores({ openSong: song });
   });
 
   it('keeps its spelling through a transposition and a reload', async () => {
@@ -40,7 +40,9 @@ describe('an own song', () => {
   });
 
   it('keeps an unusual key spelling through a transposition and back', async () => {
-    const { stores } = await launch({ openSong: createTestSong('Gb | Cb | Db7', { key: 'Gb' }) });
+    const { stores } = await launchStores({
+      openSong: createTestSong('Gb | Cb | Db7', { key: 'Gb' }),
+    });
     stores.commands.keyUp();
     stores.commands.keyDown();
     expect(formatChart(stores.song.getState().song)).toBe('Gb | Cb | Db7');
@@ -147,7 +149,7 @@ describe('an own song', () => {
 
 describe('a demo', () => {
   async function openDemo(ownSongCount = 0) {
-    const app = await launch({
+    const app = await launchStores({
       songs: Array.from({ length: ownSongCount }, () => createTestSong('C')),
     });
     const [demo] = app.stores.library.getState().demos;

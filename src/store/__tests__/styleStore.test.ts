@@ -9,7 +9,7 @@ const song = createTestSong('C | G', { styleId: 'mine' });
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launch() {
+async function launchStores() {
   const services = createSqliteTestServices({ isPro: true });
   await services.songStore.saveStyle(createUserStyle('mine'));
   const { stores } = await createTestStores({ services, openSong: song });
@@ -19,7 +19,7 @@ async function launch() {
 it.each(['open', 'closed'])(
   "undo returns to a deleted style's base style, in a song that was %s",
   async (status) => {
-    const app = await launch();
+    const app = await launchStores();
     app.stores.band.getState().selectStyle('campfire-pop');
     if (status === 'closed') await app.closeSong();
     await app.deleteUserStyle('mine');
@@ -30,14 +30,14 @@ it.each(['open', 'closed'])(
 );
 
 it('keeps showing a style whose write succeeds after a failed one', async () => {
-  const app = await launch();
+  const app = await launchStores();
   app.services.database.writesUntilFailure = 0;
   await Promise.all(['failed', 'saved'].map((id) => app.saveUserStyle(createUserStyle(id))));
   expect(app.stores.styles.getState().userStyles.map(({ id }) => id)).toEqual(['mine', 'saved']);
 });
 
 it("lists a closed song under its deleted style's base style", async () => {
-  const app = await launch();
+  const app = await launchStores();
   await app.closeSong();
   await app.deleteUserStyle('mine');
   expect(app.stores.songIndex.getState().songs).toMatchObject([{ styleId: 'medium-swing' }]);

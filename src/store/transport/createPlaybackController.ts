@@ -77,7 +77,7 @@ export function createPlaybackController(
   const stopEmitter = createEmitter();
   const player = createPlayer(audioEngine, {
     onBeat: publishBeat,
-    onEnd: () => finish('stopped'),
+    onEnd: () => publishStop('stopped'),
     onLoadFailure: reportLoadFailure,
   });
   let previewPlan: PlaybackPlan | null = null;
@@ -105,7 +105,7 @@ export function createPlaybackController(
   }
 
   /** Publishes the stop. `silence` runs once the listeners have read the last position. */
-  function finish(status: 'stopped' | 'interrupted', silence?: () => void): void {
+  function publishStop(status: 'stopped' | 'interrupted', silence?: () => void): void {
     if (isFinishing) return;
     isFinishing = true;
     try {
@@ -123,7 +123,7 @@ export function createPlaybackController(
   }
 
   function stop(): void {
-    finish('stopped', player.stop);
+    publishStop('stopped', player.stop);
   }
 
   /** Resolves to true once the player has started. */
@@ -192,7 +192,7 @@ export function createPlaybackController(
       if (!plan || !isActiveStatus(get().status)) return actions.stopPreview();
       const { barTicks } = getMeter(plan.song.timeSig);
       set({ cursorTick: Math.floor(get().positionTick / barTicks) * barTicks });
-      finish(status, player.stop);
+      publishStop(status, player.stop);
     },
   };
 }

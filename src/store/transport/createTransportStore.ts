@@ -115,7 +115,7 @@ export function createTransportStore(
     song.getState().editSong(edit, { mergeKey: 'tempo', mergeWindowMs: MAX_TAP_INTERVAL_MS });
   }
 
-  function audition(instrument: Instrument, notes: AuditionNote[]): void {
+  function auditionNotes(instrument: Instrument, notes: AuditionNote[]): void {
     void liveSound.audition(instrument, notes).then((hasLoaded) => {
       if (!hasLoaded) controller.reportLoadFailure([instrument]);
     });
@@ -136,10 +136,10 @@ export function createTransportStore(
       void song.getState().editSong(transposeSong(semitones), { mergeKey: 'key' }),
 
     auditionChord(chord, key) {
-      if (!isSounding()) audition(PIANO, createChordPhrase(chord, key));
+      if (!isSounding()) auditionNotes(PIANO, createChordPhrase(chord, key));
     },
     auditionInstrument: (instrument, pitches) =>
-      audition(
+      auditionNotes(
         instrument,
         pitches ? createBlockPhrase(pitches) : createInstrumentPhrase(instrument),
       ),

@@ -32,7 +32,12 @@ function findLowContrastPairs(textColors, groundColors, minimumRatio = 4.5) {
 }
 
 describe.each(Object.values(THEME_PRESETS))('$name', ({ colors, isDark }) => {
-  const grounds = [colors.background, colors.surface, colors.surfaceRaised, colors.surfaceActive];
+  const backgroundColors = [
+    colors.background,
+    colors.surface,
+    colors.surfaceRaised,
+    colors.surfaceActive,
+  ];
   const { sectionColors, partColors, genreColors } = createAccentColors(isDark);
   const accents = [
     colors.recording,
@@ -43,7 +48,7 @@ describe.each(Object.values(THEME_PRESETS))('$name', ({ colors, isDark }) => {
 
   test('every text colour reaches 4.5:1 on every ground', () => {
     const textColors = [colors.textPrimary, colors.textSecondary, colors.primary, ...accents];
-    expect(findLowContrastPairs(textColors, grounds)).toEqual([]);
+    expect(findLowContrastPairs(textColors, backgroundColors)).toEqual([]);
   });
 
   test('text on a highlighted bar reaches 4.5:1', () => {

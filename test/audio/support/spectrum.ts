@@ -9,7 +9,7 @@ const COMPARED_CENTS = 7 * 1200;
 const { cos, sin, floor, sqrt, PI } = Math;
 
 /** An in-place radix-2 FFT by decimation in frequency. The output is in bit-reversed order. */
-function transform(real: Float64Array, imaginary: Float64Array): void {
+function computeFft(real: Float64Array, imaginary: Float64Array): void {
   for (let half = FFT_SIZE / 2; half >= 1; half /= 2) {
     for (let offset = 0; offset < half; offset++) {
       const cosine = cos((PI * offset) / half);
@@ -48,7 +48,7 @@ export function computeSpectrum({
     real[index] = value * weight;
     imaginary[index] = (right[index] ?? 0) * weight;
   });
-  transform(real, imaginary);
+  computeFft(real, imaginary);
 
   const getPower = (bin: number): number =>
     (real[reverseBits(bin)] ?? 0) ** 2 + (imaginary[reverseBits(bin)] ?? 0) ** 2;

@@ -4,7 +4,7 @@ import { C_MAJOR } from '../../../music/key';
 import { fitSymbol, layOutBar, measureSymbol, SYMBOL_LINE_HEIGHT } from '../symbolLayout';
 
 const BOX = { left: 0, top: 0, width: 68, height: 39 };
-const spell = (quality: string, bass: number | null = null) =>
+const spellSymbol = (quality: string, bass: number | null = null) =>
   spellDisplayedChord(
     { root: 3, rootStep: 2, quality, bass, bassStep: bass && 6 },
     C_MAJOR,
@@ -12,11 +12,11 @@ const spell = (quality: string, bass: number | null = null) =>
   );
 
 test('a short symbol keeps its size and its line', () => {
-  expect(fitSymbol(spell('m7'), 25, 80)).toEqual({ size: 25, isStacked: false });
+  expect(fitSymbol(spellSymbol('m7'), 25, 80)).toEqual({ size: 25, isStacked: false });
 });
 
 test('a slash chord stacks before it shrinks', () => {
-  expect(fitSymbol(spell('maj7', 10), 25, 70)).toEqual({ size: 25, isStacked: true });
+  expect(fitSymbol(spellSymbol('maj7', 10), 25, 70)).toEqual({ size: 25, isStacked: true });
 });
 
 test.each([1, 2, 3, 4])(
@@ -24,7 +24,7 @@ test.each([1, 2, 3, 4])(
   (chordCount) => {
     for (const quality of [...BASIC_QUALITIES, ...FURTHER_QUALITIES]) {
       const symbols = layOutBar(
-        Array(chordCount).fill({ spelling: spell(quality, 10), beatCount: 1 }),
+        Array(chordCount).fill({ spelling: spellSymbol(quality, 10), beatCount: 1 }),
         BOX,
         25,
       );
@@ -38,7 +38,7 @@ test.each([1, 2, 3, 4])(
 );
 
 test('four chords take two lines in a narrow bar and one in a wide bar', () => {
-  const symbols = Array(4).fill({ spelling: spell('m7'), beatCount: 1 });
+  const symbols = Array(4).fill({ spelling: spellSymbol('m7'), beatCount: 1 });
   const countLines = (width: number) =>
     new Set(layOutBar(symbols, { ...BOX, width }, 21).map(({ top }) => top)).size;
   expect(countLines(68)).toBe(2);

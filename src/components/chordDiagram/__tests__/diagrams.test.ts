@@ -16,12 +16,12 @@ const CHORDS = [...BASIC_QUALITIES, ...FURTHER_QUALITIES].flatMap((quality) =>
 );
 
 test('every guitar diagram has only chord tones', () => {
-  const wrongChords = CHORDS.filter((chord) =>
+  const mismatchedChords = CHORDS.filter((chord) =>
     listShapePitches(getGuitarShape(chord, C_MAJOR).frets).some(
       (pitch) => !getChordPitchClasses(chord, C_MAJOR).includes(pitch % 12),
     ),
   );
-  expect(wrongChords).toEqual([]);
+  expect(mismatchedChords).toEqual([]);
 });
 
 test('every guitar diagram needs at most four fingers, each on one fret, within four frets', () => {

@@ -14,9 +14,9 @@ function setUp() {
       pitchesBySource.delete(sourceId);
     },
   });
-  const send = (messageType, number, value, source = {}) =>
+  const sendMessage = (messageType, number, value, source = {}) =>
     filter.handleMessage({ deviceId: 'a', channel: 0, messageType, number, value, ...source });
-  return { events, filter, pitchesBySource, send };
+  return { events, filter, pitchesBySource, send: sendMessage };
 }
 
 const KEY_DOWN = ['note', 60, 100];

@@ -6,7 +6,7 @@ import { addTestTrack } from '../../../../test/editTestSong';
 import { deleteTrack } from '../../../song/edits/trackEdits';
 import type { Stores } from '../../createStores';
 
-async function launch(armedTrackId: string | null = 'melody') {
+async function launchStores(armedTrackId: string | null = 'melody') {
   const song = addTestTrack(addTestTrack(createTestSong('C | F'), 'melody', []), 'solo', []);
   const app = await createTestStores({ openSong: song });
   app.stores.performance.getState().armTrack(armedTrackId);
@@ -25,7 +25,7 @@ const CHANGES: Record<string, (stores: Stores) => unknown> = {
 
 describe('live notes', () => {
   it.each(Object.keys(CHANGES))('regression: C4 held across %s ends on release', async (change) => {
-    const { stores, pressKey, releaseKey, listHeldPitches } = await launch();
+    const { stores, pressKey, releaseKey, listHeldPitches } = await launchStores();
     pressKey(60);
     expect(listHeldPitches()).toEqual([60]);
     await CHANGES[change](stores);
@@ -34,7 +34,7 @@ describe('live notes', () => {
   });
 
   it('regression: C4 held on a controller ends when it disconnects', async () => {
-    const { services, listHeldPitches } = await launch();
+    const { services, listHeldPitches } = await launchStores();
     services.midiPort.connect(USB_KEYBOARD);
     await flushPromises();
     services.midiPort.send({ messageType: 'note', number: 60, value: 100 });
@@ -44,7 +44,7 @@ describe('live notes', () => {
   });
 
   it('sounds before any store changes', async () => {
-    const { stores, pressKey, listHeldPitches } = await launch();
+    const { stores, pressKey, listHeldPitches } = await launchStores();
     const pitchesAtUpdate: number[][] = [];
     stores.performance.subscribe(() => pitchesAtUpdate.push(listHeldPitches()));
     pressKey(60);
@@ -52,14 +52,14 @@ describe('live notes', () => {
   });
 
   it('ends the earlier key when a finger slides', async () => {
-    const { stores, listHeldPitches } = await launch();
+    const { stores, listHeldPitches } = await launchStores();
     stores.performance.getState().startNote('finger', 60, 90, 0);
     stores.performance.getState().startNote('finger', 62, 90, 0);
     expect(listHeldPitches()).toEqual([62]);
   });
 
   it('keeps a pitch sounding until its last source lets go', async () => {
-    const { stores, pressKey, releaseKey, listHeldPitches } = await launch();
+    const { stores, pressKey, releaseKey, listHeldPitches } = await launchStores();
     pressKey(60);
     stores.performance.getState().startNote('finger', 60, 90, 0);
     releaseKey(60);
@@ -69,7 +69,7 @@ describe('live notes', () => {
   });
 
   it('sounds a piano and records nothing with no armed track', async () => {
-    const { stores, services, playChord } = await launch(null);
+    const { stores, services, playChord } = await launchStores(null);
     playChord(60);
     expect(services.audioEngine.getSoundedNotes()).toMatchObject([
       { pitch: 60, instrument: { program: 0, isDrumKit: false } },

@@ -9,19 +9,19 @@ import { countSongNotes, listSongNotes } from '../../../song/recordedNotes';
 const createSong = (styleId?: string) =>
   addTestTrack(createTestSong('C | F | G | C', { styleId }), 'melody', []);
 
-async function launch(openSong = createSong()) {
+async function launchStores(openSong = createSong()) {
   const app = await createTestStores({ openSong });
   return { ...app, ...createPerformer(app) };
 }
 
 async function startTake(openSong = createSong()) {
-  const app = await launch(openSong);
+  const app = await launchStores(openSong);
   await app.toggleRecord();
   return app;
 }
 
 async function startLoopedTake() {
-  const app = await launch();
+  const app = await launchStores();
   app.stores.transport.getState().setLoop({ startBar: 0, endBar: 1 });
   await app.toggleRecord();
   return app;
@@ -192,7 +192,7 @@ describe('live recording', () => {
   });
 
   it('ends when the audio output cannot start', async () => {
-    const { stores, services, toggleRecord } = await launch();
+    const { stores, services, toggleRecord } = await launchStores();
     services.audioEngine.setOutputAvailable(false);
     await toggleRecord();
     expect(stores.performance.getState().isRecording).toBe(false);
@@ -201,7 +201,7 @@ describe('live recording', () => {
 
 describe('a take', () => {
   it('leaves out the count-in when the cursor is before the loop', async () => {
-    const app = await launch();
+    const app = await launchStores();
     app.stores.transport.getState().setLoop({ startBar: 2, endBar: 4 });
     app.stores.commands.goToStart();
     await app.toggleRecord();
