@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '../formats/task';
 import type { Pitch } from '../music/units';
 import type { AudioPlatform, GraphContext, SampleBuffer } from './AudioPlatform';
 import { LOOP_CROSSFADE_FRAMES, type Articulation, type SampleRegion } from './zoneMap';
@@ -64,7 +65,7 @@ export async function loadInstrument(
     samples.push(sliceSample(platform.getContext(), file, region));
     byteCount += region.frameCount * region.channelCount * Float32Array.BYTES_PER_ELEMENT;
     if (Date.now() - taskStartMs > MAX_TASK_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       taskStartMs = Date.now();
     }
   }

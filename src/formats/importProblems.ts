@@ -64,8 +64,3 @@ export function quoteText(text: string): string {
   const excerpt = truncateText(text, MAX_QUOTED_LENGTH);
   return `"${excerpt.replace(/\s+/g, ' ')}${excerpt === text ? '' : '…'}"`;
 }
-
-/** `50000` as `50,000`. */
-export function formatCount(count: number): string {
-  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-}

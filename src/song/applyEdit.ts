@@ -1,5 +1,6 @@
 import { enablePatches, Immer, type Patch } from 'immer';
 import { refuseEdit, type SongEdit } from './edits/songEdit';
+import { formatCount } from './formatCount';
 import { MAX_BAR_COUNT, MAX_BARS_PER_SECTION, MAX_NOTE_COUNT, MAX_SECTION_COUNT } from './limits';
 import { countSongNotes } from './recordedNotes';
 import type { Song } from './song';
@@ -14,10 +15,6 @@ export interface EditResult {
   song: Song;
   patches: Patch[];
   inversePatches: Patch[];
-}
-
-function formatCount(count: number): string {
-  return count.toLocaleString('en-US');
 }
 
 function enforceLimits(song: Song, previousSong: Song): void {

@@ -1,3 +1,4 @@
+import { formatQuantity } from '../../song/formatCount';
 import type { SectionSpan, Timeline } from '../../song/timeline';
 import type { BarSize } from './BarFace';
 
@@ -57,5 +58,5 @@ export function listBarRows(timeline: Timeline, columnCount: number): BarRow[] {
 }
 
 export function formatBarCount(barCount: number): string {
-  return `${barCount} ${barCount === 1 ? 'bar' : 'bars'}`;
+  return formatQuantity(barCount, 'bar');
 }

@@ -2,6 +2,7 @@ import { formatKeyName, type Key } from '../../music/key';
 import { toAccidentalGlyphs } from '../../music/noteName';
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
 import type { KeyCycle } from '../../playback/trainers';
+import { formatQuantity } from '../../song/formatCount';
 import { getSectionName, type Song } from '../../song/song';
 import { isSameRange } from '../../playback/route';
 import { findPlayedBar, getTimeline, type BarRange } from '../../song/timeline';
@@ -27,7 +28,7 @@ export function formatKey(key: Key): string {
 }
 
 export function describeCountIn(barCount: number): string {
-  return barCount === 0 ? 'off' : `${barCount} ${barCount === 1 ? 'bar' : 'bars'}`;
+  return barCount === 0 ? 'off' : formatQuantity(barCount, 'bar');
 }
 
 /** The bar numbers that the chart shows, after the section's name if `range` is one section. */

@@ -1,4 +1,5 @@
-import { formatCount, quoteText, type ProblemLog } from '../importProblems';
+import { formatCount } from '../../song/formatCount';
+import { quoteText, type ProblemLog } from '../importProblems';
 import { normalizeKeyword } from '../songValues';
 import type { JsonNode } from './parseJsonTree';
 

@@ -1,7 +1,7 @@
 import { printParseErrorCode, visit } from 'jsonc-parser/lib/esm/main.js';
+import { formatCount } from '../../song/formatCount';
 import { MAX_NOTE_COUNT } from '../../song/limits';
 import {
-  formatCount,
   ImportAbortedError,
   MAX_PROBLEM_COUNT,
   quoteText,

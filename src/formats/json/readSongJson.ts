@@ -1,5 +1,6 @@
 import type { TimeSignature } from '../../music/timeSignature';
 import type { SectionOutline } from '../../song/createSong';
+import { formatCount } from '../../song/formatCount';
 import {
   MAX_BARS_PER_SECTION,
   MAX_LABEL_LENGTH,
@@ -16,7 +17,7 @@ import {
   type SongDraft,
 } from '../assembleSong';
 import { createBarReader } from '../createBarReader';
-import { formatCount, type ProblemLog } from '../importProblems';
+import type { ProblemLog } from '../importProblems';
 import {
   KEY_REQUIREMENT,
   parseKey,

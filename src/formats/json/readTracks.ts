@@ -1,11 +1,11 @@
 import { DRUM_KITS } from '../../music/instruments';
 import { createTrackName, DEFAULT_MIX_LEVELS } from '../../song/edits/trackEdits';
+import { formatCount } from '../../song/formatCount';
 import { MAX_NOTE_COUNT, MAX_TRACK_COUNT, MAX_TRACK_NAME_LENGTH } from '../../song/limits';
 import { anchorNotes } from '../../song/recordedNotes';
 import type { Song } from '../../song/song';
 import { getSongTicks } from '../../song/timeline';
 import { getStyleTrackId } from '../../song/tracks';
-import { formatCount } from '../importProblems';
 import {
   createField,
   readBoolean,

@@ -1,5 +1,6 @@
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
 import { DEFAULT_MIX_LEVELS } from '../../song/edits/trackEdits';
+import { formatCount } from '../../song/formatCount';
 import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
 import { SECTION_TYPES } from '../../song/song';
 import {
@@ -25,7 +26,6 @@ import {
   MIN_SWING_RATIO,
 } from '../../song/styleLimits';
 import { DEFAULT_TIME_SIGNATURE } from '../assembleSong';
-import { formatCount } from '../importProblems';
 import { findStyleByName, parseTimeSignature, TIME_SIGNATURE_REQUIREMENT } from '../songValues';
 import {
   createField,

@@ -1,4 +1,5 @@
-import { formatCount, type ProblemLog } from '../importProblems';
+import { formatCount } from '../../song/formatCount';
+import type { ProblemLog } from '../importProblems';
 
 const MAX_LINE_LENGTH = 10_000;
 const MAX_LINE_COUNT = 20_000;

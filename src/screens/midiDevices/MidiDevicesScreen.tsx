@@ -9,6 +9,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { useAppStore } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
+import { formatQuantity } from '../../song/formatCount';
 import { BluetoothSection } from './BluetoothSection';
 import { DeviceRow } from './DeviceRow';
 
@@ -63,7 +64,7 @@ export function MidiDevicesScreen({ navigation }: ScreenProps<'MidiDevices'>): R
           description={
             bindingCount === 0
               ? 'Run the band from pads, pedals and faders'
-              : `${bindingCount} ${bindingCount === 1 ? 'control' : 'controls'} mapped`
+              : `${formatQuantity(bindingCount, 'control')} mapped`
           }
           onPress={() => navigation.navigate('MidiLearn', undefined, { pop: true })}
         />

@@ -1,5 +1,6 @@
 import type { BannerProps } from '../../components/Banner';
 import type { Entitlement, Product, TrialPeriod } from '../../services/billing/Billing';
+import { formatQuantity } from '../../song/formatCount';
 import { FREE_SONG_LIMIT, type Feature } from '../../store/accessStore';
 import type { CheckoutResult } from '../../store/entitlementStore';
 
@@ -70,7 +71,7 @@ export const CHECKOUT_BANNERS: Record<CheckoutResult, BannerProps | null> = {
 };
 
 export function formatTrial({ count, unit }: TrialPeriod): string {
-  return `${count} ${unit}${count === 1 ? '' : 's'} free`;
+  return `${formatQuantity(count, unit)} free`;
 }
 
 export function getPurchaseLabel({ kind, trial, displayPrice }: Product): string {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatBarCount } from '../../components/chart/chartRows';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -12,10 +13,6 @@ import { SECTION_TYPE_NAMES, SECTION_TYPES, type SectionType } from '../../song/
 import { MAX_PATTERN_BAR_COUNT } from '../../song/style';
 
 const BAR_COUNTS = [1, 2, 4, MAX_PATTERN_BAR_COUNT];
-
-function formatBarCount(barCount: number): string {
-  return `${barCount} ${barCount === 1 ? 'bar' : 'bars'}`;
-}
 
 /** Shows the pattern's length, and opens a sheet to change it or to copy the pattern. */
 export function PatternChip({

@@ -2,7 +2,7 @@ import { getMeter, type TimeSignature } from '../../music/timeSignature';
 import { TICKS_PER_SIXTEENTH } from '../../music/units';
 import { getChordCapacity, getDefaultBeats, hasDefaultBeats } from '../barText';
 import { compareRecordedNotes } from '../recordedNotes';
-import { getRecord, type ChordSlot, type RecordedNote, type Song } from '../song';
+import { getRecord, type ChordSlot, type RecordedNote } from '../song';
 import { writeBarNotes } from './barContent';
 import type { SongEdit } from './songEdit';
 

@@ -4,6 +4,7 @@ import type { PlaybackLocation } from '../../playback/types';
 import type { Services } from '../../services/Services';
 import { changeNotes } from '../../song/edits/noteEdits';
 import type { SongEdit } from '../../song/edits/songEdit';
+import { formatQuantity } from '../../song/formatCount';
 import { quantizeNotes, type Grid } from '../../song/grid';
 import { listSongNotes, type SongNote } from '../../song/recordedNotes';
 import type { Song } from '../../song/song';
@@ -87,11 +88,12 @@ export function createLiveRecorder(
       void song.getState().flushSaves();
       // The notice of a refusal stays on screen.
       if (isRefused) return;
-      const run = (): void => void song.getState().editSong(quantizeTake, { isNoteEdit: true });
+      const runQuantize = (): void =>
+        void song.getState().editSong(quantizeTake, { isNoteEdit: true });
       notices.getState().showNotice({
         kind: 'success',
-        title: `${noteCount} ${noteCount === 1 ? 'note' : 'notes'} recorded`,
-        action: isQuantized ? undefined : { label: 'Quantize', run },
+        title: `${formatQuantity(noteCount, 'note')} recorded`,
+        action: isQuantized ? undefined : { label: 'Quantize', run: runQuantize },
       });
     },
   };
