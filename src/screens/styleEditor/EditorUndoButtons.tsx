@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { UndoButtons } from '../../components/pianoRoll/UndoButtons';
+import { UndoButtons } from '../../components/UndoButtons';
 import { useAppStore, useStores } from '../../hooks/useStores';
 
 export function EditorUndoButtons(): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '../IconButton';
+import { IconButton } from './IconButton';
 
 interface UndoButtonsProps {
   canUndo: boolean;

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { useAppStore, useStores } from '../hooks/useStores';
+import { UndoButtons } from './UndoButtons';
+
+export function SongUndoButtons(): ReactElement {
+  const { undo, redo } = useStores().commands;
+  const canUndo = useAppStore('song', (state) => state.canUndo);
+  const canRedo = useAppStore('song', (state) => state.canRedo);
+  return <UndoButtons canUndo={canUndo} canRedo={canRedo} onUndo={undo} onRedo={redo} />;
+}
