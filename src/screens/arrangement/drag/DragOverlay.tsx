@@ -10,7 +10,8 @@ import { getTimeline, locateBar } from '../../../song/timeline';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useChartContext } from '../chart/ChartContext';
 import { GUTTER } from '../chart/chartItems';
-import { DROP_TRANSITION_MS, type Point } from './createDragController';
+import { DROP_TRANSITION_MS } from './createDragController';
+import type { Point } from './dragGeometry';
 import type { DraggedItem } from './dropTargets';
 
 const SECTION_HEIGHT = 44;

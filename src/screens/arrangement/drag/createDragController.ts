@@ -2,11 +2,10 @@ import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { BAR_GAP, type ChartGrid } from '../../../components/chart/chartRows';
+import type { ChartGrid } from '../../../components/chart/chartRows';
 import { playHaptic } from '../../../components/haptics';
-import { clamp } from '../../../music/units';
 import type { OpenSongStore } from '../../../store/OpenSongState';
-import { GUTTER, type FormRow } from '../chart/chartItems';
+import type { FormRow } from '../chart/chartItems';
 import {
   findItemIndex,
   getItemBounds,
@@ -14,6 +13,14 @@ import {
   type ChartListRef,
 } from '../chart/listGeometry';
 import type { OpenOverlay } from '../overlays/Overlay';
+import {
+  getScrollFactor,
+  locateItem,
+  locateMarker,
+  SCROLL_ZONE_HEIGHT,
+  type MarkerBounds,
+  type Point,
+} from './dragGeometry';
 import {
   findDraggedItem,
   findDropTarget,
@@ -24,23 +31,16 @@ import {
 
 /** A finger that travels less than this has not dragged. */
 const MOVE_THRESHOLD = 10;
-const SCROLL_ZONE_HEIGHT = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.9;
 const MAX_FRAME_MS = 50;
-const MARKER_THICKNESS = 3;
 /** The time in which a dropped item's preview moves to its position in the chart. */
 export const DROP_TRANSITION_MS = 160;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /** Positions are measured from the top left corner of the list's viewport. */
 export interface DragState {
   item: DraggedItem | null;
   origin: Point;
-  marker: { left: number; top: number; width: number; height: number } | null;
+  marker: MarkerBounds | null;
   /** The top left corner of `item` in the chart once it is dropped, and `null` while it is held. */
   destination: Point | null;
 }
@@ -68,44 +68,6 @@ export interface DragController {
   startSection: (sectionId: string) => void;
   /** Drops the item, or opens its menu if it never moved. A cancelled gesture does neither. */
   finish: (isCompleted: boolean) => void;
-}
-
-function locateMarker(
-  { rowIndex, marker }: DropTarget,
-  list: ChartListRef,
-  grid: ChartGrid,
-): DragState['marker'] {
-  const bounds = getItemBounds(list, rowIndex);
-  if (!bounds) return null;
-  const columnPitch = grid.barSize.width + BAR_GAP;
-  if ('edge' in marker) {
-    const width = grid.columnCount * columnPitch - BAR_GAP;
-    return { left: GUTTER, top: bounds[marker.edge], width, height: MARKER_THICKNESS };
-  }
-  const left = GUTTER + marker.gapIndex * columnPitch - (BAR_GAP + MARKER_THICKNESS) / 2;
-  return { left, top: bounds.top, width: MARKER_THICKNESS, height: grid.barSize.height };
-}
-
-function locateItem(
-  { id }: DraggedItem,
-  list: ChartListRef,
-  { rows, grid }: ChartLayout,
-): Point | null {
-  const rowIndex = rows.findIndex((row) =>
-    row.kind === 'bars' ? row.barIds.includes(id) : row.key === id,
-  );
-  const row = rows[rowIndex];
-  const bounds = row && getItemBounds(list, rowIndex);
-  if (!bounds) return null;
-  const column = row.kind === 'bars' ? row.barIds.indexOf(id) : 0;
-  return { x: GUTTER + column * (grid.barSize.width + BAR_GAP), y: bounds.top };
-}
-
-/** From -1 at the viewport's top edge to 1 at its bottom edge, and 0 between the two zones. */
-function getScrollPressure(y: number, viewportHeight: number): number {
-  const zoneHeight = Math.min(SCROLL_ZONE_HEIGHT, viewportHeight / 4);
-  const overshoot = y - clamp(y, zoneHeight, viewportHeight - zoneHeight);
-  return clamp(overshoot / zoneHeight, -1, 1);
 }
 
 /** The JS side of a drag. While one lasts, it reads `translation` once a frame. */
@@ -143,12 +105,12 @@ export function createDragController(
       const marker = pointer.target && locateMarker(pointer.target, list, grid);
       if (!shallow(marker, store.getState().marker)) store.setState({ marker });
 
-      const pressure = getScrollPressure(pointer.y, viewportHeight);
+      const scrollFactor = getScrollFactor(pointer.y, viewportHeight);
       const formBottom = getItemBounds(list, rows.length - 1)?.bottom ?? 0;
-      const isPastForm = pressure > 0 && formBottom < viewportHeight - SCROLL_ZONE_HEIGHT;
-      if (pressure === 0 || isPastForm) return;
+      const isPastForm = scrollFactor > 0 && formBottom < viewportHeight - SCROLL_ZONE_HEIGHT;
+      if (scrollFactor === 0 || isPastForm) return;
       const elapsedMs = Math.min(MAX_FRAME_MS, timeMs - (previousTimeMs ?? timeMs));
-      scrollListBy(list, pressure * MAX_SCROLL_POINTS_PER_MS * elapsedMs, false);
+      scrollListBy(list, scrollFactor * MAX_SCROLL_POINTS_PER_MS * elapsedMs, false);
     });
   }
 
@@ -165,12 +127,13 @@ export function createDragController(
     isHeld = false;
     store.setState({ marker: null });
     frameId = requestAnimationFrame(() => {
-      if (layout?.list) store.setState({ destination: locateItem(item, layout.list, layout) });
+      if (layout?.list)
+        store.setState({ destination: locateItem(item, layout.list, layout.rows, layout.grid) });
       transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
     });
   }
 
-  function start(item: DraggedItem | null, origin: Point): void {
+  function startDrag(item: DraggedItem | null, origin: Point): void {
     if (!item || isHeld) return;
     resetState();
     isHeld = true;
@@ -193,7 +156,7 @@ export function createDragController(
       const rowIndex = findItemIndex(list, point.y, rows.length - 1);
       const bounds = getItemBounds(list, rowIndex);
       if (!bounds || point.y < bounds.top || point.y > bounds.bottom) return;
-      start(findDraggedItem(rows[rowIndex], getColumnPosition(point.x, grid)), point);
+      startDrag(findDraggedItem(rows[rowIndex], getColumnPosition(point.x, grid)), point);
     },
 
     startSection(sectionId) {
@@ -203,7 +166,10 @@ export function createDragController(
         layout.rows.findIndex(({ key }) => key === sectionId),
       );
       if (bounds)
-        start({ kind: 'section', id: sectionId }, { x: 0, y: (bounds.top + bounds.bottom) / 2 });
+        startDrag(
+          { kind: 'section', id: sectionId },
+          { x: 0, y: (bounds.top + bounds.bottom) / 2 },
+        );
     },
 
     finish(isCompleted) {

@@ -7,8 +7,8 @@ import {
   createDragController,
   type ChartLayout,
   type DragController,
-  type Point,
 } from './createDragController';
+import type { Point } from './dragGeometry';
 
 export interface DragSession extends DragController {
   /** How far the finger has moved since the item was picked up. Gestures set it on the UI thread. */
