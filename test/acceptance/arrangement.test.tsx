@@ -120,9 +120,14 @@ describe('transposed chords', () => {
     return app;
   }
 
-  test('Cm/eb and Cmi/G up 2 are Dm/F and Dm/A in the chart, the entry sheet and the sound', async () => {
+  async function transposeSlashChords() {
     const app = await typeChart('Cm/eb | Cmi/G');
     await transposeBy(app, 2);
+    return app;
+  }
+
+  test('Cm/eb and Cmi/G up 2 are Dm/F and Dm/A in the chart and the entry sheet', async () => {
+    await transposeSlashChords();
     expect(listBarLabels()).toEqual(['Dm/F', 'Dm/A']);
 
     await press('Bar 1: Dm/F');
@@ -132,8 +137,10 @@ describe('transposed chords', () => {
     expect(screen.getByLabelText('Bass F')).toBeSelected();
     await press('Next bar');
     expect(screen.getByLabelText('Dm/A')).toBeTruthy();
-    await press('Done');
+  });
 
+  test('Cm/eb and Cmi/G up 2 sound as Dm/F and Dm/A', async () => {
+    const app = await transposeSlashChords();
     await playBars(app, 2);
     expect(formatBarRoots(app.services.audioEngine)).toBe('F A');
     expect(listNoteNames(app.services.audioEngine, 'part:Guitar', 0)).toEqual(['A', 'D', 'F']);

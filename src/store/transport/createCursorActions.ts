@@ -2,7 +2,7 @@ import { getMeter } from '../../music/timeSignature';
 import { clamp, type Ticks } from '../../music/units';
 import { reachesLoop } from '../../playback/route';
 import { getSongTicks } from '../../song/timeline';
-import { clampToSong, getBarIndex, getStillValues } from './position';
+import { clampToSong, getSongBarIndex, getStillValues } from './position';
 import type { TransportContext } from './TransportContext';
 import { isActiveStatus, type TransportActions } from './transportState';
 
@@ -21,7 +21,7 @@ export function createCursorActions({
   function releaseLoop(tick: Ticks): void {
     const plan = getSongPlan();
     if (!plan?.loop) return;
-    const barIndex = getBarIndex(plan.song, clampToSong(plan.song, tick));
+    const barIndex = getSongBarIndex(plan.song, clampToSong(plan.song, tick));
     if (!reachesLoop(plan.loop, barIndex)) get().setLoop(null);
   }
 

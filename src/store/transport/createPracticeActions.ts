@@ -4,7 +4,7 @@ import { reachesLoop } from '../../playback/route';
 import { listKeyShifts } from '../../playback/trainers';
 import type { JumpCommand } from '../../playback/types';
 import type { BarRange } from '../../song/timeline';
-import { getBarIndex } from './position';
+import { getSongBarIndex } from './position';
 import type { TransportContext } from './TransportContext';
 import { isActiveStatus, type TransportActions } from './transportState';
 
@@ -29,7 +29,7 @@ export function createPracticeActions(context: TransportContext): PracticeAction
     setPlanValues({ loopRange, isLoopingForm });
     const plan = getSongPlan();
     if (!plan?.loop || isActiveStatus(status)) return;
-    const barIndex = getBarIndex(plan.song, cursorTick);
+    const barIndex = getSongBarIndex(plan.song, cursorTick);
     if (!reachesLoop(plan.loop, barIndex) || barIndex === previousRange?.startBar) {
       seek(plan.loop.startBar * getMeter(plan.song.timeSig).barTicks);
     }

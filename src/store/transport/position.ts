@@ -11,7 +11,7 @@ export function clampToSong(song: Song, tick: Ticks): Ticks {
   return clamp(Math.round(tick), 0, getSongTicks(song) - 1);
 }
 
-export function getBarIndex(song: Song, tick: Ticks): number {
+export function getSongBarIndex(song: Song, tick: Ticks): number {
   return Math.floor(tick / getMeter(song.timeSig).barTicks);
 }
 
@@ -34,7 +34,7 @@ export function createAnchor(
 
 /** The values that follow the position, for a playhead that stands at `tick`. */
 export function getStillValues(plan: PlaybackPlan, tick: Ticks): Partial<TransportValues> {
-  const point = { barIndex: getBarIndex(plan.song, tick), pass: FIRST_PASS, command: null };
+  const point = { barIndex: getSongBarIndex(plan.song, tick), pass: FIRST_PASS, command: null };
   return {
     positionTick: tick,
     countInBeatsLeft: 0,
@@ -68,7 +68,7 @@ export function getPlayingValues(
   const beatTick = tick - modulo(tick, beatTicks);
   const positionTick = clampToSong(song, entryTick ?? beatTick);
   const pass = { ...FIRST_PASS, keyShift, hasLeftLoop };
-  const point = { barIndex: getBarIndex(song, positionTick), pass, command: pendingCommand };
+  const point = { barIndex: getSongBarIndex(song, positionTick), pass, command: pendingCommand };
   return {
     status: entryTick === null ? 'playing' : 'countIn',
     positionTick,

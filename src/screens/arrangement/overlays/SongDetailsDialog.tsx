@@ -54,7 +54,7 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
 
   // Both steps are one `Dialog`, because iOS cannot present a modal while another is closing.
   if (question) {
-    const confirm = (): void => {
+    const confirmChanges = (): void => {
       playHaptic();
       saveDetails(question.details);
     };
@@ -66,7 +66,7 @@ export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactEl
         onClose={() => setQuestion(null)}
         actions={[
           { label: 'Go back', onPress: () => setQuestion(null) },
-          { label: 'Change', variant: 'danger', onPress: confirm },
+          { label: 'Change', variant: 'danger', onPress: confirmChanges },
         ]}
       />
     );
