@@ -59,7 +59,7 @@ export const SongRow = memo(function SongRow({
             {song.title}
           </Text>
           <View className="flex-row flex-wrap gap-x-2">
-            <Text variant="meta" numberOfLines={2}>{`${style.name} · ${song.tempo} bpm`}</Text>
+            <Text variant="meta" numberOfLines={2}>{`${style.name} · ${song.tempo}\u00a0bpm`}</Text>
             {date !== '' && (
               <View className="flex-row items-center gap-1">
                 <Icon name="clock-outline" size={11} color="textSecondary" />
