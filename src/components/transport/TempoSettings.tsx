@@ -4,6 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { addTap, getTappedTempo } from '../../playback/tapTempo';
 import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
+import { getDragMergeOptions } from '../../store/mergeOptions';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { Button } from '../Button';
 import { Slider } from '../Slider';
@@ -91,7 +92,7 @@ export function TempoSettings(): ReactElement {
         value={tempo}
         min={MIN_TEMPO}
         max={MAX_TEMPO}
-        onChange={setTempo}
+        onChange={(value, dragId) => setTempo(value, getDragMergeOptions('tempo', dragId))}
       />
       <Button label="Tap the tempo" icon="gesture-tap" size="large" onPress={handleTap} />
       <MetronomeSettings />

@@ -14,6 +14,7 @@ import type { Services } from '../../services/Services';
 import { setTempo, transposeSong } from '../../song/edits/detailEdits';
 import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
 import type { CoreStores } from '../createCoreStores';
+import type { MergeOptions } from '../mergeOptions';
 import { connectDevice } from './connectDevice';
 import { createCursorActions } from './createCursorActions';
 import { createPlaybackController } from './createPlaybackController';
@@ -26,6 +27,8 @@ import {
   type TransportStore,
   type TransportValues,
 } from './transportState';
+
+const TEMPO_BURST: MergeOptions = { mergeKey: 'tempo', mergeWindowMs: MAX_TAP_INTERVAL_MS };
 
 const INITIAL_VALUES: TransportValues = {
   status: 'stopped',
@@ -109,10 +112,10 @@ export function createTransportStore(
     if (newSong && !oldSong) liveSound.loadPiano();
   }
 
-  function editTempo(tempo: number): void {
+  function editTempo(tempo: number, mergeOptions = TEMPO_BURST): void {
     if (get().speedTrainer) get().setSpeedTrainer(null);
     const edit = setTempo(clamp(tempo, MIN_TEMPO, MAX_TEMPO));
-    song.getState().editSong(edit, { mergeKey: 'tempo', mergeWindowMs: MAX_TAP_INTERVAL_MS });
+    song.getState().editSong(edit, mergeOptions);
   }
 
   function auditionNotes(instrument: Instrument, notes: AuditionNote[]): void {

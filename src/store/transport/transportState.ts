@@ -10,6 +10,7 @@ import type { JumpCommand, PlaybackLocation } from '../../playback/types';
 import type { Song } from '../../song/song';
 import type { Style } from '../../song/style';
 import type { BarRange } from '../../song/timeline';
+import type { MergeOptions } from '../mergeOptions';
 
 export type TransportStatus = 'stopped' | 'loading' | 'countIn' | 'playing' | 'interrupted';
 
@@ -104,7 +105,7 @@ export interface TransportActions {
   jumpToNextSection(): void;
 
   /** These edit the song, and a burst of calls is one undo step. A tempo ends the speed trainer. */
-  setTempo(tempo: number): void;
+  setTempo(tempo: number, mergeOptions?: MergeOptions): void;
   changeTempoBy(beatsPerMinute: number): void;
   transposeBy(semitones: number): void;
 

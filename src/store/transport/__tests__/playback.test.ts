@@ -12,6 +12,7 @@ import { C_MAJOR } from '../../../music/key';
 import { updateDetails } from '../../../song/edits/detailEdits';
 import { setTrackInstrument } from '../../../song/edits/trackEdits';
 import { BAR_TICKS, createFormSong, startTestTransport } from './startTestTransport';
+import { getDragMergeOptions } from '../../mergeOptions';
 
 describe('status and position', () => {
   it('goes through loading, count-in and playing, and returns the cursor at the end', async () => {
@@ -101,6 +102,15 @@ describe('the open song', () => {
     expect(getSong()).toMatchObject({ tempo: 127, key: 0 });
     stores.song.getState().undo();
     expect([getSong().tempo, stores.song.getState().canUndo]).toEqual([120, false]);
+  });
+
+  it('makes one undo step of a tempo drag that pauses', async () => {
+    const { stores, services, getTransport, getSong } = await startTestTransport();
+    getTransport().setTempo(100, getDragMergeOptions('tempo', 1));
+    services.clock.advance(5000);
+    getTransport().setTempo(90, getDragMergeOptions('tempo', 1));
+    stores.song.getState().undo();
+    expect(getSong().tempo).toBe(120);
   });
 
   it('names an instrument that fails to load', async () => {
