@@ -8,6 +8,7 @@ import { useChordSpeller } from '../chart/useChordSpeller';
 import { Text } from '../Text';
 
 const GAP = 10;
+const MAX_CURRENT_WIDTH = 100;
 const MIN_NEXT_WIDTH = 40;
 /** Below this width, as in a tablet's narrowest split view, only the current chord is shown. */
 const MIN_TWO_CHORD_WIDTH = 90;
@@ -22,6 +23,7 @@ export function ChordReadout(): ReactElement {
   const nextSpeller = useChordSpeller(next?.keyShift);
   const [width, setWidth] = useState(110);
   const nextWidth = width < MIN_TWO_CHORD_WIDTH ? 0 : Math.max(MIN_NEXT_WIDTH, 0.4 * (width - GAP));
+  const currentWidth = Math.min(MAX_CURRENT_WIDTH, width - GAP - nextWidth);
 
   return (
     <View
@@ -29,12 +31,15 @@ export function ChordReadout(): ReactElement {
       style={{ gap: GAP }}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      <ChordSymbol
-        spelling={spell(chord)}
-        size={chord ? 32 : 20}
-        maxWidth={width - GAP - nextWidth}
-        color={chord ? 'textPrimary' : 'textSecondary'}
-      />
+      {/* The fixed width keeps the next chord still while the current one changes. */}
+      <View style={{ width: currentWidth }}>
+        <ChordSymbol
+          spelling={spell(chord)}
+          size={chord ? 32 : 20}
+          maxWidth={currentWidth}
+          color={chord ? 'textPrimary' : 'textSecondary'}
+        />
+      </View>
       {isLoading || isCountingIn ? (
         <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1} className="shrink">
           {isLoading ? 'Loading sounds' : 'Count-in'}

@@ -24,6 +24,8 @@ export function PositionDisplay(): ReactElement {
     1 + (countInBeatsLeft > 0 ? beatIndex : Math.floor((tick % barTicks) / beatTicks));
   const repeatCount = bar?.span.section.repeatCount ?? 1;
   const repeatNumber = (bar?.repeatIndex ?? 0) + 1;
+  // The repeat counter's width is reserved, so that its neighbours stay still when it appears.
+  const hasRepeats = timeline.spans.some(({ section }) => section.repeatCount > 1);
   const isRepeatShown = repeatCount > 1 && countInBeatsLeft === 0;
   const repeatLabel = isRepeatShown ? `, time ${repeatNumber} of ${repeatCount}` : '';
   const barLabel = countInBeatsLeft > 0 ? 'Count-in' : `Bar ${barNumber}`;
@@ -33,7 +35,7 @@ export function PositionDisplay(): ReactElement {
       accessible
       role="timer"
       aria-label={`${barLabel}, beat ${beatNumber}${repeatLabel}`}
-      className="min-w-11 items-end gap-0.5"
+      className={joinClasses('items-end gap-0.5', hasRepeats ? 'min-w-14' : 'min-w-11')}
     >
       <Text
         variant="rowTitle"
