@@ -57,6 +57,8 @@ defineScene('styleEditor', async (app, capture) => {
     await app.getControl('Close').waitFor({ state: 'hidden' });
   }
   await app.tap('Note actions');
+  // A wide toolbar has its own Edit notes button, so the menu must be open first.
+  await app.getControl('Select all').waitFor();
   await app.tap('Edit notes');
   await capture('role');
 });

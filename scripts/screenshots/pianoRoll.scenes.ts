@@ -55,6 +55,8 @@ defineScene('pianoRoll', async (app, capture) => {
   await app.tap('Select all');
   await capture('selection');
   await app.tap('Note actions');
+  // A wide toolbar has its own Edit notes button, so the menu must be open first.
+  await app.getControl('Select all').waitFor();
   await app.tap('Edit notes');
   await capture('edit-notes');
   await app.tap('Close');
