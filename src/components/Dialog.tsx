@@ -46,7 +46,8 @@ function OpenDialog({
 }: Omit<DialogProps, 'isOpen'>): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const hasTwoColumns = usePane().isShort && secondColumn !== undefined;
+  const { isShort } = usePane();
+  const hasTwoColumns = isShort && secondColumn !== undefined;
   const columnClasses = joinClasses('gap-3', hasTwoColumns && 'flex-1');
   useOverlayRegistration(true);
   return (
@@ -76,7 +77,13 @@ function OpenDialog({
               className="max-h-full w-full rounded-sheet border border-outlineStrong/60 bg-surface"
               style={{ maxWidth: hasTwoColumns ? TWO_COLUMN_MAX_WIDTH : maxWidth }}
             >
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 p-5">
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName={joinClasses(
+                  'px-5',
+                  isShort ? 'gap-2 pb-1 pt-3' : 'gap-3 pb-3 pt-5',
+                )}
+              >
                 <Text variant="heading" role="heading">
                   {title}
                 </Text>
@@ -88,7 +95,12 @@ function OpenDialog({
                   </View>
                 )}
               </ScrollView>
-              <View className="flex-row flex-wrap gap-2 px-5 pb-5">
+              <View
+                className={joinClasses(
+                  'flex-row flex-wrap gap-2 px-5 pt-2',
+                  isShort ? 'pb-3' : 'pb-5',
+                )}
+              >
                 {actions.map((action) => (
                   <Button key={action.label} className="min-w-[120px] grow" {...action} />
                 ))}

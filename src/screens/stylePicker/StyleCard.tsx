@@ -17,6 +17,9 @@ export const CARD_GAP = 8;
 /** The card's padding and border on both sides. */
 const ARTWORK_MARGIN = 18;
 
+/** Larger text would run under the preview button. */
+const TIMING_MAX_FONT_SCALE = 1.1;
+
 interface StyleCardProps {
   styleId: string;
   width: number;
@@ -74,8 +77,12 @@ export const StyleCard = memo(function StyleCard({
             {style.name}
           </Text>
           <View>
-            <Text variant="meta">
-              <Text variant="meta" color={isOtherMeter ? 'warning' : undefined}>
+            <Text variant="meta" maxFontSizeMultiplier={TIMING_MAX_FONT_SCALE}>
+              <Text
+                variant="meta"
+                maxFontSizeMultiplier={TIMING_MAX_FONT_SCALE}
+                color={isOtherMeter ? 'warning' : undefined}
+              >
                 {isOtherMeter ? `In\u00a0${style.timeSig}` : style.timeSig}
               </Text>
               {` · ${style.tempo}\u00a0bpm`}
