@@ -3,6 +3,8 @@ import { createTestStores, flushPromises } from '../../../test/createTestStores'
 import { listBuiltInStyles } from '../../formats/style/builtInStyles';
 import { setTempo } from '../../song/edits/detailEdits';
 
+beforeEach(() => jest.useFakeTimers());
+
 test('a lapsed user with 20 songs in a Pro style can open and edit them all', async () => {
   const proStyle = listBuiltInStyles().find(({ isPro }) => isPro);
   const songs = Array.from({ length: 20 }, () => createTestSong('C | G', { styleId: proStyle.id }));

@@ -10,6 +10,8 @@ import { listSections } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
 import { parseTypedBars } from '../parseTypedBars';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function openEditor(...form: Parameters<typeof createTestSong>) {
   const { stores } = await createTestStores({ openSong: createTestSong(...form) });
   const getSong = () => stores.song.getState().song!;

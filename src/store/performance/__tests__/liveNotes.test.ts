@@ -6,6 +6,8 @@ import { addTestTrack } from '../../../../test/editTestSong';
 import { deleteTrack } from '../../../song/edits/trackEdits';
 import type { Stores } from '../../createStores';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function launchStores(armedTrackId: string | null = 'melody') {
   const song = addTestTrack(addTestTrack(createTestSong('C | F'), 'melody', []), 'solo', []);
   const app = await createTestStores({ openSong: song });

@@ -6,6 +6,8 @@ import { addTestTrack } from '../../../../test/editTestSong';
 import { MAX_NOTE_COUNT } from '../../../song/limits';
 import { countSongNotes, listSongNotes } from '../../../song/recordedNotes';
 
+beforeEach(() => jest.useFakeTimers());
+
 const createSong = (styleId?: string) =>
   addTestTrack(createTestSong('C | F | G | C', { styleId }), 'melody', []);
 

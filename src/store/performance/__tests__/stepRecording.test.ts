@@ -4,6 +4,8 @@ import { createTestStores } from '../../../../test/createTestStores';
 import { addTestTrack } from '../../../../test/editTestSong';
 import type { Division } from '../../../song/grid';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function startStepping(
   division: Division,
   song = createTestSong('C | F'),

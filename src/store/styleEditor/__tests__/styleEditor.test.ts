@@ -20,6 +20,10 @@ import {
 import { SECTION_TYPES } from '../../../song/song';
 import { MAX_STYLE_NOTE_COUNT, MAX_STYLE_PART_COUNT } from '../../../song/styleLimits';
 
+// The MIDI export yields through a timer.
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
 const LEAD_VERSE = { partName: 'Lead', sectionType: 'verse' } as const;
 const DRUMS_VERSE = { partName: 'Drums', sectionType: 'verse' } as const;
 const COWBELL = 56;

@@ -14,6 +14,8 @@ import { setTrackInstrument } from '../../../song/edits/trackEdits';
 import { BAR_TICKS, createFormSong, startTestTransport } from './startTestTransport';
 import { getDragMergeOptions } from '../../mergeOptions';
 
+beforeEach(() => jest.useFakeTimers());
+
 describe('status and position', () => {
   it('goes through loading, count-in and playing, and returns the cursor at the end', async () => {
     const { stores, engine, getTransport } = await startTestTransport();

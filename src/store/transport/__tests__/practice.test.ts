@@ -7,6 +7,8 @@ import type { Song } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
 import { BAR_TICKS, startTestTransport } from './startTestTransport';
 
+beforeEach(() => jest.useFakeTimers());
+
 const chorus = { startBar: 3, endBar: 5 };
 
 describe('loop', () => {

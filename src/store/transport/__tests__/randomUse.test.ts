@@ -5,6 +5,8 @@ import { METRONOME_TRACK_ID } from '../../../playback/segmentNotes';
 import { getSongTicks, getTimeline } from '../../../song/timeline';
 import { startTestTransport } from './startTestTransport';
 
+beforeEach(() => jest.useFakeTimers());
+
 type TestTransport = Awaited<ReturnType<typeof startTestTransport>>;
 
 const STYLE_IDS = ['campfire-pop', 'medium-swing', 'country-waltz'];
