@@ -15,8 +15,11 @@ function expectChart(app: AppPage, expected: string) {
 }
 
 async function pickUp(app: AppPage, target: Locator) {
+  const preview = app.page.getByTestId('drag-preview');
+  // The preview of an earlier drop stays until its transition ends.
+  await preview.waitFor({ state: 'detached' });
   await app.touch.press(target);
-  await app.page.getByTestId('drag-preview').waitFor();
+  await preview.waitFor();
 }
 
 /** True when a tap on the top and on the bottom of the element would reach it. */

@@ -44,7 +44,10 @@ test('a 12/8 blues is led from a Bluetooth pedal, through a reconnection, to its
   });
 
   await test.step('connect the pedal and map its two switches', async () => {
-    await tapEach(app, 'Song options', 'MIDI devices', 'Scan for Bluetooth devices');
+    await app.tap('Song options');
+    // Until the menu is open, the tablet's Library pane has the only control with this label.
+    await expect(app.getControl('Dismiss')).toBeVisible();
+    await tapEach(app, 'MIDI devices', 'Scan for Bluetooth devices');
     await tapEach(app, 'Connect Air Pedal Duo', 'MIDI Learn');
     await learnPedal(app, 'Play or stop', PLAY_CONTROL_NUMBER);
     await learnPedal(app, 'Finish after this pass', FINISH_CONTROL_NUMBER);

@@ -29,8 +29,23 @@ export class AppPage {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Playwright waits for a toast that covers a control, but one that slides in can take the tap. */
+  private waitUntilToastIsStill(): Promise<void> {
+    return this.page.evaluate(async (requiredFrameCount) => {
+      const toast = document.querySelector('[data-testid="toastAnimatedContainer"]');
+      let previousTop: number | undefined;
+      for (let stillFrameCount = 0; stillFrameCount < requiredFrameCount;) {
+        await new Promise(requestAnimationFrame);
+        const top = toast?.getBoundingClientRect().top;
+        stillFrameCount = top === previousTop ? stillFrameCount + 1 : 0;
+        previousTop = top;
+      }
+    }, 3);
+  }
+
   /** Taps the topmost control with this accessibility label. */
   async tap(label: string | RegExp): Promise<void> {
+    await this.waitUntilToastIsStill();
     await this.getControl(label).last().tap();
   }
 

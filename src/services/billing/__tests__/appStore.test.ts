@@ -3,6 +3,8 @@ import { createAppStoreClient } from '../createAppStoreClient';
 import { createStoreBilling } from '../createStoreBilling';
 import { PRODUCT_IDS } from '../StoreClient';
 
+beforeEach(() => jest.useFakeTimers());
+
 const NOW_MS = Date.parse('2027-01-10T00:00:00Z');
 const YEARLY = { productId: PRODUCT_IDS.yearly, displayPrice: '19,99 €' };
 const TRANSACTION = {

@@ -3,6 +3,8 @@ import { createPlayStoreClient } from '../createPlayStoreClient';
 import { createStoreBilling } from '../createStoreBilling';
 import { PRODUCT_IDS } from '../StoreClient';
 
+beforeEach(() => jest.useFakeTimers());
+
 const YEAR = { formattedPrice: '$19.99', priceAmountMicros: 19_990_000, billingPeriod: 'P1Y' };
 const FREE = { formattedPrice: 'Free', priceAmountMicros: 0, billingPeriod: 'P4W2D' };
 const DISCOUNT = { formattedPrice: '$4.99', priceAmountMicros: 4_990_000, billingPeriod: 'P1Y' };
