@@ -1,6 +1,9 @@
 import { C_MAJOR } from '../src/music/key';
+import type { TimeSignature } from '../src/music/timeSignature';
 import { parseBarText } from '../src/song/barText';
 import { createSong } from '../src/song/createSong';
+import { writeTrackNotes } from '../src/song/edits/barContent';
+import { fitChords } from '../src/song/edits/timeSignatureEdits';
 import { DEFAULT_MIX_LEVELS } from '../src/song/edits/trackEdits';
 import { anchorNotes } from '../src/song/recordedNotes';
 import type { ChordSlot, CreateId, Song } from '../src/song/song';
@@ -25,17 +28,18 @@ const BARS_PER_SECTION = 16;
 const BAR_TEXTS = 'C|Am7|F G|Em7|Dm7 G7|Cmaj7|Bb9|A7b9|Dm9|G/B|C . . A7|Fm6|E7'.split('|');
 const SCALE_PITCHES = [60, 62, 64, 67, 69, 72, 74];
 
-function createBarChords(barIndex: number): ChordSlot[] {
+function createBarChords(barIndex: number, timeSig: TimeSignature): ChordSlot[] {
   const result = parseBarText(BAR_TEXTS[barIndex % BAR_TEXTS.length] ?? '', C_MAJOR, '4/4');
-  return 'chords' in result ? result.chords : [];
+  return 'chords' in result ? fitChords(result.chords, '4/4', timeSig) : [];
 }
 
 /** A generated song for benchmarks and the dev panel, with its notes spread evenly. */
 export function createSampleSong(
   { barCount, recordedTrackCount, noteCount }: SampleSongSize,
   createId: CreateId,
+  timeSig: TimeSignature = '4/4',
 ): Song {
-  const bars = Array.from({ length: barCount }, (_, index) => createBarChords(index));
+  const bars = Array.from({ length: barCount }, (_, index) => createBarChords(index, timeSig));
   const sections = Array.from({ length: Math.ceil(barCount / BARS_PER_SECTION) }, (_, index) => ({
     type: index % 2 === 0 ? ('verse' as const) : ('chorus' as const),
     bars: bars.slice(index * BARS_PER_SECTION, (index + 1) * BARS_PER_SECTION),
@@ -46,7 +50,7 @@ export function createSampleSong(
       styleId: 'campfire-pop',
       key: C_MAJOR,
       tempo: 104,
-      timeSig: '4/4',
+      timeSig,
       sections,
     },
     createId,
@@ -67,7 +71,7 @@ export function createSampleSong(
       pitch: SCALE_PITCHES[(index * 3 + trackIndex) % SCALE_PITCHES.length] ?? 60,
       velocity: 70 + (index % 40),
     }));
-    song.notes[id] = anchorNotes(song, id, notes);
+    writeTrackNotes(song, id, anchorNotes(song, id, notes));
   }
   return song;
 }

@@ -1,28 +1,15 @@
 import type { TrackNoteEvent } from '../music/noteEvent';
 import { getMeter } from '../music/timeSignature';
 import type { Ticks } from '../music/units';
+import { getDurationBound } from '../song/noteSummary';
 import { listSongNotes } from '../song/recordedNotes';
-import { getRecord, type NotesByBarId } from '../song/song';
+import { getRecord } from '../song/song';
 import { findPlayedBar, getTimeline } from '../song/timeline';
 import { getStyleTrackId } from '../song/tracks';
 import { listStyleNotes } from './arrangeBars';
 import { arrangeRecordedTrack } from './arrangeRecordedTrack';
 import { getBlockRange, isEntryBar } from './form';
 import type { ArrangeContext } from './types';
-
-const longestDurations = new WeakMap<NotesByBarId, Ticks>();
-
-function getLongestDuration(notesByBarId: NotesByBarId): Ticks {
-  let longest = longestDurations.get(notesByBarId);
-  if (longest === undefined) {
-    longest = 0;
-    for (const notes of Object.values(notesByBarId)) {
-      for (const { duration } of notes) if (duration > longest) longest = duration;
-    }
-    longestDurations.set(notesByBarId, longest);
-  }
-  return longest;
-}
 
 /** The pitched style notes of the bars from which one can be held into `barIndex`. */
 function listEarlierStyleNotes(context: ArrangeContext, barIndex: number): TrackNoteEvent[] {
@@ -55,7 +42,7 @@ export function listSoundingNotes(context: ArrangeContext, tick: Ticks): TrackNo
   const firstBar = loop && loopIteration > 0 && barIndex >= loop.startBar ? loop.startBar : 0;
   for (const trackId of song.trackOrder) {
     if (getRecord(song.tracks, trackId).isDrumKit) continue;
-    const earliestTick = tick - getLongestDuration(getRecord(song.notes, trackId));
+    const earliestTick = tick - getDurationBound(song, trackId);
     const startBar = Math.max(firstBar, Math.floor(earliestTick / barTicks));
     const endBar = Math.ceil(tick / barTicks);
     notes.push(...arrangeRecordedTrack(context, trackId, { startBar, endBar }).filter(isSounding));

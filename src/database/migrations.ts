@@ -31,6 +31,15 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE styles (id TEXT PRIMARY KEY, value TEXT NOT NULL);
   CREATE TABLE app_records (name TEXT PRIMARY KEY, value TEXT NOT NULL);
   `,
+  // Notes gain the index of their time signature. Undo entries hold the earlier paths of notes.
+  `
+  UPDATE songs SET details = json_set(details, '$.timeSigHistory', json_array(time_sig))
+    WHERE json_valid(details);
+  UPDATE song_records SET value = json_object('timeSigIndex', 0, 'notes', json(value))
+    WHERE collection LIKE 'notes/%' AND json_valid(value);
+  UPDATE songs SET undo_count = 0;
+  DELETE FROM undo_entries;
+  `,
 ];
 
 /** Brings the schema to the last of `migrations`, one transaction for each version. */

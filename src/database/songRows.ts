@@ -1,4 +1,5 @@
-import { getRecord, listSections, type NotesByBarId, type Song } from '../song/song';
+import { listChangedKeys } from '../song/patches';
+import { getRecord, listSections, type Song, type StoredNotes } from '../song/song';
 import { formatStyleReference, type SongDocument, type UndoEntry } from '../song/undoRing';
 import type { SongSummary } from './SongStore';
 import type { SqlDatabase } from './SqlDatabase';
@@ -18,39 +19,38 @@ function getNotesCollectionName(trackId: string): string {
   return `notes/${trackId}`;
 }
 
-function getCollections(song: Song): Record<string, Collection> {
-  const collections: Record<string, Collection> = {
-    sections: song.sections,
-    bars: song.bars,
-    tracks: song.tracks,
-  };
-  for (const [trackId, notes] of Object.entries(song.notes)) {
-    collections[getNotesCollectionName(trackId)] = notes;
+/** The records that differ by identity from `savedSong`, by collection. A removed one is `undefined`. */
+function listChangedRecords(song: Song, savedSong: Song | undefined): Record<string, Collection> {
+  const changes: Record<string, Collection> = {};
+  for (const name of ['sections', 'bars', 'tracks'] as const) {
+    for (const id of listChangedKeys(savedSong?.[name] ?? {}, song[name])) {
+      (changes[name] ??= {})[id] = song[name][id];
+    }
   }
-  return collections;
+  for (const barId of listChangedKeys(savedSong?.notes ?? {}, song.notes)) {
+    const notesByTrackId = song.notes[barId] ?? {};
+    for (const trackId of listChangedKeys(savedSong?.notes[barId] ?? {}, notesByTrackId)) {
+      (changes[getNotesCollectionName(trackId)] ??= {})[barId] = notesByTrackId[trackId];
+    }
+  }
+  return changes;
 }
 
 async function writeCollection(
   database: SqlDatabase,
   songId: string,
   name: string,
-  records: Collection = {},
-  savedRecords: Collection = {},
+  changedRecords: Collection,
 ): Promise<void> {
-  if (records === savedRecords) return;
-  const removedIds: string[] = [];
-  const changedIds: string[] = [];
-  for (const id in savedRecords) if (records[id] === undefined) removedIds.push(id);
-  for (const id in records) if (records[id] !== savedRecords[id]) changedIds.push(id);
+  const changedIds = Object.keys(changedRecords);
+  const removedIds = changedIds.filter((id) => changedRecords[id] === undefined);
   if (removedIds.length > 0) {
     await database.runAsync(
       'DELETE FROM song_records WHERE song_id = ? AND collection = ? AND id IN (SELECT value FROM json_each(?))',
       [songId, name, JSON.stringify(removedIds)],
     );
   }
-  if (changedIds.length > 0) {
-    const changedRecords: Collection = {};
-    for (const id of changedIds) changedRecords[id] = records[id];
+  if (removedIds.length < changedIds.length) {
     await database.runAsync(
       'INSERT OR REPLACE INTO song_records SELECT ?, ?, key, value FROM json_each(?)',
       [songId, name, JSON.stringify(changedRecords)],
@@ -106,10 +106,8 @@ export async function writeSongRows(
       : 'INSERT INTO songs (title, style_id, tempo, time_sig, created_at, updated_at, undo_count, details, id) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)',
     [title, styleId, tempo, timeSig, createdAt, updatedAt, undoCount, JSON.stringify(details), id],
   );
-  const collections = getCollections(song);
-  const savedCollections = savedDocument ? getCollections(savedDocument.song) : {};
-  for (const name of Object.keys({ ...savedCollections, ...collections })) {
-    await writeCollection(database, id, name, collections[name], savedCollections[name]);
+  for (const [name, records] of Object.entries(listChangedRecords(song, savedDocument?.song))) {
+    await writeCollection(database, id, name, records);
   }
   await writeUndoEntries(database, id, undoEntries, savedDocument?.undoEntries ?? []);
 }
@@ -159,17 +157,20 @@ export async function readSongRows(database: SqlDatabase, songId: string): Promi
       collectionRows.find(({ collection }) => collection === name)?.records ?? '{}',
     ) as Records;
   const { undoCount, details, ...summary } = row;
+  const notes: Record<string, Record<string, StoredNotes>> = {};
   const song: Song = {
     ...(JSON.parse(details) as Song),
     ...summary,
     sections: parseCollection('sections'),
     bars: parseCollection('bars'),
     tracks: parseCollection('tracks'),
-    notes: {},
+    notes,
   };
   assertComplete(song);
+  for (const barId in song.bars) notes[barId] = {};
   for (const trackId of song.trackOrder) {
-    song.notes[trackId] = parseCollection<NotesByBarId>(getNotesCollectionName(trackId));
+    const records = parseCollection<Record<string, StoredNotes>>(getNotesCollectionName(trackId));
+    for (const barId in records) getRecord(notes, barId)[trackId] = getRecord(records, barId);
   }
   return { song, undoEntries, undoCount };
 }

@@ -1,9 +1,10 @@
-import { enablePatches, Immer, type Patch } from 'immer';
+import { enablePatches, Immer } from 'immer';
 import { refuseEdit, type SongEdit } from './edits/songEdit';
 import { formatCount } from './formatCount';
 import { MAX_BAR_COUNT, MAX_BARS_PER_SECTION, MAX_NOTE_COUNT, MAX_SECTION_COUNT } from './limits';
-import { countSongNotes } from './recordedNotes';
-import type { Song } from './song';
+import { countSongNotes } from './noteSummary';
+import { diffNotes, type PatchPair } from './patches';
+import type { NotesByTrackId, Song } from './song';
 import { getTimeline } from './timeline';
 
 enablePatches();
@@ -11,10 +12,13 @@ enablePatches();
 // Freezing would visit every note of a large song on its first edit.
 const immer = new Immer({ autoFreeze: false });
 
-export interface EditResult {
+/** immer does not draft a class instance, so an edit writes to this copy of `Song.notes` directly. */
+class UndraftedNotes {
+  [barId: string]: NotesByTrackId;
+}
+
+export interface EditResult extends PatchPair {
   song: Song;
-  patches: Patch[];
-  inversePatches: Patch[];
 }
 
 function enforceLimits(song: Song, previousSong: Song): void {
@@ -33,15 +37,22 @@ function enforceLimits(song: Song, previousSong: Song): void {
 
 /** Throws `EditRefusedError` if the edit is invalid or takes the song past a limit. */
 export function applyEdit(song: Song, edit: SongEdit): EditResult {
-  const [editedSong, patches, inversePatches] = immer.produceWithPatches(song, (draft) => {
-    edit(draft, song);
-  });
+  const editedNotes = Object.assign(new UndraftedNotes(), song.notes);
+  const [editedFields, patches, inversePatches] = immer.produceWithPatches(
+    { ...song, notes: editedNotes },
+    (draft) => {
+      edit(draft, song);
+    },
+  );
+  const noteChanges = diffNotes(song.notes, editedNotes);
+  const notes = noteChanges.patches.length > 0 ? { ...editedNotes } : song.notes;
+  const editedSong = { ...editedFields, notes };
   enforceLimits(editedSong, song);
-  return { song: editedSong, patches, inversePatches };
-}
-
-export function applyPatches(song: Song, patches: readonly Patch[]): Song {
-  return immer.applyPatches(song, patches);
+  return {
+    song: editedSong,
+    patches: [...patches, ...noteChanges.patches],
+    inversePatches: [...inversePatches, ...noteChanges.inversePatches],
+  };
 }
 
 const PERFORMANCE_FIELDS = [

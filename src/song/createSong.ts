@@ -30,6 +30,7 @@ export function createSong(outline: SongOutline, createId: CreateId, timestamp: 
     mode: outline.key.mode,
     tempo: outline.tempo,
     timeSig: outline.timeSig,
+    timeSigHistory: [outline.timeSig],
     isDemo: false,
     createdAt: timestamp,
     updatedAt: timestamp,
@@ -48,6 +49,7 @@ export function createSong(outline: SongOutline, createId: CreateId, timestamp: 
     const barIds = bars.map((chords) => {
       const id = createId();
       song.bars[id] = { id, chords };
+      song.notes[id] = {};
       return id;
     });
     const id = createId();

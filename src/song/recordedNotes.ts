@@ -1,13 +1,16 @@
 import type { NoteEvent } from '../music/noteEvent';
 import { getMeter } from '../music/timeSignature';
 import { clamp, MAX_MIDI_VALUE, moveIntoRange, TICKS_PER_SIXTEENTH } from '../music/units';
-import { getRecord, type NotesByBarId, type RecordedNote, type Song } from './song';
+import { readBarNotes } from './barNotes';
+import { getRecord, type RecordedNote, type Song } from './song';
 import { findPlayedBar, getTimeline, type BarRange } from './timeline';
 
 /** A recorded note as it plays: `tick` counts from the song's start and `pitch` is sounding. */
 export interface SongNote extends NoteEvent {
   id: string;
 }
+
+export type NotesByBarId = Record<string, RecordedNote[]>;
 
 function getTrackPitchOffset(song: Song, trackId: string): number {
   return getRecord(song.tracks, trackId).isDrumKit ? 0 : song.pitchOffset;
@@ -20,15 +23,13 @@ function getTrackPitchOffset(song: Song, trackId: string): number {
 export function listSongNotes(song: Song, trackId: string, range?: BarRange): SongNote[] {
   const timeline = getTimeline(song);
   const { barTicks } = getMeter(song.timeSig);
-  const notesByBarId = getRecord(song.notes, trackId);
   const pitchOffset = getTrackPitchOffset(song, trackId);
   const endBar = Math.min(range?.endBar ?? Infinity, timeline.barCount);
   const songNotes: SongNote[] = [];
   for (let barIndex = range?.startBar ?? 0; barIndex < endBar; barIndex++) {
     const bar = findPlayedBar(timeline, barIndex);
-    const notes = bar && notesByBarId[bar.barId];
-    if (!notes) continue;
-    for (const note of notes) {
+    if (!bar) continue;
+    for (const note of readBarNotes(song, trackId, bar.barId)) {
       if (note.repeatIndex !== bar.repeatIndex) continue;
       songNotes.push({
         id: note.id,
@@ -71,20 +72,4 @@ export function anchorNotes(song: Song, trackId: string, notes: readonly SongNot
   }
   for (const barNotes of Object.values(notesByBarId)) barNotes.sort(compareRecordedNotes);
   return notesByBarId;
-}
-
-const noteCountCache = new WeakMap<NotesByBarId, number>();
-
-export function countTrackNotes(notesByBarId: NotesByBarId): number {
-  let noteCount = noteCountCache.get(notesByBarId);
-  if (noteCount === undefined) {
-    noteCount = 0;
-    for (const notes of Object.values(notesByBarId)) noteCount += notes.length;
-    noteCountCache.set(notesByBarId, noteCount);
-  }
-  return noteCount;
-}
-
-export function countSongNotes(song: Song): number {
-  return Object.values(song.notes).reduce((total, notes) => total + countTrackNotes(notes), 0);
 }

@@ -62,7 +62,15 @@ export interface RecordedNote extends NoteEvent {
   repeatIndex: number;
 }
 
-export type NotesByBarId = Record<string, RecordedNote[]>;
+/** A track's notes in one bar, as they were written. Read them with `readBarNotes`. */
+export interface StoredNotes {
+  /** The entry of `Song.timeSigHistory` in which they were written. */
+  timeSigIndex: number;
+  notes: readonly RecordedNote[];
+}
+
+/** Tracks without notes in the bar have no entry. */
+export type NotesByTrackId = Readonly<Record<string, StoredNotes>>;
 
 /** Immutable: an edit makes a new song that shares every unchanged record. */
 export interface Song {
@@ -79,6 +87,8 @@ export interface Song {
   /** Counted beats per minute. */
   tempo: number;
   timeSig: TimeSignature;
+  /** Every time signature that the song has had, in order. The last is `timeSig`. */
+  timeSigHistory: TimeSignature[];
   isDemo: boolean;
   createdAt: string;
   updatedAt: string;
@@ -91,8 +101,8 @@ export interface Song {
   partSettings: Record<string, Partial<TrackSettings>>;
   trackOrder: string[];
   tracks: Record<string, RecordedTrack>;
-  /** By recorded track id. Bars without notes have no entry. */
-  notes: Record<string, NotesByBarId>;
+  /** By bar id, with an entry for every bar. */
+  notes: Record<string, NotesByTrackId>;
   /** Mute and solo stand apart from the tracks, because undo never touches them. */
   mutedTrackIds: string[];
   soloedTrackIds: string[];

@@ -1,5 +1,6 @@
 import type { Patch } from 'immer';
-import { applyPatches, type EditResult } from './applyEdit';
+import type { EditResult } from './applyEdit';
+import { applyPatches } from './patches';
 import type { Song } from './song';
 
 export const UNDO_RING_SIZE = 50;
@@ -50,8 +51,11 @@ function mergeEntry(entry: UndoEntry, { patches, inversePatches }: EditResult): 
   };
 }
 
+/** The notes of a new bar do not count: no earlier entry can have changed them. */
 function listChangedFields(entry: UndoEntry): unknown[] {
-  return parsePatches(entry.patch).map(({ path }) => path[0]);
+  return parsePatches(entry.patch)
+    .filter(({ op, path }) => !(op === 'add' && path[0] === 'notes' && path.length === 2))
+    .map(({ path }) => path[0]);
 }
 
 /** The entry `seq`, if it is the last one or shares no field of the song with those after it. */
@@ -60,8 +64,8 @@ function findMergeableEntry(entries: readonly UndoEntry[], seq?: number): UndoEn
   const entry = entries[index];
   if (!entry || index === entries.length - 1) return entry;
   const fields = new Set(listChangedFields(entry));
-  // Later entries may hold notes in the bars that this one added.
-  if (fields.has('sections')) return undefined;
+  // Later entries may hold notes in the bars that this one added, or in its time signature.
+  if (fields.has('sections') || fields.has('timeSigHistory')) return undefined;
   const laterFields = entries.slice(index + 1).flatMap(listChangedFields);
   return laterFields.some((field) => fields.has(field)) ? undefined : entry;
 }

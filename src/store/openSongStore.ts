@@ -6,7 +6,7 @@ import type { Services } from '../services/Services';
 import { changesContent, type EditResult } from '../song/applyEdit';
 import { copySong } from '../song/createSong';
 import { formatQuantity } from '../song/formatCount';
-import { countSongNotes } from '../song/recordedNotes';
+import { countSongNotes } from '../song/noteSummary';
 import {
   createDocument,
   recordEdit,
@@ -119,7 +119,7 @@ export function createOpenSongStore(
     mergeTracker.trackEdit(edited, options);
     commitDocument(edited, options.mergeKey ? MERGED_SAVE_DELAY_MS : 0);
 
-    if (options.isNoteEdit || current.song.notes === edited.song.notes) return;
+    if (options.isNoteEdit) return;
     const deletedCount = countSongNotes(current.song) - countSongNotes(edited.song);
     if (deletedCount <= 0) return;
     const isLastStep = (): boolean =>
@@ -145,6 +145,8 @@ export function createOpenSongStore(
     const storedDocument = await songStore.loadSong(songId).catch(() => null);
     if (store.getState().openCount !== openCount) return;
     if (storedDocument) {
+      // The first count visits every note, which is too slow for the first edit.
+      countSongNotes(storedDocument.song);
       attachSaver(storedDocument);
       return showDocument(storedDocument);
     }

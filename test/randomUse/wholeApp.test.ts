@@ -60,8 +60,11 @@ async function launchStores(isPro) {
 function expectValidSong(song) {
   const barIds = listBarIds(song);
   expect(Object.keys(song.bars).sort()).toEqual([...barIds].sort());
-  expect(Object.keys(song.notes).sort()).toEqual([...song.trackOrder].sort());
-  expect(barIds).toEqual(expect.arrayContaining(Object.values(song.notes).flatMap(Object.keys)));
+  expect(Object.keys(song.notes).sort()).toEqual([...barIds].sort());
+  expect(song.timeSigHistory.at(-1)).toBe(song.timeSig);
+  expect(song.trackOrder).toEqual(
+    expect.arrayContaining(Object.values(song.notes).flatMap(Object.keys)),
+  );
 }
 
 function expectValidState({ get, hasBeenPro }) {

@@ -2,7 +2,8 @@ import { createTestSong } from '../../../test/createTestSong';
 import { createTestStyle, listNoteNames } from '../../../test/styles/createTestStyle';
 import { arrangeSong, listPartNotes } from '../../../test/styles/measureNotes';
 import { findBuiltInStyle } from '../../formats/style/builtInStyles';
-import { anchorNotes } from '../../song/recordedNotes';
+import { applyEdit } from '../../song/applyEdit';
+import { changeNotes } from '../../song/edits/noteEdits';
 import type { Song } from '../../song/song';
 import type { Style } from '../../song/style';
 import { arrangeBars } from '../arrangeBars';
@@ -36,7 +37,7 @@ function addTrack(song: Song, notes: [number, number][], id = 'melody', isDrumKi
     pitch: 60,
     velocity: 90,
   }));
-  return { ...next, notes: { ...song.notes, [id]: anchorNotes(next, id, songNotes) } };
+  return applyEdit(next, changeNotes(id, { addedNotes: songNotes })).song;
 }
 
 function createContext(song: Song, style: Style): ArrangeContext {

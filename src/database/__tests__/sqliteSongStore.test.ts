@@ -1,7 +1,9 @@
 import { createNodeDatabase } from '../../../test/createNodeDatabase';
 import { createTestSong, TEST_TIMESTAMP } from '../../../test/createTestSong';
+import { addTestTrack } from '../../../test/editTestSong';
 import { applyEdit } from '../../song/applyEdit';
 import { setBarChords } from '../../song/edits/barEdits';
+import { setTempo } from '../../song/edits/detailEdits';
 import { listBarIds } from '../../song/timeline';
 import { createDocument, recordEdit } from '../../song/undoRing';
 import { createSqliteSongStore } from '../createSqliteSongStore';
@@ -66,6 +68,25 @@ describe('migrateDatabase', () => {
       migrateDatabase(database, [...MIGRATIONS, 'DELETE FROM songs; INVALID']),
     ).rejects.toThrow();
     expect(await store.loadSong(song.id)).toEqual(document);
+  });
+
+  it('upgrades a song of version 1, keeping its notes and clearing its undo ring', async () => {
+    const notedSong = addTestTrack(createTestSong('C | F', { timeSig: '12/8' }), 'melody', [
+      [3600, 60],
+    ]);
+    const editedDocument = recordEdit(
+      createDocument(notedSong),
+      applyEdit(notedSong, setTempo(90)),
+      TEST_TIMESTAMP,
+    );
+    await store.saveSong(editedDocument, null);
+    await database.execAsync(`
+      UPDATE songs SET details = json_remove(details, '$.timeSigHistory');
+      UPDATE song_records SET value = json_extract(value, '$.notes') WHERE collection = 'notes/melody';
+      PRAGMA user_version = 1;`);
+
+    await migrateDatabase(database);
+    expect(await store.loadSong(notedSong.id)).toEqual(createDocument(editedDocument.song));
   });
 
   it('refuses a newer schema', async () => {

@@ -1,6 +1,6 @@
 import { DEMO_FILES } from '../../../assets/demos';
 import { readTestSong } from '../../../test/readTestSong';
-import { countSongNotes } from '../../song/recordedNotes';
+import { countSongNotes } from '../../song/noteSummary';
 import { listSections } from '../../song/song';
 import { GENRES } from '../../song/style';
 import { getTimeline } from '../../song/timeline';

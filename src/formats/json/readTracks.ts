@@ -1,4 +1,5 @@
 import { DRUM_KITS } from '../../music/instruments';
+import { writeTrackNotes } from '../../song/edits/barContent';
 import { createTrackName, DEFAULT_MIX_LEVELS } from '../../song/edits/trackEdits';
 import { formatCount } from '../../song/formatCount';
 import { MAX_NOTE_COUNT, MAX_TRACK_COUNT, MAX_TRACK_NAME_LENGTH } from '../../song/limits';
@@ -139,7 +140,7 @@ function addRecordedTrack(
     const { tick, duration, pitch, velocity } = readNote(node, index);
     return { id: `${id}-${index}`, tick, duration, pitch, velocity };
   });
-  song.notes[id] = anchorNotes(song, id, notes);
+  writeTrackNotes(song, id, anchorNotes(song, id, notes));
   return id;
 }
 

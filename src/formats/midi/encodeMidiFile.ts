@@ -4,8 +4,8 @@ import type { Key } from '../../music/key';
 import { getMeter, getQuarterNotesPerMinute } from '../../music/timeSignature';
 import { modulo, TICKS_PER_QUARTER } from '../../music/units';
 import { MIN_PAN } from '../../song/limits';
-import { countTrackNotes } from '../../song/recordedNotes';
-import { getRecord, getSectionName, getSongKey, type Song } from '../../song/song';
+import { hasTrackNotes } from '../../song/noteSummary';
+import { getSectionName, getSongKey, type Song } from '../../song/song';
 import type { Style } from '../../song/style';
 import { getSongTicks, getTimeline } from '../../song/timeline';
 import { listTracks, type Track } from '../../song/tracks';
@@ -122,7 +122,7 @@ function writeStep(track: PartTrack, stepIndex: number): void {
 /** The tracks that an export can hold: all but the recorded tracks without notes. */
 export function listExportableTracks(song: Song, style: Style): Track[] {
   return listTracks(song, style).filter(
-    (track) => track.kind === 'style' || countTrackNotes(getRecord(song.notes, track.id)) > 0,
+    (track) => track.kind === 'style' || hasTrackNotes(song, track.id),
   );
 }
 

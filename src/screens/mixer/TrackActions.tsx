@@ -6,7 +6,7 @@ import { RenameDialog } from '../../components/RenameDialog';
 import { useOpenSong, useStores } from '../../hooks/useStores';
 import { deleteTrack, moveTrack, renameTrack } from '../../song/edits/trackEdits';
 import { MAX_TRACK_NAME_LENGTH } from '../../song/limits';
-import { countTrackNotes } from '../../song/recordedNotes';
+import { countTrackNotes } from '../../song/noteSummary';
 import type { Track } from '../../song/tracks';
 
 interface TrackActionsProps {
@@ -19,7 +19,7 @@ interface TrackActionsProps {
 export function TrackActions({ track, onClose }: TrackActionsProps): ReactElement {
   const { editSong } = useStores().song.getState();
   const trackOrder = useOpenSong((song) => song.trackOrder);
-  const noteCount = useOpenSong((song) => countTrackNotes(song.notes[track.id] ?? {}));
+  const noteCount = useOpenSong((song) => countTrackNotes(song, track.id));
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const index = trackOrder.indexOf(track.id);
   const [isMenuOpen, setIsMenuOpen] = useState(true);

@@ -1,11 +1,13 @@
 import { createTestSong, formatChart } from '../../../test/createTestSong';
 import { addTestTrack, applyEdits } from '../../../test/editTestSong';
 import { createKey } from '../../music/key';
-import { describeMeterLosses } from '../describeMeterLosses';
+import { describeSongLosses } from '../describeMeterLosses';
 import { copyBars } from '../edits/barEdits';
 import { setStyle, setTempo, transposeSong, updateDetails } from '../edits/detailEdits';
+import { changeNotes } from '../edits/noteEdits';
 import { setTimeSignature } from '../edits/timeSignatureEdits';
 import { setTrackInstrument } from '../edits/trackEdits';
+import { countSongNotes, countTrackNotes } from '../noteSummary';
 import { listSongNotes } from '../recordedNotes';
 
 const DRUM_KIT = { program: 0, isDrumKit: true };
@@ -72,13 +74,45 @@ describe('setTimeSignature', () => {
     expect(notes.map(({ tick }) => tick)).toEqual([720, 2160]);
   });
 
+  it('rewrites no note', () => {
+    expect(applyEdits(song, setTimeSignature('6/8')).notes).toBe(song.notes);
+  });
+
+  it('does not bring dropped notes back in a longer time signature', () => {
+    const restoredSong = applyEdits(song, setTimeSignature('3/4'), setTimeSignature('4/4'));
+    expect(listPitches(restoredSong, 'melody')).toEqual([60]);
+  });
+
+  it('does not count dropped notes', () => {
+    const waltzSong = applyEdits(song, setTimeSignature('3/4'));
+    expect([countSongNotes(waltzSong), countTrackNotes(waltzSong, 'melody')]).toEqual([2, 1]);
+  });
+
+  it('does not copy dropped notes', () => {
+    const waltzSong = applyEdits(song, setTimeSignature('3/4'));
+    const { bars } = copyBars(waltzSong, Object.keys(song.bars));
+    expect(bars[0].notesByTrackId.melody.map(({ pitch }) => pitch)).toEqual([60]);
+  });
+
+  it('keeps the earlier notes of a bar on their beats when a note is added to it', () => {
+    const addedNotes = [{ id: 'added', tick: 100, duration: 100, pitch: 70, velocity: 90 }];
+    const editedSong = applyEdits(
+      song,
+      setTimeSignature('6/8'),
+      changeNotes('melody', { addedNotes }),
+    );
+    expect(listSongNotes(editedSong, 'melody')).toMatchObject([
+      { tick: 100, duration: 100 },
+      { tick: 720, duration: 360 },
+    ]);
+  });
+
   it('counts what would be dropped', () => {
     const fullSong = addTestTrack(createTestSong('C Dm Em F | G'), 'melody', [
       [0, 60],
       [1440, 62],
     ]);
-    const bars = copyBars(fullSong, Object.keys(fullSong.bars));
-    expect(describeMeterLosses(bars, '3/4')).toBe('1 chord and 1 recorded note');
+    expect(describeSongLosses(fullSong, '3/4')).toBe('1 chord and 1 recorded note');
   });
 });
 

@@ -1,9 +1,18 @@
-import { getRecord, type ChordSlot, type CreateId, type RecordedNote, type Song } from '../song';
+import { readBarNotes } from '../barNotes';
+import type { NotesByBarId } from '../recordedNotes';
+import {
+  getRecord,
+  type ChordSlot,
+  type CreateId,
+  type RecordedNote,
+  type Song,
+  type StoredNotes,
+} from '../song';
 
 /** What moves and is copied with a bar. */
 export interface BarContent {
   chords: ChordSlot[];
-  notesByTrackId: Record<string, RecordedNote[]>;
+  notesByTrackId: Record<string, readonly RecordedNote[]>;
 }
 
 export function createEmptyBars(barCount: number): BarContent[] {
@@ -13,21 +22,22 @@ export function createEmptyBars(barCount: number): BarContent[] {
 export function readBarContent(song: Song, barId: string): BarContent {
   const notesByTrackId: BarContent['notesByTrackId'] = {};
   for (const trackId of song.trackOrder) {
-    const notes = song.notes[trackId]?.[barId];
-    if (notes) notesByTrackId[trackId] = notes;
+    const notes = readBarNotes(song, trackId, barId);
+    if (notes.length > 0) notesByTrackId[trackId] = notes;
   }
   return { chords: getRecord(song.bars, barId).chords, notesByTrackId };
 }
 
-export function writeBarNotes(
-  draft: Song,
-  trackId: string,
-  barId: string,
-  notes: RecordedNote[],
-): void {
-  const notesByBarId = getRecord(draft.notes, trackId);
-  if (notes.length > 0) notesByBarId[barId] = notes;
-  else delete notesByBarId[barId];
+/** Replaces the track's notes in the bars of `notesByBarId`. `draft` may also be a new song. */
+export function writeTrackNotes(draft: Song, trackId: string, notesByBarId: NotesByBarId): void {
+  const timeSigIndex = draft.timeSigHistory.length - 1;
+  const songNotes = draft.notes;
+  for (const [barId, notes] of Object.entries(notesByBarId)) {
+    const notesByTrackId = { ...getRecord(songNotes, barId) };
+    if (notes.length > 0) notesByTrackId[trackId] = { timeSigIndex, notes };
+    else delete notesByTrackId[trackId];
+    songNotes[barId] = notesByTrackId;
+  }
 }
 
 /** Adds bar records for a section that plays `repeatCount` times, and returns their ids. */
@@ -37,16 +47,20 @@ export function addBarRecords(
   repeatCount: number,
   createId: CreateId,
 ): string[] {
+  const timeSigIndex = draft.timeSigHistory.length - 1;
+  const trackIds = new Set(draft.trackOrder);
   return contents.map(({ chords, notesByTrackId }) => {
     const barId = createId();
-    draft.bars[barId] = { id: barId, chords };
+    const copiesByTrackId: Record<string, StoredNotes> = {};
     for (const [trackId, notes] of Object.entries(notesByTrackId)) {
-      if (!draft.tracks[trackId]) continue;
+      if (!trackIds.has(trackId)) continue;
       const copies = notes
         .filter((note) => note.repeatIndex < repeatCount)
         .map((note) => ({ ...note, id: createId() }));
-      writeBarNotes(draft, trackId, barId, copies);
+      if (copies.length > 0) copiesByTrackId[trackId] = { timeSigIndex, notes: copies };
     }
+    draft.bars[barId] = { id: barId, chords };
+    draft.notes[barId] = copiesByTrackId;
     return barId;
   });
 }
@@ -58,21 +72,20 @@ export function removeBarNotes(
   barIds: readonly string[],
   firstRepeatIndex: number,
 ): void {
-  for (const [trackId, notesByBarId] of Object.entries(song.notes)) {
+  for (const trackId of song.trackOrder) {
+    const changedBars: NotesByBarId = {};
     for (const barId of barIds) {
-      const notes = notesByBarId[barId];
-      if (!notes?.some((note) => note.repeatIndex >= firstRepeatIndex)) continue;
-      writeBarNotes(
-        draft,
-        trackId,
-        barId,
-        notes.filter((note) => note.repeatIndex < firstRepeatIndex),
-      );
+      const notes = readBarNotes(song, trackId, barId);
+      const keptNotes = notes.filter((note) => note.repeatIndex < firstRepeatIndex);
+      if (keptNotes.length < notes.length) changedBars[barId] = keptNotes;
     }
+    writeTrackNotes(draft, trackId, changedBars);
   }
 }
 
-export function removeBarRecords(draft: Song, song: Song, barIds: readonly string[]): void {
-  removeBarNotes(draft, song, barIds, 0);
-  for (const barId of barIds) delete draft.bars[barId];
+export function removeBarRecords(draft: Song, barIds: readonly string[]): void {
+  for (const barId of barIds) {
+    delete draft.bars[barId];
+    delete draft.notes[barId];
+  }
 }

@@ -1,4 +1,5 @@
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
+import { createNoteFit, fitNotes } from '../barNotes';
 import { getChordCapacity } from '../barText';
 import {
   getRecord,
@@ -19,7 +20,7 @@ import {
 } from './barContent';
 import { removeSectionRecords } from './sectionEdits';
 import { insertItems, moveItem, refuseEdit, type SongEdit } from './songEdit';
-import { fitChords, fitNotes } from './timeSignatureEdits';
+import { fitChords } from './timeSignatureEdits';
 
 /** A gap between bars: `index` 0 is before a section's first bar. */
 export interface BarPosition {
@@ -102,7 +103,7 @@ export function deleteBars(barIds: readonly string[]): SongEdit {
       }
     }
     removeSectionRecords(draft, song, emptiedSectionIds);
-    removeBarRecords(draft, song, barIds);
+    removeBarRecords(draft, barIds);
   };
 }
 
@@ -130,12 +131,13 @@ export function pasteBars(
   createId: CreateId,
 ): SongEdit {
   return (draft, song) => {
+    const noteFit = createNoteFit(clipboard.timeSig, song.timeSig);
     const contents = clipboard.bars.map(({ chords, notesByTrackId }) => ({
       chords: fitChords(chords, clipboard.timeSig, song.timeSig),
       notesByTrackId: Object.fromEntries(
         Object.entries(notesByTrackId).map(([trackId, notes]) => [
           trackId,
-          fitNotes(notes, clipboard.timeSig, song.timeSig),
+          fitNotes(notes, noteFit),
         ]),
       ),
     }));

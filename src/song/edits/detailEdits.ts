@@ -3,6 +3,7 @@ import { rebaseChord } from '../../music/chord';
 import { createKey, transposeKey, type Key } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
 import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../limits';
+import { countSongNotes } from '../noteSummary';
 import { getSongKey, hasChords, type ChordSlot, type Song } from '../song';
 import type { StyleSummary } from '../style';
 import { refuseEdit, requireName, type SongEdit } from './songEdit';
@@ -79,8 +80,7 @@ export function transposeSong(semitones: number): SongEdit {
 export function setStyle(style: StyleSummary): SongEdit {
   return (draft, song) => {
     draft.styleId = style.id;
-    const hasNotes = Object.values(song.notes).some((notes) => Object.keys(notes).length > 0);
-    if (hasChords(song) || hasNotes) return;
+    if (hasChords(song) || countSongNotes(song) > 0) return;
     updateDetails({ tempo: style.tempo, timeSig: style.timeSig })(draft, song);
   };
 }

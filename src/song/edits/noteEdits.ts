@@ -1,6 +1,12 @@
-import { anchorNotes, compareRecordedNotes, type SongNote } from '../recordedNotes';
-import { getRecord, type CreateId, type NotesByBarId } from '../song';
-import { writeBarNotes } from './barContent';
+import { readBarNotes } from '../barNotes';
+import {
+  anchorNotes,
+  compareRecordedNotes,
+  type NotesByBarId,
+  type SongNote,
+} from '../recordedNotes';
+import { getRecord, type CreateId, type RecordedNote } from '../song';
+import { writeTrackNotes } from './barContent';
 import type { SongEdit } from './songEdit';
 
 export interface NoteChanges {
@@ -14,21 +20,21 @@ export function changeNotes(
   { removedIds = [], addedNotes = [] }: NoteChanges,
 ): SongEdit {
   return (draft, song) => {
-    const notesByBarId = getRecord(song.notes, trackId);
     const changedBars: NotesByBarId = {};
     if (removedIds.length > 0) {
       const idSet = new Set(removedIds);
-      for (const [barId, notes] of Object.entries(notesByBarId)) {
-        if (!notes.some((note) => idSet.has(note.id))) continue;
-        changedBars[barId] = notes.filter((note) => !idSet.has(note.id));
+      const isRemoved = (note: RecordedNote): boolean => idSet.has(note.id);
+      for (const barId in song.notes) {
+        // Ids are the same in every time signature, so the search needs no fitted notes.
+        if (!song.notes[barId]?.[trackId]?.notes.some(isRemoved)) continue;
+        changedBars[barId] = readBarNotes(song, trackId, barId).filter((note) => !isRemoved(note));
       }
     }
     for (const [barId, notes] of Object.entries(anchorNotes(song, trackId, addedNotes))) {
-      const keptNotes = changedBars[barId] ?? notesByBarId[barId] ?? [];
+      const keptNotes = changedBars[barId] ?? readBarNotes(song, trackId, barId);
       changedBars[barId] = [...keptNotes, ...notes].sort(compareRecordedNotes);
     }
-    for (const [barId, notes] of Object.entries(changedBars))
-      writeBarNotes(draft, trackId, barId, notes);
+    writeTrackNotes(draft, trackId, changedBars);
   };
 }
 
@@ -41,15 +47,17 @@ export function copyNotesToRepeats(
 ): SongEdit {
   return (draft, song) => {
     const { barIds, repeatCount } = getRecord(song.sections, sectionId);
+    const changedBars: NotesByBarId = {};
     for (const barId of barIds) {
-      const notes = getRecord(song.notes, trackId)[barId] ?? [];
+      const notes = readBarNotes(song, trackId, barId);
       const sourceNotes = notes.filter((note) => note.repeatIndex === repeatIndex);
       const repeats = Array.from({ length: repeatCount }, (_, index) =>
         index === repeatIndex
           ? sourceNotes
           : sourceNotes.map((note) => ({ ...note, id: createId(), repeatIndex: index })),
       );
-      writeBarNotes(draft, trackId, barId, repeats.flat());
+      changedBars[barId] = repeats.flat();
     }
+    writeTrackNotes(draft, trackId, changedBars);
   };
 }

@@ -75,7 +75,7 @@ export function duplicateSection(sectionId: string, createId: CreateId): SongEdi
 export function deleteSection(sectionId: string): SongEdit {
   return (draft, song) => {
     removeSectionRecords(draft, song, [sectionId]);
-    removeBarRecords(draft, song, getRecord(song.sections, sectionId).barIds);
+    removeBarRecords(draft, getRecord(song.sections, sectionId).barIds);
   };
 }
 
@@ -104,7 +104,7 @@ export function updateSection(
     const keptBarIds = section.barIds.slice(0, barCount);
     const newBars = createEmptyBars(barCount - keptBarIds.length);
     if (repeatCount < section.repeatCount) removeBarNotes(draft, song, keptBarIds, repeatCount);
-    removeBarRecords(draft, song, section.barIds.slice(barCount));
+    removeBarRecords(draft, section.barIds.slice(barCount));
     draft.sections[sectionId] = {
       id: sectionId,
       type,

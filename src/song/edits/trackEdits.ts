@@ -1,9 +1,11 @@
 import type { Instrument } from '../../music/instruments';
 import { clamp, MAX_MIDI_VALUE } from '../../music/units';
+import { readBarNotes } from '../barNotes';
 import { MAX_PAN, MAX_TRACK_COUNT, MAX_TRACK_NAME_LENGTH, MIN_PAN } from '../limits';
-import { anchorNotes, listSongNotes } from '../recordedNotes';
+import type { NotesByBarId } from '../recordedNotes';
 import { getRecord, type MixLevels, type Song, type TrackSettings } from '../song';
 import { findPartName } from '../tracks';
+import { writeTrackNotes } from './barContent';
 import { moveItem, refuseEdit, requireName, type SongEdit } from './songEdit';
 
 export const DEFAULT_MIX_LEVELS: MixLevels = { volume: 100, pan: 0, reverb: 40, chorus: 0 };
@@ -41,7 +43,6 @@ export function addTrack(
       isDrumKit: instrument.isDrumKit,
       ...DEFAULT_MIX_LEVELS,
     };
-    draft.notes[trackId] = {};
     draft.trackOrder = [...song.trackOrder, trackId];
   };
 }
@@ -62,7 +63,9 @@ export function moveTrack(trackId: string, toIndex: number): SongEdit {
 export function deleteTrack(trackId: string): SongEdit {
   return (draft, song) => {
     delete draft.tracks[trackId];
-    delete draft.notes[trackId];
+    const emptiedBars: NotesByBarId = {};
+    for (const barId in song.notes) if (song.notes[barId]?.[trackId]) emptiedBars[barId] = [];
+    writeTrackNotes(draft, trackId, emptiedBars);
     draft.trackOrder = song.trackOrder.filter((id) => id !== trackId);
   };
 }
@@ -83,7 +86,13 @@ export function setTrackInstrument(trackId: string, { program, isDrumKit }: Inst
     if (!track || track.isDrumKit === isDrumKit) return;
     getRecord(draft.tracks, trackId).isDrumKit = isDrumKit;
     if (song.pitchOffset === 0) return;
-    const changedSong = { ...song, tracks: { [trackId]: { ...track, isDrumKit } } };
-    draft.notes[trackId] = anchorNotes(changedSong, trackId, listSongNotes(song, trackId));
+    const pitchChange = isDrumKit ? song.pitchOffset : -song.pitchOffset;
+    const changedBars: NotesByBarId = {};
+    for (const barId in song.notes) {
+      const notes = readBarNotes(song, trackId, barId);
+      if (notes.length === 0) continue;
+      changedBars[barId] = notes.map((note) => ({ ...note, pitch: note.pitch + pitchChange }));
+    }
+    writeTrackNotes(draft, trackId, changedBars);
   };
 }

@@ -1,10 +1,11 @@
 import { createTestSong, formatChart } from '../../../test/createTestSong';
 import { createTestStores, flushPromises } from '../../../test/createTestStores';
-import { addTestTrack } from '../../../test/editTestSong';
-import { deleteBars, setBarChords } from '../../song/edits/barEdits';
+import { addTestTrack, applyEdits } from '../../../test/editTestSong';
+import { deleteBars, insertBars, setBarChords } from '../../song/edits/barEdits';
 import { setTempo, transposeSong } from '../../song/edits/detailEdits';
 import { changeNotes } from '../../song/edits/noteEdits';
 import { moveSection } from '../../song/edits/sectionEdits';
+import { setTimeSignature } from '../../song/edits/timeSignatureEdits';
 import { moveTrack, setTrackLevel } from '../../song/edits/trackEdits';
 import { listBarIds } from '../../song/timeline';
 
@@ -98,7 +99,11 @@ describe('an own song', () => {
     expect(app.getState().song.tempo).toBe(90);
   });
 
-  it('keeps a take as one step when the tempo changes during it', () => {
+  it.each([
+    ['the tempo changes', setTempo(90)],
+    ['the time signature changes', setTimeSignature('12/8')],
+    ['a bar is added', insertBars({ sectionId: song.sectionOrder[0], index: 0 }, 1, () => 'added')],
+  ])('keeps a take as one step when %s during it', (_, edit) => {
     const addNote = (tick) =>
       app.editSong(
         changeNotes('melody', {
@@ -107,10 +112,19 @@ describe('an own song', () => {
         { mergeKey: 'take', mergeWindowMs: Infinity },
       );
     addNote(480);
-    app.editSong(setTempo(90));
+    app.editSong(edit);
     addNote(960);
     app.undo();
-    expect(app.getState().song).toEqual({ ...song, tempo: 90 });
+    expect(app.getState().song).toEqual(applyEdits(song, edit));
+  });
+
+  it('does not move a time signature change after notes that were written in it', () => {
+    const addedNotes = [{ id: 'added', tick: 0, duration: 1, pitch: 70, velocity: 1 }];
+    app.editSong(setTimeSignature('12/8'), { mergeKey: 'details' });
+    app.editSong(changeNotes('melody', { addedNotes }));
+    app.editSong(setTempo(90), { mergeKey: 'details' });
+    app.undo();
+    expect(app.getState().song).toMatchObject({ tempo: song.tempo, timeSig: '12/8' });
   });
 
   it('saves a pending burst on leaving the foreground', async () => {
@@ -122,6 +136,13 @@ describe('an own song', () => {
 
   it('says when deleting a bar deletes notes', () => {
     app.editSong(deleteBars([listBarIds(song)[0]]));
+    expect(app.getNotice().title).toBe('1 recorded note deleted');
+  });
+
+  it('says when a time signature change deletes notes', () => {
+    const addedNotes = [{ id: 'added', tick: 1440, duration: 1, pitch: 70, velocity: 1 }];
+    app.editSong(changeNotes('melody', { addedNotes }));
+    app.editSong(setTimeSignature('3/4'));
     expect(app.getNotice().title).toBe('1 recorded note deleted');
   });
 

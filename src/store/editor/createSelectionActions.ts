@@ -1,4 +1,4 @@
-import { describeMeterLosses } from '../../song/describeMeterLosses';
+import { describePasteLosses } from '../../song/describeMeterLosses';
 import {
   copyBars,
   deleteBars,
@@ -88,7 +88,7 @@ export function createSelectionActions(
       const { song, editSong } = stores.song.getState();
       if (!song || !position || !clipboard) return;
       if (!editSong(pasteBars(position, clipboard, createId))) return;
-      const losses = describeMeterLosses(clipboard, song.timeSig);
+      const losses = describePasteLosses(clipboard, song.timeSig);
       if (!losses) return;
       stores.notices.getState().showNotice({
         kind: 'info',

@@ -15,7 +15,7 @@ import {
 import { press, renderApp, runAndSettle } from '../../../../test/renderApp';
 import { deleteTrack } from '../../../song/edits/trackEdits';
 import { MAX_NOTE_COUNT } from '../../../song/limits';
-import { countSongNotes } from '../../../song/recordedNotes';
+import { countSongNotes } from '../../../song/noteSummary';
 import type { Song } from '../../../song/song';
 
 const FORM = [{ repeatCount: 2, bars: 'C | F G' }];

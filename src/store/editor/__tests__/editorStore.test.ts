@@ -5,7 +5,7 @@ import { C_MAJOR, createKey } from '../../../music/key';
 import { updateDetails } from '../../../song/edits/detailEdits';
 import { changeNotes } from '../../../song/edits/noteEdits';
 import { setTimeSignature } from '../../../song/edits/timeSignatureEdits';
-import { countSongNotes } from '../../../song/recordedNotes';
+import { countSongNotes } from '../../../song/noteSummary';
 import { listSections } from '../../../song/song';
 import { listBarIds } from '../../../song/timeline';
 import { parseTypedBars } from '../parseTypedBars';

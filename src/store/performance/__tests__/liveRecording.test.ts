@@ -4,7 +4,8 @@ import { createTestId, createTestSong } from '../../../../test/createTestSong';
 import { createTestStores, flushPromises } from '../../../../test/createTestStores';
 import { addTestTrack } from '../../../../test/editTestSong';
 import { MAX_NOTE_COUNT } from '../../../song/limits';
-import { countSongNotes, listSongNotes } from '../../../song/recordedNotes';
+import { countSongNotes } from '../../../song/noteSummary';
+import { listSongNotes } from '../../../song/recordedNotes';
 
 beforeEach(() => jest.useFakeTimers());
 
