@@ -5,6 +5,7 @@ import { createInstrumentCache } from './instrumentCache';
 import { loadInstrument } from './loadInstrument';
 import { createMixer, type Mixer } from './mixer';
 import { SAFETY_MARGIN, createNoteQueue, type QueuedNote } from './noteQueue';
+import { createEffectNodes, type EffectNodes } from './outputGraph';
 import type { Mix } from './strip';
 import { createTempoMap } from './tempoMap';
 import type { Note } from './Voice';
@@ -22,9 +23,12 @@ export function createSampler(platform: AudioPlatform): AudioEngine {
     (fileName) => loadInstrument(platform, fileName),
     () => [...trackInstruments.values()].map(({ fileName }) => fileName),
   );
+  let effectNodes: EffectNodes | undefined;
   let mixer: Mixer | undefined;
   let lastOutputChange = Promise.resolve();
 
+  const getEffectNodes = (): EffectNodes =>
+    (effectNodes ??= createEffectNodes(platform.getContext()));
   const getCurrentTime = (): Seconds => (mixer ? platform.getContext().currentTime : 0);
   const getEarliestChangeTime = (): Seconds => getCurrentTime() + SAFETY_MARGIN;
   const getNotes = (): Note[] => [...voicePool.getNotes(), ...noteQueue.getNotes()];
@@ -60,7 +64,7 @@ export function createSampler(platform: AudioPlatform): AudioEngine {
       const { state } = platform.getContext();
       if (state !== 'running') throw new Error(`The audio context is ${state} after resuming`);
       if (!mixer) {
-        mixer = createMixer(platform, (trackId) => trackMixes.get(trackId));
+        mixer = createMixer(platform, getEffectNodes(), (trackId) => trackMixes.get(trackId));
         platform.subscribeToClock(handleClock);
       }
       flushNotes();
@@ -100,7 +104,12 @@ export function createSampler(platform: AudioPlatform): AudioEngine {
     },
     subscribeToInterruptions: (listener) => platform.subscribeToInterruptions(listener),
 
-    loadInstruments: instrumentCache.load,
+    async loadInstruments(instruments) {
+      const failedInstruments = await instrumentCache.load(instruments);
+      // Otherwise the first note would wait for them.
+      if (failedInstruments.length < instruments.length) getEffectNodes();
+      return failedInstruments;
+    },
     isInstrumentLoaded: (instrument) =>
       instrumentCache.get(getInstrumentFileName(instrument)) !== undefined,
     setInstrument(trackId, instrument) {

@@ -1,5 +1,5 @@
 import type { AudioPlatform, GraphNode } from './AudioPlatform';
-import { createOutputGraph } from './outputGraph';
+import { createOutputGraph, type EffectNodes } from './outputGraph';
 import { createStrip, type Mix, type Strip } from './strip';
 
 const DEFAULT_MIX: Mix = { volume: 100, pan: 0, reverb: 0, chorus: 0 };
@@ -17,9 +17,10 @@ export interface Mixer {
 /** The context must be running for this and for every method. */
 export function createMixer(
   platform: AudioPlatform,
+  effectNodes: EffectNodes,
   getMix: (trackId: string) => Mix | undefined,
 ): Mixer {
-  const output = createOutputGraph(platform);
+  const output = createOutputGraph(platform, effectNodes);
   const strips = new Map<string, Strip>();
 
   function applyMix(trackId: string): void {

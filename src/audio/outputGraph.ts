@@ -7,6 +7,11 @@ export interface OutputGraph {
   chorusBus: GraphNode;
 }
 
+export interface EffectNodes {
+  convolver: GraphNode;
+  clipper: GraphNode;
+}
+
 export const MASTER_GAIN = 0.7;
 /** The soft clipper accepts levels up to this, and is linear up to its knee. */
 const CLIPPER_RANGE = 4;
@@ -86,28 +91,39 @@ function createChorus(platform: AudioPlatform, destination: GraphNode): GraphNod
   return bus;
 }
 
-function createReverb(platform: AudioPlatform, destination: GraphNode): GraphNode {
-  const context = platform.getContext();
-  const convolver = context.createConvolver();
-  convolver.normalize = false;
-  convolver.buffer = createReverbImpulse(context);
+function createReverb(
+  platform: AudioPlatform,
+  convolver: GraphNode,
+  destination: GraphNode,
+): GraphNode {
   const bus = createEffectBus(platform, REVERB_RETURN_GAIN);
   bus.connect(convolver);
   convolver.connect(destination);
   return bus;
 }
 
-/** Builds the shared effects and the master. The context must be running. */
-export function createOutputGraph(platform: AudioPlatform): OutputGraph {
-  const context = platform.getContext();
-  const master = createBus(platform, MASTER_GAIN / CLIPPER_RANGE);
+/** Takes most of the output graph's build time. It connects nothing, so `context` may be suspended. */
+export function createEffectNodes(context: GraphContext): EffectNodes {
+  const convolver = context.createConvolver();
+  convolver.normalize = false;
+  convolver.buffer = createReverbImpulse(context);
   const clipper = context.createWaveShaper();
   clipper.curve = createClipperCurve();
+  return { convolver, clipper };
+}
+
+/** Builds the shared effects and the master. The context must be running. */
+export function createOutputGraph(
+  platform: AudioPlatform,
+  { convolver, clipper }: EffectNodes,
+): OutputGraph {
+  const context = platform.getContext();
+  const master = createBus(platform, MASTER_GAIN / CLIPPER_RANGE);
   master.connect(clipper);
   clipper.connect(context.destination);
   return {
     dryBus: master,
-    reverbBus: createReverb(platform, master),
+    reverbBus: createReverb(platform, convolver, master),
     chorusBus: createChorus(platform, master),
   };
 }

@@ -154,6 +154,17 @@ describe('the graph', () => {
     expect(getVoices()[0]!.outputs.size).toBe(0);
   });
 
+  test('has its reverb impulse once an instrument has loaded, and no connection yet', async () => {
+    const { platform, nodes, countConnectedNodes } = createFakePlatform();
+    const engine = createSampler(platform);
+    const listConvolvers = () => nodes.filter(({ kind }) => kind === 'convolver');
+    await engine.loadInstruments([PIANO]);
+    expect(listConvolvers()[0]?.buffer?.numberOfChannels).toBe(2);
+    expect(countConnectedNodes()).toBe(0);
+    await engine.resume();
+    expect(listConvolvers().map(({ outputs }) => outputs.size)).toEqual([1]);
+  });
+
   test('does not change while the output is suspended', async () => {
     const { engine, nodes, getVoices } = await setUp();
     await engine.suspend();
