@@ -3,6 +3,7 @@ import type { AudioEngine, AudioInterruption } from '../../src/audio/AudioEngine
 import { BUS_OPTIONS, CLOCK_INTERVAL_MS } from '../../src/audio/AudioPlatform';
 import { createSampler } from '../../src/audio/createSampler';
 import { FILE_SAMPLE_RATE } from '../../src/audio/zoneMap';
+import { yieldToEventLoop } from '../../src/formats/task';
 import { getInstrumentFiles } from '../../src/services/audio/instrumentFiles';
 import { createEmitter } from '../../src/services/createEmitter';
 
@@ -19,7 +20,8 @@ export function createBrowserAudioEngine(): BrowserAudioEngine {
 
   const sampler = createSampler({
     getContext,
-    resumeOutput: () => getContext().resume(),
+    // As on a phone, this resolves in a later task, also when the context is already running.
+    resumeOutput: () => getContext().resume().then(yieldToEventLoop),
     suspendOutput: () => getContext().suspend(),
     createBusGain: () => new GainNode(getContext(), BUS_OPTIONS),
     async decodeInstrument(fileName) {
