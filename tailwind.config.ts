@@ -15,8 +15,21 @@ export default {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}', './dev/**/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // `font-bold` and the like select a font family, not a weight.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // `font-bold` and the like select a font family, not a weight.
+    fontWeight: false,
+    // Unused. Each would declare its CSS variables on every element of the preview.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: { transparent: 'transparent', ...themeColors },
     extend: {
