@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -119,11 +119,21 @@ export function useRollPan(options: PanOptions): Pan {
     if (!isDragging) delta.set(NO_DELTA);
   }, [isDragging, edgeScroll, delta]);
 
+  // Both render as transitions, in time slices, since the UI thread already shows the drag.
+  function startDrag(startedAction: NoteGrab | Marquee): void {
+    startTransition(() => {
+      setIsDragging(true);
+      if (startedAction.kind !== 'marquee') onPickUp(startedAction.note);
+    });
+  }
+
   function finishDrag(finishedAction: PanAction, finalDelta: NoteDelta): void {
-    if (finishedAction?.kind === 'marquee') onMarquee(finishedAction);
-    else if (finishedAction && finishedAction.kind !== 'scroll')
-      onDrop(finishedAction.note, finalDelta);
-    setIsDragging(false);
+    startTransition(() => {
+      if (finishedAction?.kind === 'marquee') onMarquee(finishedAction);
+      else if (finishedAction && finishedAction.kind !== 'scroll')
+        onDrop(finishedAction.note, finalDelta);
+      setIsDragging(false);
+    });
     // After a very short drag, React has not yet seen `isDragging` turn on.
     if (!isDragging) delta.set(NO_DELTA);
   }
@@ -159,8 +169,7 @@ export function useRollPan(options: PanOptions): Pan {
       // A short note is mostly handle, so a drag that starts up or down moves it.
       const isVertical = Math.abs(y - finger.get().y) > Math.abs(x - finger.get().x);
       if (current.kind === 'resize' && isVertical) action.set({ ...current, kind: 'move' });
-      scheduleOnRN(setIsDragging, true);
-      if (current.kind !== 'marquee') scheduleOnRN(onPickUp, current.note);
+      scheduleOnRN(startDrag, current);
     })
     .onUpdate(({ x, y }) => {
       'worklet';

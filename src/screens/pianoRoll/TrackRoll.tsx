@@ -10,7 +10,7 @@ import { RecordModeChips } from '../../components/recording/RecordModeChips';
 import { Text } from '../../components/Text';
 import { usePane } from '../../hooks/usePane';
 import { usePlayheadTick } from '../../hooks/usePlayheadTick';
-import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
+import { useAppStore, useStores } from '../../hooks/useStores';
 import { createSongGrid } from '../../playback/recording/songGrid';
 import { changeNotes, copyNotesToRepeats } from '../../song/edits/noteEdits';
 import { createGrid } from '../../song/grid';
@@ -21,6 +21,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { HeaderActions } from './HeaderActions';
 import { useBarLabels } from './useBarLabels';
 import { useFollowPerformance } from './useFollowPerformance';
+import { useSongState } from './useSongState';
 
 /** The piano roll of one recorded track of the open song. */
 export function TrackRoll({ track }: { track: RecordedTrack }): ReactElement {
@@ -30,7 +31,7 @@ export function TrackRoll({ track }: { track: RecordedTrack }): ReactElement {
   const { editSong } = stores.song.getState();
   const { setOptions, createNoteId } = stores.performance.getState();
   const { seek, auditionInstrument } = stores.transport.getState();
-  const song = useOpenSong();
+  const song = useSongState();
   const style = useAppStore('band', (state) => state.style);
   const cursorTick = useAppStore('transport', (state) => state.cursorTick);
   const division = useAppStore('performance', (state) => state.division);
