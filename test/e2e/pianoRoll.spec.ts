@@ -131,6 +131,28 @@ test('a pinch zooms time or pitch, and changes no note', async ({ app, page }) =
   await expect(page.getByLabel('Undo').last()).toBeDisabled();
 });
 
+test('after a pinch, the notes of every bar are laid out at their drawn size', async ({
+  app,
+  page,
+}) => {
+  await openPianoRoll(
+    app,
+    [0, 1, 2, 3, 4, 5, 6, 7].map((barIndex) => [1920 * barIndex + 480, 64, 960]),
+  );
+  const { center } = await getNoteBox(app, FIRST_NOTE);
+  await app.touch.pinch({ x: 220, y: center.y }, { x: 140, y: 0 }, { x: 30, y: 0 });
+
+  const notes = page.getByLabel(/^E4, bar \d beat 2$/);
+  await expect.poll(() => notes.count()).toBeGreaterThanOrEqual(6);
+  const measureStretch = () =>
+    notes.evaluateAll((elements: HTMLElement[]) =>
+      Math.max(
+        ...elements.map((note) => Math.abs(note.getBoundingClientRect().width - note.offsetWidth)),
+      ),
+    );
+  await expect.poll(measureStretch).toBeLessThan(1);
+});
+
 test('a rectangle selects several notes, which then move together', async ({ app }) => {
   await openPianoRoll(app, [
     [480, 64, 480],

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { MAX_MIDI_VALUE } from '../../music/units';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_NOTE_WIDTH } from './hitTesting';
+import { isSameNote } from './noteOperations';
 import { NO_DELTA, type NoteDelta, type RollNote } from './rollTypes';
 import { countRows, toPercent, type RollFrame } from './viewport';
 
@@ -37,6 +37,7 @@ interface NoteViewProps {
   isSelected: boolean;
 }
 
+/** Relative to the bar in which `note` starts. */
 function getPosition(
   shape: NoteViewProps['shape'],
   note: RollNote,
@@ -44,7 +45,7 @@ function getPosition(
   frame: RollFrame,
 ): ViewStyle {
   'worklet';
-  const left = toPercent(note.tick + delta.tick, frame.endTick);
+  const left = toPercent((note.tick % frame.barTicks) + delta.tick, frame.barTicks);
   if (shape === 'stem') {
     return {
       left,
@@ -53,7 +54,7 @@ function getPosition(
   }
   return {
     left,
-    width: toPercent(Math.max(1, note.duration + delta.duration), frame.endTick),
+    width: toPercent(Math.max(1, note.duration + delta.duration), frame.barTicks),
     top: toPercent(frame.highestPitch - note.pitch - delta.pitch, countRows(frame)),
     height: toPercent(1, countRows(frame)),
   };
@@ -109,6 +110,9 @@ function NoteShape({ note, look, shape, isSelected }: NoteViewProps): ReactEleme
 /** Every edit makes new note objects, so notes are compared by value. */
 export const NoteView = memo(
   NoteShape,
-  ({ note: firstNote, ...first }, { note: secondNote, ...second }) =>
-    shallow(first, second) && shallow(firstNote, secondNote),
+  (first, second) =>
+    first.look === second.look &&
+    first.shape === second.shape &&
+    first.isSelected === second.isSelected &&
+    isSameNote(first.note, second.note),
 );

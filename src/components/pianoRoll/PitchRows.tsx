@@ -78,7 +78,7 @@ export function PitchRows({ viewport, lowestPitch, highestPitch }: PitchRowsProp
     (_, row) => highestPitch - row,
   );
   return (
-    <ScrollLayer viewport={viewport} axes="pitch">
+    <ScrollLayer viewport={viewport} axis="pitch">
       {pitches.map((pitch) => (
         <PitchRow key={pitch} pitch={pitch} frame={viewport.frame} />
       ))}

@@ -6,15 +6,16 @@ import { getMeter } from '../../music/timeSignature';
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Text } from '../Text';
-import { BarColumn } from './BarColumn';
-import { LANE_PADDING } from './hitTesting';
-import { listNotesInArea } from './noteOperations';
-import { NoteView, type NoteLook } from './NoteViews';
+import { ScaledLayer } from './BarLayer';
+import { BarGrid, BarNotes } from './BarViews';
+import { groupNotesByBar, listNotesInArea, listStemNotes } from './noteOperations';
+import type { NoteLook } from './NoteViews';
 import { PitchRows } from './PitchRows';
 import { getInitialView } from './rollLayout';
 import { MarqueeView, Playhead } from './RollOverlays';
 import type { PianoRollProps } from './PianoRollProps';
 import type { RollNote } from './rollTypes';
+import { RulerCell } from './RulerCell';
 import { ScrollLayer } from './ScrollLayer';
 import type { NoteEditor } from './useNoteEditor';
 import { useRollGestures } from './useRollGestures';
@@ -46,7 +47,9 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
   } = props;
   const { notes, grid, color, cursorTick, cursorTicks } = roll;
   const { colors } = useTheme();
-  const { viewport, area } = useViewport(frame, grid.stepTicks, () => getInitialView(roll, frame));
+  const { viewport, layoutZooms, area } = useViewport(frame, grid.stepTicks, () =>
+    getInitialView(roll, frame),
+  );
   useImperativeHandle(viewportRef, () => viewport, [viewport]);
 
   const { startBar, endBar } = area;
@@ -75,18 +78,17 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     [frame, color, delta, describeNote, onActivateNote],
   );
 
-  const renderNote = (note: RollNote, shape: 'block' | 'stem'): ReactElement => (
-    <NoteView
-      key={note.id}
-      note={note}
-      look={look}
-      shape={shape}
-      isSelected={editor.selectedIds.has(note.id)}
-    />
-  );
+  const { selectedIds } = editor;
   const isInMountedRow = ({ id, pitch }: RollNote): boolean =>
-    (pitch >= area.lowestPitch && pitch <= area.highestPitch) || editor.selectedIds.has(id);
-  const barCount = Math.min(endBar, roll.barCount) - startBar;
+    (pitch >= area.lowestPitch && pitch <= area.highestPitch) || selectedIds.has(id);
+  const blocksByBar = groupNotesByBar(notesInBars.filter(isInMountedRow), frame.barTicks);
+  const stemNotes = laneHeight > 0 ? listStemNotes(notesInBars, selectedIds) : [];
+  const stemsByBar = groupNotesByBar(stemNotes, frame.barTicks);
+  const barIndexes = Array.from(
+    { length: Math.min(endBar, roll.barCount) - startBar },
+    (_, index) => startBar + index,
+  );
+  const barProps = { layoutZooms, look, selectedIds };
   const laneTop = frame.top + frame.height;
   const rowsStyle = { top: frame.top, height: frame.height };
   return (
@@ -100,7 +102,6 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
         <View aria-hidden className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
           <PitchRows
             viewport={viewport}
-
             lowestPitch={area.lowestPitch}
             highestPitch={area.highestPitch}
           />
@@ -120,14 +121,12 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
           </Text>
         </View>
         <View className="absolute inset-y-0 right-0 overflow-hidden" style={{ left: frame.left }}>
-          <ScrollLayer viewport={viewport} axes="time">
-            {Array.from({ length: barCount }, (_, index) => (
-              <BarColumn
-                key={startBar + index}
-                barIndex={startBar + index}
+          <ScrollLayer viewport={viewport} axis="time">
+            {barIndexes.map((barIndex) => (
+              <RulerCell
+                key={barIndex}
+                barIndex={barIndex}
                 frame={frame}
-                beatTicks={getMeter(roll.timeSig).chordBeatTicks}
-                grid={area.hasSubdivisions ? grid : null}
                 getBarLabel={roll.getBarLabel}
               />
             ))}
@@ -145,20 +144,26 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
                 }}
               />
             )}
-            {laneHeight > 0 && (
-              <View
-                className="absolute inset-x-0"
-                style={{ top: laneTop + LANE_PADDING, bottom: LANE_PADDING }}
-              >
-                {notesInBars.map((note) => renderNote(note, 'stem'))}
-              </View>
-            )}
           </ScrollLayer>
+          <ScaledLayer viewport={viewport} axes="time">
+            {barIndexes.map((barIndex) => (
+              <BarGrid
+                key={barIndex}
+                {...barProps}
+                barIndex={barIndex}
+                notes={stemsByBar.get(barIndex) ?? []}
+                beatTicks={getMeter(roll.timeSig).chordBeatTicks}
+                grid={area.hasSubdivisions ? grid : null}
+              />
+            ))}
+          </ScaledLayer>
           <View className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
-            <ScrollLayer viewport={viewport} axes="both">
-              {notesInBars.filter(isInMountedRow).map((note) => renderNote(note, 'block'))}
-              <MarqueeView viewport={viewport} panAction={panAction} />
-            </ScrollLayer>
+            <ScaledLayer viewport={viewport} axes="both">
+              {[...blocksByBar].map(([barIndex, barNotes]) => (
+                <BarNotes key={barIndex} {...barProps} barIndex={barIndex} notes={barNotes} />
+              ))}
+            </ScaledLayer>
+            <MarqueeView viewport={viewport} panAction={panAction} />
           </View>
           {roll.playheadTick && (
             <Playhead

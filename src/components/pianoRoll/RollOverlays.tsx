@@ -8,7 +8,7 @@ import Animated, {
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { PanAction } from './useRollPan';
-import { countRows, isTickVisible, revealTick, toPercent, type Viewport } from './viewport';
+import { isTickVisible, revealTick, type Viewport } from './viewport';
 
 interface OverlayProps {
   viewport: Viewport;
@@ -51,18 +51,19 @@ export function Playhead({ viewport, panAction, tick, isFollowed }: PlayheadProp
   );
 }
 
-/** The rectangle that a finger draws around notes. It goes in the layer of the notes. */
-export function MarqueeView({ viewport: { frame }, panAction }: OverlayProps): ReactElement {
+/** The rectangle that a finger draws around notes. Its parent is the note area. */
+export function MarqueeView({ viewport, panAction }: OverlayProps): ReactElement {
+  const { scrollX, scrollY, tickWidth, rowHeight } = viewport;
   const { colors } = useTheme();
   const style = useAnimatedStyle(() => {
     const action = panAction.get();
     if (action?.kind !== 'marquee') return { opacity: 0 };
     return {
       opacity: 1,
-      left: toPercent(Math.min(action.tick, action.endTick), frame.endTick),
-      width: toPercent(Math.abs(action.tick - action.endTick), frame.endTick),
-      top: toPercent(Math.min(action.row, action.endRow), countRows(frame)),
-      height: toPercent(Math.abs(action.row - action.endRow), countRows(frame)),
+      left: Math.min(action.tick, action.endTick) * tickWidth.get() - scrollX.get(),
+      width: Math.abs(action.tick - action.endTick) * tickWidth.get(),
+      top: Math.min(action.row, action.endRow) * rowHeight.get() - scrollY.get(),
+      height: Math.abs(action.row - action.endRow) * rowHeight.get(),
     };
   });
   return (

@@ -5,24 +5,23 @@ import { countRows, type Viewport } from './viewport';
 
 interface ScrollLayerProps {
   viewport: Viewport;
-  /** The axes along which the layer follows the viewport. It fills its parent along the other. */
-  axes: 'time' | 'pitch' | 'both';
+  /** The axis along which the layer follows the viewport. It fills its parent along the other. */
+  axis: 'time' | 'pitch';
   children: ReactNode;
 }
 
-/** A view as large as the whole music, which scrolls and zooms on the UI thread. */
-export function ScrollLayer({ viewport, axes, children }: ScrollLayerProps): ReactElement {
+/** A view as large as the whole music. A zoom resizes it, so the text in it is never stretched. */
+export function ScrollLayer({ viewport, axis, children }: ScrollLayerProps): ReactElement {
   const { frame, scrollX, scrollY, tickWidth, rowHeight } = viewport;
-  const sizeStyle = useAnimatedStyle(() => ({
-    width: axes === 'pitch' ? '100%' : frame.endTick * tickWidth.get(),
-    height: axes === 'time' ? '100%' : countRows(frame) * rowHeight.get(),
-  }));
+  const [scroll, unitSize] = axis === 'time' ? [scrollX, tickWidth] : [scrollY, rowHeight];
+  const sizeStyle = useAnimatedStyle(() =>
+    axis === 'time'
+      ? { width: frame.endTick * unitSize.get(), height: '100%' }
+      : { width: '100%', height: countRows(frame) * unitSize.get() },
+  );
   // Apart from the size, so that scrolling causes no layout.
   const scrollStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: axes === 'pitch' ? 0 : -scrollX.get() },
-      { translateY: axes === 'time' ? 0 : -scrollY.get() },
-    ],
+    transform: [axis === 'time' ? { translateX: -scroll.get() } : { translateY: -scroll.get() }],
   }));
   return (
     <Animated.View style={[{ position: 'absolute', left: 0, top: 0 }, sizeStyle, scrollStyle]}>

@@ -87,3 +87,45 @@ export function listNotesInArea(
       pitch <= highestPitch,
   );
 }
+
+/** Whether two notes are drawn and labelled alike. */
+export function isSameNote(first: RollNote, second: RollNote): boolean {
+  return (
+    first.id === second.id &&
+    first.tick === second.tick &&
+    first.duration === second.duration &&
+    first.pitch === second.pitch &&
+    first.velocity === second.velocity &&
+    first.isOptional === second.isOptional &&
+    first.variation === second.variation
+  );
+}
+
+/** Keyed by the index of the bar in which a note starts. */
+export function groupNotesByBar(
+  notes: readonly RollNote[],
+  barTicks: Ticks,
+): Map<number, RollNote[]> {
+  const notesByBarIndex = new Map<number, RollNote[]>();
+  for (const note of notes) {
+    const barIndex = Math.floor(note.tick / barTicks);
+    const barNotes = notesByBarIndex.get(barIndex);
+    if (barNotes) barNotes.push(note);
+    else notesByBarIndex.set(barIndex, [note]);
+  }
+  return notesByBarIndex;
+}
+
+/** The notes whose velocity stems show: the selected ones, and the loudest other at each tick. */
+export function listStemNotes(
+  notes: readonly RollNote[],
+  selectedIds: ReadonlySet<string>,
+): RollNote[] {
+  const loudestByTick = new Map<Ticks, RollNote>();
+  for (const note of notes) {
+    const loudestVelocity = loudestByTick.get(note.tick)?.velocity ?? -1;
+    if (!selectedIds.has(note.id) && note.velocity > loudestVelocity)
+      loudestByTick.set(note.tick, note);
+  }
+  return notes.filter((note) => selectedIds.has(note.id) || loudestByTick.get(note.tick) === note);
+}

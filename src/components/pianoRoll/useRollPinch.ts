@@ -27,10 +27,23 @@ function measurePair(first: TouchData, second: TouchData): FingerPair {
 export function useRollPinch(viewport: Viewport, panAction: SharedValue<PanAction>): ManualGesture {
   const isVertical = useSharedValue(false);
   const previousPair = useSharedValue<FingerPair | null>(null);
+  const pendingPair = useSharedValue<FingerPair | null>(null);
+
+  function applyPendingPair(): void {
+    'worklet';
+    const [previous, pair] = [previousPair.get(), pendingPair.get()];
+    pendingPair.set(null);
+    if (!previous || !pair) return;
+    const factor = pair.span / previous.span;
+    scrollBy(viewport, previous.x - pair.x, previous.y - pair.y);
+    zoomBy(viewport, isVertical.get() ? { x: 1, y: factor } : { x: factor, y: 1 }, pair);
+    previousPair.set(pair);
+  }
 
   return Gesture.Manual()
     .onTouchesDown(({ allTouches: [first, second] }, manager) => {
       'worklet';
+      applyPendingPair();
       previousPair.set(null);
       if (!first || !second) return;
       manager.begin();
@@ -41,16 +54,14 @@ export function useRollPinch(viewport: Viewport, panAction: SharedValue<PanActio
     })
     .onTouchesMove(({ allTouches: [first, second] }) => {
       'worklet';
-      const previous = previousPair.get();
-      if (!first || !second || !previous) return;
-      const pair = measurePair(first, second);
-      const factor = pair.span / previous.span;
-      scrollBy(viewport, previous.x - pair.x, previous.y - pair.y);
-      zoomBy(viewport, isVertical.get() ? { x: 1, y: factor } : { x: factor, y: 1 }, pair);
-      previousPair.set(pair);
+      if (!first || !second) return;
+      // A frame can bring several touch events, and only its last is drawn.
+      if (!pendingPair.get()) requestAnimationFrame(applyPendingPair);
+      pendingPair.set(measurePair(first, second));
     })
     .onTouchesUp(({ numberOfTouches, state }, manager) => {
       'worklet';
+      applyPendingPair();
       previousPair.set(null);
       if (numberOfTouches > 0) return;
       if (state === State.ACTIVE) manager.end();

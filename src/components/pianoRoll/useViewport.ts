@@ -4,6 +4,7 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { clamp, type Pitch, type Ticks } from '../../music/units';
 import type { PitchRange } from './rollTypes';
+import { useLayoutZooms, type LayoutZooms } from './useLayoutZooms';
 import {
   clampTickWidth,
   fitToFrame,
@@ -77,7 +78,7 @@ export function useViewport(
   frame: RollFrame,
   stepTicks: Ticks,
   getInitialView: () => InitialView,
-): { viewport: Viewport; area: MountedArea } {
+): { viewport: Viewport; layoutZooms: LayoutZooms; area: MountedArea } {
   const [initialValues] = useState(() => getInitialValues(frame, getInitialView()));
   const scrollX = useSharedValue(initialValues.scrollX);
   const scrollY = useSharedValue(initialValues.scrollY);
@@ -87,6 +88,7 @@ export function useViewport(
     () => ({ frame, scrollX, scrollY, tickWidth, rowHeight }),
     [frame, scrollX, scrollY, tickWidth, rowHeight],
   );
+  const layoutZooms = useLayoutZooms(viewport, initialValues);
 
   const [area, setArea] = useState(() => getMountedArea(frame, stepTicks, initialValues));
   const mountArea = useCallback(
@@ -114,5 +116,5 @@ export function useViewport(
     previousFrameRef.current = viewport.frame;
   }, [viewport]);
 
-  return { viewport, area };
+  return { viewport, layoutZooms, area };
 }

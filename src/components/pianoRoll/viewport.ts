@@ -41,7 +41,7 @@ export function countRows({ lowestPitch, highestPitch }: RollBounds): number {
   return highestPitch - lowestPitch + 1;
 }
 
-/** Content is laid out in percentages, so a zoom resizes one view and needs no React render. */
+/** Content is laid out in percentages, so a zoom resizes its containers and needs no React render. */
 export function toPercent(value: number, total: number): `${number}%` {
   'worklet';
   return `${(100 * value) / total}%`;

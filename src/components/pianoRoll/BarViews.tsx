@@ -1,0 +1,118 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Ticks } from '../../music/units';
+import type { Grid } from '../../song/grid';
+import { applyOpacity } from '../../theme/color';
+import { useTheme } from '../../theme/ThemeProvider';
+import { BarLayer } from './BarLayer';
+import { LANE_PADDING } from './hitTesting';
+import { isSameNote } from './noteOperations';
+import { NoteView, type NoteLook } from './NoteViews';
+import type { RollNote } from './rollTypes';
+import type { LayoutZooms } from './useLayoutZooms';
+import { toPercent } from './viewport';
+
+const styles = StyleSheet.create({
+  line: { position: 'absolute', bottom: 0, width: 1 },
+  lane: { position: 'absolute', left: 0, right: 0, bottom: LANE_PADDING },
+});
+
+interface BarProps {
+  layoutZooms: LayoutZooms;
+  barIndex: number;
+  /** Notes that start in this bar. */
+  notes: readonly RollNote[];
+  selectedIds: ReadonlySet<string>;
+  look: NoteLook;
+}
+
+interface BarGridProps extends BarProps {
+  beatTicks: Ticks;
+  /** `null` draws only the beats. */
+  grid: Grid | null;
+}
+
+/** Compares notes by value, so that an edit or a selection renders only the bars that it changes. */
+function isSameBar(first: BarProps, second: BarProps): boolean {
+  return (
+    first.layoutZooms === second.layoutZooms &&
+    first.barIndex === second.barIndex &&
+    first.look === second.look &&
+    first.notes.length === second.notes.length &&
+    first.notes.every((note, index) => {
+      const other = second.notes[index];
+      const isSameSelection = first.selectedIds.has(note.id) === second.selectedIds.has(note.id);
+      return other !== undefined && isSameSelection && isSameNote(note, other);
+    })
+  );
+}
+
+function renderNotes({ notes, selectedIds, look }: BarProps, shape: 'block' | 'stem') {
+  return notes.map((note) => (
+    <NoteView
+      key={note.id}
+      note={note}
+      look={look}
+      shape={shape}
+      isSelected={selectedIds.has(note.id)}
+    />
+  ));
+}
+
+function getLayerProps({ look, layoutZooms, barIndex, notes, selectedIds }: BarProps) {
+  return {
+    frame: look.frame,
+    layoutZooms,
+    barIndex,
+    isRaised: notes.some(({ id }) => selectedIds.has(id)),
+  };
+}
+
+/** One bar's lines from top to bottom, and the velocity stems of `notes`. */
+export const BarGrid = memo(
+  function BarGrid(props: BarGridProps): ReactElement {
+    const { look, beatTicks, grid } = props;
+    const { barTicks, top, height } = look.frame;
+    const { colors } = useTheme();
+    const beats = Array.from(
+      { length: barTicks / beatTicks - 1 },
+      (_, index) => (index + 1) * beatTicks,
+    );
+    const steps = grid?.offsets.filter((offset) => offset % beatTicks !== 0) ?? [];
+    return (
+      <BarLayer {...getLayerProps(props)} axes="time">
+        {[0, ...beats, ...steps].map((offset) => (
+          <View
+            key={offset}
+            cssInterop={false}
+            style={[
+              styles.line,
+              {
+                left: toPercent(offset, barTicks),
+                top: offset === 0 ? 0 : top,
+                backgroundColor:
+                  offset === 0
+                    ? colors.outlineStrong
+                    : applyOpacity(colors.textPrimary, offset % beatTicks === 0 ? 0.11 : 0.04),
+              },
+            ]}
+          />
+        ))}
+        <View cssInterop={false} style={[styles.lane, { top: top + height + LANE_PADDING }]}>
+          {renderNotes(props, 'stem')}
+        </View>
+      </BarLayer>
+    );
+  },
+  (first, second) =>
+    first.beatTicks === second.beatTicks && first.grid === second.grid && isSameBar(first, second),
+);
+
+export const BarNotes = memo(function BarNotes(props: BarProps): ReactElement {
+  return (
+    <BarLayer {...getLayerProps(props)} axes="both">
+      {renderNotes(props, 'block')}
+    </BarLayer>
+  );
+}, isSameBar);
