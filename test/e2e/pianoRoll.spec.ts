@@ -77,6 +77,29 @@ test('a live take from the drum pads is one undo step, and survives a restart', 
   await expect.poll(() => listNotes(app)).toEqual([]);
 });
 
+test('a held note of a live take grows, and the recorded note takes its position', async ({
+  app,
+  page,
+}) => {
+  await openPianoRoll(app, []);
+  await page.evaluate(() => {
+    barline.stores.settings.getState().updateSettings({ countInBars: 0 });
+    barline.stores.transport.getState().setTempo(40);
+  });
+  await app.tap('Record');
+  await page.waitForFunction(() => barline.stores.transport.getState().positionTick > 0);
+  await app.touch.press(await getKeyPoint(app, 'E4'));
+  const heldNote = page.getByTestId('held-note-64');
+  await expect.poll(async () => (await heldNote.boundingBox())?.width).toBeGreaterThan(30);
+  const heldBox = (await heldNote.boundingBox())!;
+  await app.touch.release();
+
+  const recordedBox = (await page.getByLabel(/^E4, bar 1 /).boundingBox())!;
+  await expect(heldNote).toHaveCount(0);
+  expect(recordedBox.y).toBeCloseTo(heldBox.y, 0);
+  expect(Math.abs(recordedBox.x - heldBox.x)).toBeLessThan(12);
+});
+
 test('a note is moved, resized, made softer and added by touch, each as one undo step', async ({
   app,
   page,

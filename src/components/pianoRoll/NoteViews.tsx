@@ -9,10 +9,16 @@ import { isSameNote } from './noteOperations';
 import { NO_DELTA, type NoteDelta, type RollNote } from './rollTypes';
 import { countRows, toPercent, type RollFrame } from './viewport';
 
+export const NOTE_RADIUS = 6;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', minWidth: MIN_NOTE_WIDTH, borderRadius: 6, borderWidth: 1 },
+  block: {
+    position: 'absolute',
+    minWidth: MIN_NOTE_WIDTH,
+    borderRadius: NOTE_RADIUS,
+    borderWidth: 1,
+  },
   selectedBlock: { borderWidth: 2, borderRightWidth: 5, zIndex: 1 },
   occasionalBlock: { opacity: 0.5 },
   stem: { position: 'absolute', bottom: 0, width: 4, marginLeft: 1, borderRadius: 2 },

@@ -138,7 +138,7 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
               onPress={() => setIsSelecting(!isSelecting)}
             />
           </View>
-          {frame && notes.length === 0 && (
+          {frame && notes.length === 0 && !roll.isRecording && (
             <View
               className="absolute right-0 items-center justify-center px-4"
               style={{

@@ -7,6 +7,7 @@ import type { Division } from '../../song/grid';
 import type { MenuAction } from '../ActionMenu';
 import type { BarLabel, RollHandle } from './rollTypes';
 import type { NoteEditor, NoteEditorOptions } from './useNoteEditor';
+import type { Viewport } from './viewport';
 
 export interface PianoRollProps extends NoteEditorOptions {
   ref?: Ref<RollHandle>;
@@ -18,7 +19,7 @@ export interface PianoRollProps extends NoteEditorOptions {
   color: string;
   /** Must be memoised. */
   getBarLabel(barIndex: number): BarLabel;
-  /** Shown over the grid while there are no notes. */
+  /** Shown over the grid while there are no notes and no recording. */
   emptyMessage: string;
   /** The division of `grid`. */
   division: Division;
@@ -29,6 +30,8 @@ export interface PianoRollProps extends NoteEditorOptions {
   isRecording?: boolean;
   playheadTick: SharedValue<number> | null;
   followsPlayhead: boolean;
+  /** Drawn over the notes, in a view as large as the visible note area. */
+  renderOverlay?(viewport: Viewport): ReactNode;
   /** Called by a tap on the ruler. */
   onSeek(tick: Ticks): void;
 

@@ -163,6 +163,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
                 <BarNotes key={barIndex} {...barProps} barIndex={barIndex} notes={barNotes} />
               ))}
             </ScaledLayer>
+            {roll.renderOverlay?.(viewport)}
             <MarqueeView viewport={viewport} panAction={panAction} />
           </View>
           {roll.playheadTick && (

@@ -19,6 +19,7 @@ import { getSectionName, type RecordedTrack } from '../../song/song';
 import { findPlayedBar, getTimeline } from '../../song/timeline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { HeaderActions } from './HeaderActions';
+import { HeldNotes } from './HeldNotes';
 import { useBarLabels } from './useBarLabels';
 import { useFollowPerformance } from './useFollowPerformance';
 import { useSongState } from './useSongState';
@@ -38,6 +39,7 @@ export function TrackRoll({ track }: { track: RecordedTrack }): ReactElement {
   const isRecording = useAppStore('performance', (state) => state.isRecording);
   const isStepMode = useAppStore('performance', ({ recordMode }) => recordMode === 'step');
   const rollRef = useRef<RollHandle>(null);
+  const playheadTick = usePlayheadTick();
   useFollowPerformance(rollRef);
 
   const { tempo, timeSig } = song;
@@ -94,8 +96,11 @@ export function TrackRoll({ track }: { track: RecordedTrack }): ReactElement {
       cursorTick={cursorTick}
       cursorTicks={isStepMode ? grid.stepTicks : undefined}
       isRecording={isRecording}
-      playheadTick={usePlayheadTick()}
+      playheadTick={playheadTick}
       followsPlayhead
+      renderOverlay={(viewport) =>
+        isRecording && !isStepMode && <HeldNotes viewport={viewport} playheadTick={playheadTick} />
+      }
       onSeek={seek}
       createId={createNoteId}
       onChange={(changes, mergeOptions) =>

@@ -136,6 +136,23 @@ describe('the Piano Roll', () => {
     expect(listNotes()).toEqual([[720, 53, 480]]);
   });
 
+  it('shows a note of a live take while it is held, and the recorded note after that', async () => {
+    const { toggleRecord, advanceToTick, pressKey, releaseKey } = await openNotes([]);
+    await runAndSettle(toggleRecord);
+    await runAndSettle(() => advanceToTick(480));
+    await runAndSettle(() => pressKey(64));
+    expect(screen.getByTestId('held-note-64')).toBeTruthy();
+    await runAndSettle(() => releaseKey(64));
+    expect(screen.queryByTestId('held-note-64')).toBeNull();
+    expect(screen.getByLabelText('E4, bar 1 beat 2')).toBeTruthy();
+  });
+
+  it('shows no held note outside a take', async () => {
+    const { pressKey } = await openNotes([]);
+    await runAndSettle(() => pressKey(64));
+    expect(screen.queryByTestId('held-note-64')).toBeNull();
+  });
+
   it('shows the drum track that is armed from the pads', async () => {
     await openNotes([]);
     await press('Keyboard and pads');
