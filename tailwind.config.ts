@@ -11,6 +11,22 @@ const themeColors = Object.fromEntries(
   ]),
 );
 
+/** Unused plugins that add rules or variables to every element, which triples the cost of styling. */
+const UNIVERSAL_PLUGINS = [
+  'preflight',
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 export default {
   content: { relative: true, files: ['./App.tsx', './src/**/*.{ts,tsx}', './dev/**/*.tsx'] },
   presets: [require('nativewind/preset')],
@@ -18,17 +34,7 @@ export default {
   corePlugins: {
     // `font-bold` and the like select a font family, not a weight.
     fontWeight: false,
-    // Unused. Each would declare its CSS variables on every element of the preview.
-    backdropFilter: false,
-    borderSpacing: false,
-    boxShadow: false,
-    contain: false,
-    filter: false,
-    gradientColorStops: false,
-    ringWidth: false,
-    scrollSnapType: false,
-    touchAction: false,
-    transform: false,
+    ...Object.fromEntries(UNIVERSAL_PLUGINS.map((name) => [name, false])),
   },
   theme: {
     colors: { transparent: 'transparent', ...themeColors },
