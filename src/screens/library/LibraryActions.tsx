@@ -11,7 +11,7 @@ import { useLibraryView } from './libraryView';
 export function LibraryActions({ className }: { className?: string }): ReactElement {
   const navigation = useNavigation();
   const { requireFeature } = useStores().access.getState();
-  const { openDialog } = useLibraryView();
+  const openDialog = useLibraryView((view) => view.openDialog);
   return (
     <View className={joinClasses('flex-row gap-2', className)}>
       <Button

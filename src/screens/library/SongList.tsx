@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,16 +9,25 @@ import { Icon } from '../../components/Icon';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { listBuiltInStyles } from '../../formats/style/builtInStyles';
+import { useDelayedValue } from '../../hooks/useDelayedValue';
 import { useAppStore } from '../../hooks/useStores';
+import { ScrollingActions } from './LibrarySearch';
+import { useLibraryView } from './libraryView';
 import { listLibraryItems, type LibraryItem, type ListedSong } from './listLibraryItems';
 import { OwnSongsHeading } from './OwnSongsHeading';
+import { QueuedSongRow } from './QueuedSongRow';
 import { SongMenu } from './SongMenu';
-import { SongRow } from './SongRow';
 
 /** Searching and sorting redraw every mounted row, so only about three are kept out of view. */
 const DRAW_DISTANCE = 130;
 
-function useLibraryItems(query: string): LibraryItem[] {
+interface SearchResult {
+  query: string;
+  items: LibraryItem[];
+}
+
+function useSearchResult(): SearchResult {
+  const query = useDelayedValue(useLibraryView((view) => view.query ?? ''));
   const ownSongs = useAppStore('songIndex', ({ status, songs }) =>
     status === 'error' ? null : songs,
   );
@@ -30,7 +39,7 @@ function useLibraryItems(query: string): LibraryItem[] {
       [...listBuiltInStyles(), ...userStyles].map(({ id, name }) => [id, name]),
     );
     const getStyleName = (styleId: string): string => styleNames.get(styleId) ?? '';
-    return listLibraryItems({ ownSongs, demos, query, sortOrder, getStyleName });
+    return { query, items: listLibraryItems({ ownSongs, demos, query, sortOrder, getStyleName }) };
   }, [ownSongs, demos, userStyles, query, sortOrder]);
 }
 
@@ -77,21 +86,14 @@ function renderMarker(type: Exclude<LibraryItem['type'], 'song'>): ReactElement 
   }
 }
 
-interface SongListProps {
-  query: string;
-  /** Scrolls with the songs. */
-  header?: ReactElement;
-}
-
-export const SongList = memo(function SongList({ query, header }: SongListProps): ReactElement {
-  const items = useLibraryItems(query);
+const Rows = memo(function Rows({ items, query }: SearchResult): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const [menuSong, setMenuSong] = useState<ListedSong | null>(null);
   const renderItem = useCallback(
-    ({ item }: { item: LibraryItem }) =>
+    ({ item, index }: ListRenderItemInfo<LibraryItem>) =>
       item.type === 'song' ? (
-        <SongRow song={item.song} isDemo={item.isDemo} onOpenMenu={setMenuSong} />
+        <QueuedSongRow item={item} index={index} onOpenMenu={setMenuSong} />
       ) : (
         renderMarker(item.type)
       ),
@@ -110,7 +112,7 @@ export const SongList = memo(function SongList({ query, header }: SongListProps)
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         drawDistance={DRAW_DISTANCE}
-        ListHeaderComponent={header}
+        ListHeaderComponent={ScrollingActions}
         // A new or edited song moves to the top, and the list must not scroll after a moved row.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -120,3 +122,8 @@ export const SongList = memo(function SongList({ query, header }: SongListProps)
     </>
   );
 });
+
+/** A key press, the search and the list's layout each take a task of their own. */
+export function SongList(): ReactElement {
+  return <Rows {...useDelayedValue(useSearchResult())} />;
+}

@@ -12,7 +12,7 @@ interface SongMenuProps {
 
 export function SongMenu({ item: { song, isDemo }, onClose }: SongMenuProps): ReactElement {
   const stores = useStores();
-  const { openDialog } = useLibraryView();
+  const openDialog = useLibraryView((view) => view.openDialog);
   const copyActions: MenuAction[] = [
     {
       label: isDemo ? 'Copy to my songs' : 'Duplicate',

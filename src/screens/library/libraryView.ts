@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import type { SongSummary } from '../../database/SongStore';
 
@@ -8,14 +9,26 @@ export type LibraryDialog = { type: 'newSong' } | { type: 'rename' | 'delete'; s
 export interface LibraryView {
   /** `null` while the search field is hidden. */
   query: string | null;
+  dialog: LibraryDialog | null;
   setQuery(query: string | null): void;
   openDialog(dialog: LibraryDialog): void;
+  closeDialog(): void;
 }
 
-export const LibraryViewContext = createContext<LibraryView | null>(null);
+export function createLibraryViewStore(): StoreApi<LibraryView> {
+  return createStore((set) => ({
+    query: null,
+    dialog: null,
+    setQuery: (query) => set({ query }),
+    openDialog: (dialog) => set({ dialog }),
+    closeDialog: () => set({ dialog: null }),
+  }));
+}
 
-export function useLibraryView(): LibraryView {
-  const view = useContext(LibraryViewContext);
-  if (!view) throw new Error('useLibraryView was called outside LibraryProvider');
-  return view;
+export const LibraryViewContext = createContext<StoreApi<LibraryView> | null>(null);
+
+export function useLibraryView<Value>(selectValue: (view: LibraryView) => Value): Value {
+  const store = useContext(LibraryViewContext);
+  if (!store) throw new Error('useLibraryView was called outside LibraryProvider');
+  return useStore(store, selectValue);
 }
