@@ -12,6 +12,6 @@ textarea:focus {
 }
 
 /* A browser scrolls a clipped box to reveal a focused child, which displaces a sheet that is still rising. */
-div[style*='overflow: hidden']:has([data-testid='sheet-handle']) {
+[data-testid='sheet-container'] > div {
   overflow: clip !important;
 }

@@ -22,9 +22,9 @@ import { useAppStore, useStores } from '../hooks/useStores';
 import { useTheme } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { useOverlayRegistration } from './overlays';
+import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 
-const HANDLE_HEIGHT = 20;
 const ANIMATION_CONFIG = { duration: 220 };
 
 const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });
@@ -35,15 +35,11 @@ interface SheetProps {
   onClose: () => void;
   /** Draws a title row with a close button. */
   title?: string;
-  /** When false, there is no backdrop and the screen above the sheet stays usable. */
-  isModal?: boolean;
   /** Fixes the height, as a fraction of the window, for a child that is a bottom-sheet list. */
   heightFraction?: number;
   maxWidth?: number;
   /** Replaces the padding and gap around children that set the sheet's height. */
   contentClassName?: string;
-  /** Reports the height of a sheet without `heightFraction`, in points. */
-  onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -71,20 +67,12 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /** Keeps VoiceOver inside the sheet. */
 function ModalContainer({ children }: { children?: ReactNode }): ReactElement {
   return (
-    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.passThrough]}>
-      {children}
-    </View>
-  );
-}
-
-function Handle(): ReactElement {
-  return (
     <View
-      testID="sheet-handle"
-      className="items-center justify-center"
-      style={{ height: HANDLE_HEIGHT }}
+      testID="sheet-container"
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.passThrough]}
     >
-      <View className="h-1 w-10 rounded-full bg-outlineStrong" />
+      {children}
     </View>
   );
 }
@@ -105,11 +93,9 @@ function SheetContent({ children }: { children: ReactNode }): ReactNode {
 function OpenSheet({
   onClose,
   title,
-  isModal = true,
   heightFraction,
   maxWidth = 560,
   contentClassName = 'gap-3 px-4 pb-4',
-  onHeightChange,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { colors } = useTheme();
@@ -121,7 +107,7 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useAndroidBack(true, onClose);
-  useOverlayRegistration(isModal);
+  useOverlayRegistration(true);
 
   useLayoutEffect(() => {
     const modal = modalRef.current;
@@ -167,10 +153,10 @@ function OpenSheet({
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       topInset={topInset}
-      backdropComponent={isModal ? Backdrop : undefined}
-      containerComponent={isModal ? ModalContainer : undefined}
+      backdropComponent={Backdrop}
+      containerComponent={ModalContainer}
       backgroundComponent={null}
-      handleComponent={Handle}
+      handleComponent={SheetHandle}
       style={{
         marginLeft: left,
         marginRight: windowWidth - left - width,
@@ -189,13 +175,7 @@ function OpenSheet({
               {children}
             </View>
           ) : (
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              stickyHeaderIndices={[0]}
-              onContentSizeChange={(_: number, height: number) =>
-                onHeightChange?.(height + HANDLE_HEIGHT)
-              }
-            >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
               <View className="bg-surface">{titleRow}</View>
               <View style={{ paddingBottom: insets.bottom }}>
                 <View className={contentClassName}>{children}</View>

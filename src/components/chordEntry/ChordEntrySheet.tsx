@@ -1,55 +1,73 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 
 import { usePane } from '../../hooks/usePane';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
-import type { EntrySlot } from '../../store/editor/editorState';
-import { Sheet } from '../Sheet';
+import type { Song } from '../../song/song';
+import type { EditorState, EntrySlot } from '../../store/editor/editorState';
+import { DockedSheet } from '../DockedSheet';
 import { ChordPad } from './ChordPad';
 import { ChordTyping } from './ChordTyping';
 import { findEntryTarget } from './entryTarget';
 
-const HORIZONTAL_PADDING = 12;
+const PADDING = 12;
 
-/** It takes its slot as props, so that it keeps its content while the sheet slides away. */
-function EntryContent({
-  entry,
-  isTyping,
-}: {
+interface EntryContentProps {
+  song: Song;
   entry: EntrySlot;
   isTyping: boolean;
-}): ReactElement | null {
-  const target = findEntryTarget(useOpenSong(), entry);
-  const width = usePane().width - 2 * HORIZONTAL_PADDING;
+}
+
+const EntryContent = memo(function EntryContent({
+  song,
+  entry,
+  isTyping,
+}: EntryContentProps): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const width = usePane().width - insets.left - insets.right - 2 * PADDING;
+  const target = findEntryTarget(song, entry);
   if (!target) return null;
-  return isTyping ? (
-    <ChordTyping target={target} width={width} />
-  ) : (
-    <ChordPad target={target} width={width} />
-  );
-}
-
-interface ChordEntrySheetProps {
-  /** Reports the sheet's height, so that the chart can stay clear of it. */
-  onHeightChange: (height: number) => void;
-}
-
-/** Open while the editor has an entry slot. The chart above it stays usable. */
-export const ChordEntrySheet = memo(function ChordEntrySheet({
-  onHeightChange,
-}: ChordEntrySheetProps): ReactElement {
-  const { editor } = useStores();
-  const entry = useAppStore('editor', (state) => state.entry);
-  const isTyping = useAppStore('editor', (state) => state.isTyping);
   return (
-    <Sheet
-      isOpen={entry !== null}
-      isModal={false}
-      maxWidth={usePane().width}
-      contentClassName="px-3 pb-3"
-      onHeightChange={onHeightChange}
-      onClose={() => editor.getState().closeEntry()}
-    >
-      {entry && <EntryContent entry={entry} isTyping={isTyping} />}
-    </Sheet>
+    <View style={{ paddingHorizontal: PADDING, paddingBottom: PADDING }}>
+      {isTyping ? (
+        <ChordTyping target={target} width={width} />
+      ) : (
+        <ChordPad target={target} width={width} />
+      )}
+    </View>
+  );
+});
+
+/** The editor's slot and mode. Once entry has closed, the last ones, for the sheet to slide away. */
+function useLastEntry(): Pick<EditorState, 'entry' | 'isTyping'> {
+  const current = useAppStore(
+    'editor',
+    useShallow(({ entry, isTyping }) => ({ entry, isTyping })),
+  );
+  const [last, setLast] = useState(current);
+  if (current.entry && current !== last) setLast(current);
+  return last;
+}
+
+/** A tap changes the chart and sounds its chord first. The keys follow in a deferred render. */
+function DeferredContent(): ReactElement | null {
+  const song = useDeferredValue(useOpenSong());
+  const { entry, isTyping } = useDeferredValue(useLastEntry());
+  return entry && <EntryContent song={song} entry={entry} isTyping={isTyping} />;
+}
+
+/** The keys for the editor's entry slot. The chart above them stays usable. */
+export const ChordEntrySheet = memo(function ChordEntrySheet({
+  isOpen,
+}: {
+  isOpen: boolean;
+}): ReactElement {
+  const { closeEntry } = useStores().editor.getState();
+  return (
+    <DockedSheet isOpen={isOpen} onClose={closeEntry}>
+      <DeferredContent />
+    </DockedSheet>
   );
 });

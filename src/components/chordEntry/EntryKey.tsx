@@ -12,6 +12,7 @@ import { usePane } from '../../hooks/usePane';
 import { measureText } from '../chart/symbolLayout';
 import { Icon, type IconName } from '../Icon';
 import { joinClasses } from '../joinClasses';
+import { QueuedMount } from '../QueuedMount';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -44,7 +45,7 @@ export function KeyRow({ children }: { children: ReactNode }): ReactElement {
   const { isShort } = usePane();
   return (
     <View className={joinClasses('flex-row', isShort ? 'h-10' : 'h-11')} style={{ gap: KEY_GAP }}>
-      {children}
+      <QueuedMount>{children}</QueuedMount>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { toAbsoluteChord, toRelativeChord, type AbsoluteChord } from '../../musi
 import type { ChordQuality } from '../../music/chordQuality';
 import type { Key } from '../../music/key';
 import { formatNoteName, parseNoteName } from '../../music/noteName';
-import type { EntryTarget } from './entryTarget';
+import { findEntryTarget, type EntryTarget } from './entryTarget';
 
 type Accidental = 'b' | '#';
 
@@ -29,24 +29,41 @@ export interface ChordForm {
   clearField(): void;
 }
 
+interface SlotValues extends Pick<ChordForm, 'chord' | 'noteName'> {
+  /** What a key varies: the slot's chord or, in an empty slot, the one that is still sounding. */
+  baseChord: AbsoluteChord;
+}
+
+function getSlotValues(target: EntryTarget, writtenKey: Key, isBassField: boolean): SlotValues {
+  const chord = target.slot?.chord ? toAbsoluteChord(target.slot.chord, writtenKey) : null;
+  const baseChord: AbsoluteChord = target.soundingChord
+    ? { ...toAbsoluteChord(target.soundingChord, writtenKey), bass: chord?.bass ?? null }
+    : { root: writtenKey, quality: writtenKey.mode === 'minor' ? 'm' : 'maj', bass: null };
+  const note = isBassField ? chord?.bass : chord?.root;
+  return { chord, baseChord, noteName: note ? formatNoteName(note) : '' };
+}
+
 /** The keys of the chord pad. Each key writes to the song at once, so there is nothing to submit. */
 export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
-  const { editor } = useStores();
+  const stores = useStores();
+  const { editor } = stores;
   const { slotKey } = target;
   const { control, setValue } = useForm<ChordFormValues>({ defaultValues: { field: 'root' } });
   // Each slot starts at its root. Resetting the form instead would render the pad a second time.
   useEffect(() => setValue('field', 'root'), [slotKey, setValue]);
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
-  const chord = target.slot?.chord ? toAbsoluteChord(target.slot.chord, writtenKey) : null;
-  // In an empty slot, a quality or a bass note varies the chord that is still sounding.
-  const baseChord: AbsoluteChord = target.soundingChord
-    ? { ...toAbsoluteChord(target.soundingChord, writtenKey), bass: chord?.bass ?? null }
-    : { root: writtenKey, quality: writtenKey.mode === 'minor' ? 'm' : 'maj', bass: null };
-  const note = isBassField ? chord?.bass : chord?.root;
-  const noteName = note ? formatNoteName(note) : '';
+  const { chord, noteName } = getSlotValues(target, writtenKey, isBassField);
+
+  /** `target` is drawn late, so a quick second tap reads the slot from the stores. */
+  function readSlot(): SlotValues {
+    const { song } = stores.song.getState();
+    const { entry } = editor.getState();
+    const currentTarget = song && entry && findEntryTarget(song, entry);
+    return getSlotValues(currentTarget ?? target, writtenKey, isBassField);
+  }
 
   function changeChord(changes: Partial<AbsoluteChord>): void {
-    const changedChord = toRelativeChord({ ...baseChord, ...changes }, writtenKey);
+    const changedChord = toRelativeChord({ ...readSlot().baseChord, ...changes }, writtenKey);
     editor.getState().enterChord(changedChord, { shouldAudition: true });
   }
 
@@ -54,7 +71,7 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
     const newNote = parseNoteName(name);
     if (!newNote) return;
     if (isBassField) changeChord({ bass: newNote });
-    else changeChord({ root: newNote, quality: chord?.quality ?? 'maj' });
+    else changeChord({ root: newNote, quality: readSlot().chord?.quality ?? 'maj' });
   }
 
   return {
@@ -63,7 +80,8 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
     noteName,
     selectLetter: changeNote,
     toggleAccidental(accidental) {
-      changeNote(noteName.charAt(0) + (noteName.charAt(1) === accidental ? '' : accidental));
+      const name = readSlot().noteName;
+      changeNote(name.charAt(0) + (name.charAt(1) === accidental ? '' : accidental));
     },
     selectQuality(quality) {
       setValue('field', 'root');
@@ -73,7 +91,7 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
     clearField() {
       setValue('field', 'root');
       if (!isBassField) editor.getState().clearChord();
-      else if (chord?.bass) changeChord({ bass: null });
+      else if (readSlot().chord?.bass) changeChord({ bass: null });
     },
   };
 }

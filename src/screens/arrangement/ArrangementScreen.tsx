@@ -1,12 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 
 import { ChordEntrySheet } from '../../components/chordEntry/ChordEntrySheet';
+import { QueuedMount } from '../../components/QueuedMount';
 import { Screen } from '../../components/Screen';
 import { TransportBar } from '../../components/transport/TransportBar';
 import { usePane } from '../../hooks/usePane';
+import { useQueuedValue } from '../../hooks/useQueuedValue';
 import { useAppStore, useStores } from '../../hooks/useStores';
 import { ArrangementHeader } from './ArrangementHeader';
 import { ChartList } from './chart/ChartList';
@@ -14,49 +15,56 @@ import { ArrangementOverlay } from './overlays/ArrangementOverlay';
 import type { Overlay } from './overlays/Overlay';
 import { SelectionToolbar } from './SelectionToolbar';
 
-/**
- * Stands for the sheet's height until that is measured. It is about what the transport bar and the
- * header give up, so that the chart does not grow and mount rows that the sheet then covers.
- */
-const INITIAL_SHEET_HEIGHT = 200;
-
-/** The sheet floats over the screen. A spacer keeps the chart above it, and above the keyboard. */
-function ChordEntryArea({ isOpen }: { isOpen: boolean }): ReactElement {
-  const insets = useSafeAreaInsets();
-  const [sheetHeight, setSheetHeight] = useState(INITIAL_SHEET_HEIGHT + insets.bottom);
-  return (
-    <>
-      {isOpen && <View style={{ height: Math.max(0, sheetHeight - insets.bottom) }} />}
-      <ChordEntrySheet onHeightChange={setSheetHeight} />
-    </>
-  );
-}
-
-export function ArrangementScreen(): ReactElement {
-  const { editor } = useStores();
+const ArrangementLayout = memo(function ArrangementLayout({
+  isEntryOpen,
+}: {
+  isEntryOpen: boolean;
+}): ReactElement {
   const { isShort } = usePane();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const isEntryOpen = useAppStore('editor', ({ entry }) => entry !== null);
   const selection = useAppStore('transport', (transport) => transport.selection);
   const hasHeader = !isShort || (!isEntryOpen && !selection);
 
+  return (
+    <Screen
+      isFullWidth
+      isEdgeToEdge
+      header={
+        hasHeader && (
+          <QueuedMount>
+            <ArrangementHeader openOverlay={setOverlay} isCompact={isEntryOpen} />
+          </QueuedMount>
+        )
+      }
+      bottomBar={
+        isEntryOpen ? undefined : (
+          <QueuedMount>
+            <TransportBar />
+          </QueuedMount>
+        )
+      }
+    >
+      <QueuedMount>
+        <ChartList openOverlay={setOverlay} />
+      </QueuedMount>
+      {selection && <SelectionToolbar selection={selection} />}
+      <ChordEntrySheet isOpen={isEntryOpen} />
+      {overlay && <ArrangementOverlay overlay={overlay} onChange={setOverlay} />}
+    </Screen>
+  );
+});
+
+export function ArrangementScreen(): ReactElement {
+  const { editor } = useStores();
+  const hasEntry = useAppStore('editor', ({ entry }) => entry !== null);
+  const isEntryOpen = useQueuedValue(hasEntry);
+  // A keyboard that belongs to another field would squeeze the sheet, and the sheet's own would outlast it.
+  useEffect(() => Keyboard.dismiss(), [hasEntry]);
   useFocusEffect(
     useCallback(() => {
       editor.getState().setChartVisible(true);
       return () => editor.getState().setChartVisible(false);
     }, [editor]),
   );
-
-  return (
-    <Screen
-      isFullWidth
-      header={hasHeader && <ArrangementHeader openOverlay={setOverlay} isCompact={isEntryOpen} />}
-      bottomBar={isEntryOpen ? undefined : <TransportBar />}
-    >
-      <ChartList openOverlay={setOverlay} />
-      {selection && <SelectionToolbar selection={selection} />}
-      <ChordEntryArea isOpen={isEntryOpen} />
-      {overlay && <ArrangementOverlay overlay={overlay} onChange={setOverlay} />}
-    </Screen>
-  );
+  return <ArrangementLayout isEntryOpen={isEntryOpen} />;
 }

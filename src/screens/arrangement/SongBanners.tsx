@@ -10,7 +10,7 @@ export function SongBanners(): ReactElement {
   const { access } = useStores();
   const isDemo = useOpenSong((song) => song.isDemo);
   const isBlank = !useOpenSong(hasChords);
-  const isEntryOpen = useAppStore('editor', ({ entry }) => entry !== null);
+  const isHintShown = useAppStore('editor', ({ entry }) => isBlank && entry === null);
   const styleName = useAppStore('band', ({ style }) => style?.name);
   const lockedStyle = useAppStore('band', (band) => band.lockedStyle);
   return (
@@ -26,7 +26,7 @@ export function SongBanners(): ReactElement {
       {isDemo && (
         <Banner icon="music-note" message="This is a demo. Editing it makes your own copy." />
       )}
-      {isBlank && !isEntryOpen && (
+      {isHintShown && (
         <Banner
           icon="gesture-tap"
           message="Tap a bar to enter its chord. Hold one to move, loop or select it."

@@ -5,24 +5,22 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Button } from '../../../components/Button';
 import { getChartGrid } from '../../../components/chart/chartRows';
 import { useChordSpeller } from '../../../components/chart/useChordSpeller';
+import { QueuedMount } from '../../../components/QueuedMount';
+import { useDelayedValue } from '../../../hooks/useDelayedValue';
 import { usePane } from '../../../hooks/usePane';
 import { useAppStore, useOpenSong } from '../../../hooks/useStores';
 import { getTimeline } from '../../../song/timeline';
 import { DragOverlay } from '../drag/DragOverlay';
 import { usePickUpGesture } from '../drag/useDragGestures';
 import { useDragSession } from '../drag/useDragSession';
-import { BandHeading } from '../lanes/BandHeading';
-import { TrackLane } from '../lanes/TrackLane';
 import type { OpenOverlay } from '../overlays/Overlay';
 import { SongBanners } from '../SongBanners';
-import { BarLine } from './BarLine';
-import { ChartContext, useChartContext } from './ChartContext';
+import { ChartContext } from './ChartContext';
 import { GUTTER, listChartItems, listFormRows, type ChartItem } from './chartItems';
+import { ChartRow } from './ChartRow';
 import type { ChartListRef } from './listGeometry';
-import { SectionHeader } from './SectionHeader';
 import { useChartScrolling } from './useChartScrolling';
 
 const DRAW_DISTANCE = 130;
@@ -32,33 +30,8 @@ const CONTENT_STYLE = { paddingBottom: 16 };
 /** Reordering must not move the viewport along with the row that happened to be first. */
 const FIXED_SCROLL_POSITION = { disabled: true };
 
-function AddSectionButton(): ReactElement {
-  const { openOverlay } = useChartContext();
-  return (
-    <View className="items-start px-4 py-2">
-      <Button
-        label="Add section"
-        size="small"
-        icon="plus"
-        onPress={() => openOverlay({ kind: 'addSection' })}
-      />
-    </View>
-  );
-}
-
 function renderItem({ item }: ListRenderItemInfo<ChartItem>): ReactElement {
-  switch (item.kind) {
-    case 'section':
-      return <SectionHeader span={item.span} />;
-    case 'bars':
-      return <BarLine row={item} />;
-    case 'addSection':
-      return <AddSectionButton />;
-    case 'bandHeading':
-      return <BandHeading />;
-    case 'lane':
-      return <TrackLane trackId={item.key} />;
-  }
+  return <ChartRow item={item} />;
 }
 
 const getItemKey = (item: ChartItem): string => item.key;
@@ -75,7 +48,7 @@ export const ChartList = memo(function ChartList({
   const width = usePane().width - insets.left - insets.right - 2 * GUTTER;
   const [viewportHeight, setViewportHeight] = useState(0);
   const listRef = useRef<ChartListRef>(null);
-  const timeline = useOpenSong(getTimeline);
+  const timeline = useDelayedValue(useOpenSong(getTimeline));
   const timeSig = useOpenSong((song) => song.timeSig);
   const trackIds = useAppStore(
     'band',
@@ -103,20 +76,22 @@ export const ChartList = memo(function ChartList({
           className="flex-1 overflow-hidden"
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         >
-          <FlashList
-            ref={listRef}
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={getItemKey}
-            getItemType={getItemType}
-            drawDistance={DRAW_DISTANCE}
-            overrideProps={INITIAL_BATCH}
-            ListHeaderComponent={SongBanners}
-            contentContainerStyle={CONTENT_STYLE}
-            maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-            keyboardShouldPersistTaps="handled"
-            onScrollBeginDrag={handleUserScroll}
-          />
+          <QueuedMount>
+            <FlashList
+              ref={listRef}
+              data={items}
+              renderItem={renderItem}
+              keyExtractor={getItemKey}
+              getItemType={getItemType}
+              drawDistance={DRAW_DISTANCE}
+              overrideProps={INITIAL_BATCH}
+              ListHeaderComponent={SongBanners}
+              contentContainerStyle={CONTENT_STYLE}
+              maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+              keyboardShouldPersistTaps="handled"
+              onScrollBeginDrag={handleUserScroll}
+            />
+          </QueuedMount>
           <DragOverlay />
         </View>
       </GestureDetector>

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { ChartGrid } from '../../../components/chart/chartRows';
 import { playHaptic } from '../../../components/haptics';
+import { getTimeline } from '../../../song/timeline';
 import type { OpenSongStore } from '../../../store/OpenSongState';
 import type { FormRow } from '../chart/chartItems';
 import {
@@ -121,12 +122,15 @@ export function createDragController(
     store.setState(IDLE_STATE);
   }
 
-  /** Waits a frame, so that `layout` has the rows of the edited song. */
-  function startDropTransition(item: DraggedItem): void {
-    cancelAnimationFrame(frameId);
-    isHeld = false;
-    store.setState({ marker: null });
+  /** The list follows an edit of the form a task later. */
+  function isLayoutStale(): boolean {
+    const openSong = song.getState().song;
+    return openSong !== null && layout?.rows[0]?.span !== getTimeline(openSong).spans[0];
+  }
+
+  function requestDropTransition(item: DraggedItem): void {
     frameId = requestAnimationFrame(() => {
+      if (isLayoutStale()) return requestDropTransition(item);
       if (layout?.list)
         store.setState({ destination: locateItem(item, layout.list, layout.rows, layout.grid) });
       transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
@@ -178,7 +182,10 @@ export function createDragController(
       if (!item || !isHeld) return;
       const target = trackPointer()?.target;
       if (hasMoved) {
-        startDropTransition(item);
+        cancelAnimationFrame(frameId);
+        isHeld = false;
+        store.setState({ marker: null });
+        requestDropTransition(item);
         if (target) song.getState().editSong(target.edit);
         return;
       }

@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { BAR_GAP } from '../../../components/chart/chartRows';
+import { useQueuedValue } from '../../../hooks/useQueuedValue';
+import { BandHeading } from '../lanes/BandHeading';
+import { TrackLane } from '../lanes/TrackLane';
+import { BarLine } from './BarLine';
+import { useChartContext } from './ChartContext';
+import type { ChartItem } from './chartItems';
+import { SectionHeader } from './SectionHeader';
+
+/** The height of a section's header and of a lane, and the least of the other rows without bars. */
+const MIN_ROW_HEIGHT = 44;
+
+function AddSectionButton(): ReactElement {
+  const { openOverlay } = useChartContext();
+  return (
+    <View className="items-start px-4 py-2">
+      <Button
+        label="Add section"
+        size="small"
+        icon="plus"
+        onPress={() => openOverlay({ kind: 'addSection' })}
+      />
+    </View>
+  );
+}
+
+const RowContent = memo(function RowContent({ item }: { item: ChartItem }): ReactElement {
+  switch (item.kind) {
+    case 'section':
+      return <SectionHeader span={item.span} />;
+    case 'bars':
+      return <BarLine row={item} />;
+    case 'addSection':
+      return <AddSectionButton />;
+    case 'bandHeading':
+      return <BandHeading />;
+    case 'lane':
+      return <TrackLane trackId={item.key} />;
+  }
+});
+
+/** Takes its space at once and is drawn in its turn. Until then, a recycled row hides its old bars. */
+export function ChartRow({ item }: { item: ChartItem }): ReactElement {
+  const { grid } = useChartContext();
+  const drawnItem = useQueuedValue<ChartItem | null>(item, null);
+  const minHeight = item.kind === 'bars' ? grid.barSize.height + BAR_GAP : MIN_ROW_HEIGHT;
+  return (
+    <View
+      cssInterop={false}
+      collapsable={false}
+      style={{ minHeight, opacity: drawnItem?.key === item.key ? 1 : 0 }}
+    >
+      {drawnItem && <RowContent item={drawnItem} />}
+    </View>
+  );
+}
