@@ -8,6 +8,7 @@ export interface Point {
 /** A point in the window, or an element's centre. */
 type Target = Point | Locator;
 
+const TAP_MS = 60;
 const LONG_PRESS_MS = 600;
 const MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
@@ -52,6 +53,13 @@ export class Touch {
 
   async release(): Promise<void> {
     await this.dispatch('touchEnd', []);
+  }
+
+  /** Rests as long as a finger does. Playwright's tap sends its start and its end at once. */
+  async tap(target: Target): Promise<void> {
+    await this.press(target);
+    await this.page.waitForTimeout(TAP_MS);
+    await this.release();
   }
 
   async longPress(target: Target): Promise<void> {
