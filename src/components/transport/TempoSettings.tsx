@@ -4,6 +4,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { addTap, getTappedTempo } from '../../playback/tapTempo';
 import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
+import { parseTempo } from '../../song/tempo';
 import { getDragMergeOptions } from '../../store/mergeOptions';
 import { FONT_FAMILIES } from '../../theme/typography';
 import { Button } from '../Button';
@@ -29,10 +30,9 @@ export function TempoSettings(): ReactElement {
 
   function submitDraft(): void {
     if (!activeDraft) return;
-    const typedTempo = Number(activeDraft.text);
-    const isValid = typedTempo >= MIN_TEMPO && typedTempo <= MAX_TEMPO;
-    setDraft(isValid ? null : { ...activeDraft, error: RANGE_ERROR });
-    if (isValid) setTempo(typedTempo);
+    const typedTempo = parseTempo(activeDraft.text);
+    setDraft(typedTempo === null ? { ...activeDraft, error: RANGE_ERROR } : null);
+    if (typedTempo !== null) setTempo(typedTempo);
   }
 
   function handleTap({ timeStamp }: GestureResponderEvent): void {

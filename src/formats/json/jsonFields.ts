@@ -1,4 +1,5 @@
 import { formatCount } from '../../song/formatCount';
+import { parseTempo, TEMPO_REQUIREMENT } from '../../song/tempo';
 import { quoteText, type ProblemLog } from '../importProblems';
 import { normalizeKeyword } from '../songValues';
 import type { JsonNode } from './parseJsonTree';
@@ -108,6 +109,13 @@ export function readInteger(
   const number = readNumber(field, minimum, maximum);
   if (!field || number === undefined || Number.isInteger(number)) return number;
   return rejectField(field, 'it must be a whole number');
+}
+
+export function readTempo(field: JsonField | undefined): number | undefined {
+  if (!field) return undefined;
+  const number = toNumber(field.value);
+  const requirement = `${Number.isNaN(number) ? 'a number ' : ''}${TEMPO_REQUIREMENT}`;
+  return parseTempo(number) ?? rejectField(field, `it must be ${requirement}`);
 }
 
 /** Trimmed text. A number, such as the title 1999, counts as its digits. */

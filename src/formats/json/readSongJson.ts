@@ -5,9 +5,7 @@ import {
   MAX_BARS_PER_SECTION,
   MAX_LABEL_LENGTH,
   MAX_REPEAT_COUNT,
-  MAX_TEMPO,
   MAX_TITLE_LENGTH,
-  MIN_TEMPO,
 } from '../../song/limits';
 import {
   assembleSong,
@@ -30,9 +28,9 @@ import {
   readInteger,
   readKeyword,
   readList,
-  readNumber,
   readObject,
   readParsed,
+  readTempo,
   readText,
   rejectField,
   requireFields,
@@ -139,14 +137,14 @@ export function readSongJson(
   const hasStyleText = !fields.styleId && typeof fields.style?.value === 'string';
   const styleIdField = hasStyleText ? fields.style : fields.styleId;
   const styleId = readText(styleIdField, 0, MAX_STYLE_ID_LENGTH);
-  const tempo = readNumber(fields.tempo, MIN_TEMPO, MAX_TEMPO);
+  const tempo = readTempo(fields.tempo);
   const timeSig = readParsed(fields.timeSig, parseTimeSignature, TIME_SIGNATURE_REQUIREMENT);
   const draft: SongDraft = {
     title: readText(fields.title, 1, MAX_TITLE_LENGTH),
     styleName: styleIdField && styleId ? { text: styleId, line: styleIdField.line } : undefined,
     userStyle: fields.style && !hasStyleText ? readUserStyle(fields.style) : undefined,
     ...readKey(fields),
-    tempo: tempo && Math.round(tempo),
+    tempo,
     timeSig,
     sections: readSections(fields.sections, timeSig ?? DEFAULT_TIME_SIGNATURE),
   };

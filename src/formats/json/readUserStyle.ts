@@ -1,7 +1,7 @@
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
 import { DEFAULT_MIX_LEVELS } from '../../song/edits/trackEdits';
 import { formatCount } from '../../song/formatCount';
-import { MAX_TEMPO, MIN_TEMPO } from '../../song/limits';
+import { MIN_TEMPO } from '../../song/limits';
 import { SECTION_TYPES } from '../../song/song';
 import {
   FOLLOW_MODES,
@@ -36,6 +36,7 @@ import {
   readNumber,
   readObject,
   readParsed,
+  readTempo,
   readText,
   rejectField,
   requireFields,
@@ -192,7 +193,7 @@ export function readUserStyle(field: JsonField): Style | undefined {
     isUser: true,
     baseStyleId: (baseStyleId && findStyleByName(baseStyleId)?.id) || null,
     timeSig,
-    tempo: readInteger(fields.tempo, MIN_TEMPO, MAX_TEMPO) ?? MIN_TEMPO,
+    tempo: readTempo(fields.tempo) ?? MIN_TEMPO,
     swingRatio: readNumber(fields.swingRatio, MIN_SWING_RATIO, MAX_SWING_RATIO) ?? MIN_SWING_RATIO,
     swingUnit: readKeyword(fields.swingUnit, ['8', '16']) === '16' ? 16 : 8,
     timingJitterMs: readNumber(fields.timingJitterMs, 0, MAX_TIMING_JITTER_MS) ?? 0,

@@ -1,4 +1,5 @@
-import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../../song/limits';
+import { MAX_TITLE_LENGTH } from '../../song/limits';
+import { parseTempo, TEMPO_REQUIREMENT } from '../../song/tempo';
 import type { SongDraft } from '../assembleSong';
 import { quoteText, truncateText, type ProblemLog } from '../importProblems';
 import {
@@ -101,15 +102,16 @@ function applyKey(value: string, context: HeaderContext): void {
 function applyTempo(value: string, context: HeaderContext): void {
   const { draft, line, problems } = context;
   const numbers = value.replace(/\d+\/\d+/g, '').match(/-?\d+(?:[.,]\d{1,2}(?!\d))?/g) ?? [];
-  const tempo = Number(numbers[0]?.replace(',', '.'));
+  const number = Number(numbers[0]?.replace(',', '.'));
+  const tempo = parseTempo(number);
   if (numbers.length !== 1) {
     problems.addWarning(
       line,
       `the tempo ${quoteText(value)} is not a single number, so it is ignored.`,
     );
-  } else if (tempo < MIN_TEMPO || tempo > MAX_TEMPO) {
-    problems.addError(line, `tempo is ${tempo}, but it must be from ${MIN_TEMPO} to ${MAX_TEMPO}.`);
-  } else if ((draft.tempo ??= Math.round(tempo)) !== Math.round(tempo)) {
+  } else if (tempo === null) {
+    problems.addError(line, `tempo is ${number}, but it must be ${TEMPO_REQUIREMENT}.`);
+  } else if ((draft.tempo ??= tempo) !== tempo) {
     warnOfChange('tempo', value, context);
   }
 }

@@ -2,10 +2,11 @@ import { current } from 'immer';
 import { rebaseChord } from '../../music/chord';
 import { createKey, transposeKey, type Key } from '../../music/key';
 import type { TimeSignature } from '../../music/timeSignature';
-import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from '../limits';
+import { MAX_TITLE_LENGTH } from '../limits';
 import { countSongNotes } from '../noteSummary';
 import { getSongKey, hasChords, type ChordSlot, type Song } from '../song';
 import type { StyleSummary } from '../style';
+import { parseTempo, TEMPO_REQUIREMENT } from '../tempo';
 import { refuseEdit, requireName, type SongEdit } from './songEdit';
 import { setTimeSignature } from './timeSignatureEdits';
 
@@ -46,10 +47,7 @@ function correctKey(draft: Song, song: Song, key: Key): void {
 
 export function setTempo(tempo: number): SongEdit {
   return (draft) => {
-    if (!(tempo >= MIN_TEMPO && tempo <= MAX_TEMPO)) {
-      refuseEdit(`The tempo must be from ${MIN_TEMPO} to ${MAX_TEMPO}.`);
-    }
-    draft.tempo = Math.round(tempo);
+    draft.tempo = parseTempo(tempo) ?? refuseEdit(`The tempo must be ${TEMPO_REQUIREMENT}.`);
   };
 }
 

@@ -77,7 +77,7 @@ test('the details refuse a tempo out of range', async () => {
   await press(/^Song details/);
   await enterText('Tempo in bpm', '500');
   await press('Save');
-  expect(screen.getByText('Enter a whole number from 30 to 300.')).toBeTruthy();
+  expect(screen.getByText('Enter a tempo from 30 to 300.')).toBeTruthy();
   expect(getSong().tempo).toBe(120);
 });
 

@@ -11,18 +11,15 @@ import { Text } from '../../../components/Text';
 import { useOpenSong, useStores } from '../../../hooks/useStores';
 import { TIME_SIGNATURES } from '../../../music/timeSignature';
 import { updateDetails, type SongDetails } from '../../../song/edits/detailEdits';
-import { MAX_TEMPO, MIN_TEMPO } from '../../../song/limits';
 import { getSongKey } from '../../../song/song';
+import { parseTempo, TEMPO_REQUIREMENT } from '../../../song/tempo';
 import { TITLE_RULES } from '../../library/titleRules';
 
 const TIME_SIGNATURE_OPTIONS = TIME_SIGNATURES.map((value) => ({ value, label: value }));
 
 const TEMPO_RULES = {
-  validate(text: unknown): string | true {
-    const tempo = Number(text);
-    const isValid = Number.isInteger(tempo) && tempo >= MIN_TEMPO && tempo <= MAX_TEMPO;
-    return isValid || `Enter a whole number from ${MIN_TEMPO} to ${MAX_TEMPO}.`;
-  },
+  validate: (text: unknown): string | true =>
+    parseTempo(String(text)) !== null || `Enter a tempo ${TEMPO_REQUIREMENT}.`,
 };
 
 export function SongDetailsDialog({ onClose }: { onClose: () => void }): ReactElement {
