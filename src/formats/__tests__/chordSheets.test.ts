@@ -209,3 +209,8 @@ describe('the inferred key', () => {
     expect(readTestSong(text).keyName).toBe(keyName);
   });
 });
+
+it('reads a sheet of 4,096 bars, one a line, with its lyrics', () => {
+  const text = '| F#m7b5 B7 Em7 A7 |\nMorning on the water, a long way from the bay\n'.repeat(4096);
+  expect(Object.keys(readTestSong(text).song.bars)).toHaveLength(4096);
+});

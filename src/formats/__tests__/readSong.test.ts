@@ -130,6 +130,9 @@ describe('reading a file', () => {
       `{"sections":[{"bars":["C${'7'.repeat(1e6)}"]}]}`,
       'must have at most 1000 characters',
     ],
+    ['thousands of lines of near-chords', 'C7x C7x\n'.repeat(6000), 'more chords and signs'],
+    ['thousands of directives', `${'{c:[}'.repeat(100)}\n`.repeat(60), 'more chords and signs'],
+    ['a line that grows when normalized', '\uFDFA'.repeat(9000), 'more chords and signs'],
     ['a chord of 33 characters', `| C${'7'.repeat(32)} |`, 'is not a chord'],
   ])('refuses %s with one short message', (_, text, message) => {
     const errors = listFileErrors(Buffer.from(text));

@@ -21,6 +21,11 @@ const CLEAR_CHORD_PATTERN = /[\d#/+^]|N\.?C|[A-G]b?(?:[^a-z]|$|m\b|m[ai][jn]|dim
 /** A word that starts as no chord does. */
 const PROSE_PATTERN = /(?:^| )(?:[i-mo-z]|[a-h][eilrtuwy])/i;
 
+/** True for most lyric lines, which are not worth splitting into words. */
+export function isPlainLyrics(text: string): boolean {
+  return PROSE_PATTERN.test(text.replace(/\(.*/, '')) && !CLEAR_CHORD_PATTERN.test(text);
+}
+
 function describeOmission(text: string): string {
   return `${quoteText(text)} is not a chord that Barline knows, so it is left out.`;
 }
@@ -49,9 +54,7 @@ export function parseInlineChords(text: string): ChordLine {
 
 /** A line of chords above lyrics, or a lyric line. `beatCount` is the beats in a bar. */
 export function parseChordLine(text: string, beatCount: number): ChordLine {
-  // Most lines are plain lyrics, which are not worth splitting into words.
-  if (PROSE_PATTERN.test(text.replace(/\(.*/, '')) && !CLEAR_CHORD_PATTERN.test(text))
-    return { barTexts: [], warnings: [] };
+  if (isPlainLyrics(text)) return { barTexts: [], warnings: [] };
   const { tokens, remarks } = splitChordTokens(text);
   const words = tokens.filter((token) => !isBeatMark(token));
   const chords = words.filter(isChordToken);

@@ -1,8 +1,8 @@
-import { parseChord } from '../../music/chord';
+import { MAX_CHORD_SYMBOL_LENGTH, parseChord } from '../../music/chord';
 import { C_MAJOR } from '../../music/key';
 import { isNoChordSymbol, REPEAT_SYMBOL } from '../../song/barText';
 
-const MAX_KNOWN_TOKEN_COUNT = 1000;
+const MAX_KNOWN_TOKEN_COUNT = 5000;
 const MAX_REPEAT_MARK_LENGTH = 24;
 
 /** Rejects nearly every lyric word before the much slower `parseChord`. */
@@ -16,12 +16,16 @@ const REPEAT_COUNT_PATTERN =
   /(?:^|[\s|\]])([([]?(?:(?:repeat|play) )?(?:x ?(\d+)|(\d+) ?(?:x|times)|(twice))[)\]]?|[([]repeat[)\]])$/i;
 
 /** A sheet repeats a few chords many times, and each is tested more than once. */
-const knownChordTokens = new Set<string>([REPEAT_SYMBOL]);
+const knownTokens = new Map<string, boolean>();
 
 export function isChordToken(token: string): boolean {
-  if (knownChordTokens.has(token) || isNoChordSymbol(token)) return true;
-  const isChord = CHORD_START_PATTERN.test(token) && parseChord(token, C_MAJOR) !== null;
-  if (isChord && knownChordTokens.size < MAX_KNOWN_TOKEN_COUNT) knownChordTokens.add(token);
+  const knownResult = knownTokens.get(token);
+  if (knownResult !== undefined) return knownResult;
+  if (token === REPEAT_SYMBOL || isNoChordSymbol(token)) return true;
+  if (token.length > MAX_CHORD_SYMBOL_LENGTH || !CHORD_START_PATTERN.test(token)) return false;
+  const isChord = parseChord(token, C_MAJOR) !== null;
+  if (knownTokens.size >= MAX_KNOWN_TOKEN_COUNT) knownTokens.clear();
+  knownTokens.set(token, isChord);
   return isChord;
 }
 

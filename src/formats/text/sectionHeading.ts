@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH } from '../../song/limits';
+import { isPlainLyrics } from './chordLine';
 import { isChordToken, splitChordTokens, splitRepeatCount } from './chordTokens';
 
 export interface Heading {
@@ -31,9 +32,9 @@ export function isMetadataLine(text: string): boolean {
 }
 
 function hasOnlyChords(text: string, minChordCount: number): boolean {
-  const words = splitChordTokens(splitRepeatCount(text).text).tokens.filter((token) =>
-    /\w|%/.test(token),
-  );
+  const chordText = splitRepeatCount(text).text;
+  if (isPlainLyrics(chordText)) return false;
+  const words = splitChordTokens(chordText).tokens.filter((token) => /\w|%/.test(token));
   return words.length >= minChordCount && words.every(isChordToken);
 }
 
