@@ -1,4 +1,15 @@
-import { runTaskInSlices } from '../task';
+import { runTaskInSlices, yieldToEventLoop } from '../task';
+
+describe('yieldToEventLoop', () => {
+  afterEach(() => Reflect.deleteProperty(globalThis, 'requestIdleCallback'));
+
+  it('resolves through an idle callback while timers are stopped', async () => {
+    jest.useFakeTimers();
+    globalThis.requestIdleCallback = jest.fn((callback) => Promise.resolve().then(callback));
+    await yieldToEventLoop();
+    expect(jest.getTimerCount()).toBe(0);
+  });
+});
 
 describe('runTaskInSlices', () => {
   it('lets timers run at least every 20 ms of work, and returns the result', async () => {
