@@ -69,5 +69,6 @@ export async function loadStores(stores: Stores): Promise<void> {
     stores.theme.getState().load(),
     stores.librarySortOrder.getState().load(),
     stores.chordDisplay.getState().load(),
+    stores.performance.getState().loadOptions(),
   ]);
 }

@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { STANDARD_KIT } from '../../music/instruments';
-import { MIDDLE_C } from '../../music/units';
 import { createSongGrid } from '../../playback/recording/songGrid';
 import type { Services } from '../../services/Services';
 import type { Grid } from '../../song/grid';
+import { createPreferenceStore } from '../createPreferenceStore';
 import { isActiveStatus } from '../transport/transportState';
 import { createLiveNotes } from './createLiveNotes';
 import { createLiveRecorder } from './createLiveRecorder';
 import { createStepRecorder, type StepRecorder } from './createStepRecorder';
+import { PERFORMANCE_PREFERENCE } from './performancePreference';
 import {
   SCREEN_SOURCE_PREFIX,
   type PerformanceDependencies,
@@ -22,6 +23,7 @@ export function createPerformanceStore(
 ): PerformanceStore {
   const { song, band, transport, notices } = dependencies;
   const liveNotes = createLiveNotes(transport);
+  const preference = createPreferenceStore(PERFORMANCE_PREFERENCE, services, notices);
   let recorder: (Recorder & Partial<StepRecorder>) | null = null;
   let isControllerInUse = false;
 
@@ -90,11 +92,9 @@ export function createPerformanceStore(
     recordMode: 'live',
     isRecording: false,
     heldPitches: [],
-    division: '1/8',
-    shouldQuantizeTakes: false,
     arePadsOpen: false,
     padsLayout: 'keys',
-    lowestKeyPitch: MIDDLE_C,
+    ...PERFORMANCE_PREFERENCE.defaultValue,
 
     startNote(sourceId, pitch, velocity, timestampMs) {
       isControllerInUse = !sourceId.startsWith(SCREEN_SOURCE_PREFIX);
@@ -149,7 +149,18 @@ export function createPerformanceStore(
       set({ recordMode });
     },
 
-    setOptions: (options) => set(options),
+    async loadOptions() {
+      await preference.getState().load();
+      set(preference.getState().value);
+    },
+
+    setOptions(options) {
+      set(options);
+      if (!Object.keys(options).some((name) => name in PERFORMANCE_PREFERENCE.defaultValue)) return;
+      const { division, shouldQuantizeTakes, lowestKeyPitch } = get();
+      preference.getState().setValue({ division, shouldQuantizeTakes, lowestKeyPitch });
+    },
+
     createNoteId: services.createId,
     enterRest: () => recorder?.enterRest?.(),
     enterTie: () => recorder?.enterTie?.(),

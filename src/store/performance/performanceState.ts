@@ -46,6 +46,8 @@ export interface PerformanceState extends PerformanceOptions {
   /** Starts recording, on a new track if needed, or ends it while the band plays on. */
   toggleRecord(): void;
   setRecordMode(recordMode: RecordMode): void;
+  /** Reads the options of `PERFORMANCE_PREFERENCE`. Never rejects. */
+  loadOptions(): Promise<void>;
   setOptions(options: Partial<PerformanceOptions>): void;
   createNoteId(): string;
 
