@@ -138,6 +138,11 @@ export function useRollPan(options: PanOptions): Pan {
     if (!isDragging) delta.set(NO_DELTA);
   }
 
+  /** The edit and its save get a task of their own, apart from the handling of the touch. */
+  function scheduleFinishDrag(finishedAction: PanAction, finalDelta: NoteDelta): void {
+    setTimeout(() => finishDrag(finishedAction, finalDelta), 0);
+  }
+
   const gesture = Gesture.Pan()
     .withTestId('piano-roll-pan')
     .minDistance(DRAG_THRESHOLD)
@@ -181,7 +186,7 @@ export function useRollPan(options: PanOptions): Pan {
     .onEnd(({ velocityX, velocityY }, isCompleted) => {
       'worklet';
       if (action.get()?.kind !== 'scroll') {
-        scheduleOnRN(finishDrag, isCompleted ? action.get() : null, delta.get());
+        scheduleOnRN(scheduleFinishDrag, isCompleted ? action.get() : null, delta.get());
       } else if (isCompleted) {
         const { frame, scrollX, scrollY, tickWidth, rowHeight } = viewport;
         const limits = getScrollLimits(frame, tickWidth.get(), rowHeight.get());
