@@ -63,6 +63,24 @@ test('a first song is entered by taps and by typing, plays, and is there after a
   await expectChart(app, 'C | Am | F | G | Dm7 | G/B | F G | %');
 });
 
+test('chord entry stays after a short drag of its handle, and closes after a long one', async ({
+  app,
+  page,
+}) => {
+  await app.openSong(createTestSong(FORM));
+  await app.tap('Bar 1: C');
+  await app.tap('Chord G');
+  const handle = await getCenter(page.getByTestId('sheet-handle'));
+
+  await app.touch.drag(handle, { x: handle.x, y: handle.y + 40 }, { holdMs: 200 });
+  await app.tap('Chord F');
+  await expectChart(app, 'F | Am | F | G || Dm | E7 | Bb');
+
+  await app.touch.drag(handle, { x: handle.x, y: handle.y + 200 });
+  await expect(page.getByTestId('sheet-handle')).toBeHidden();
+  await expect(app.getControl('Play')).toBeVisible();
+});
+
 test('a bar is dragged within its section and into another, and a held bar opens its menu', async ({
   app,
 }) => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestSong, formatChart } from '../../../../test/createTestSong';
 import { enterText, press, renderApp, runAndSettle } from '../../../../test/renderApp';
@@ -27,6 +27,13 @@ test('root, accidental, quality and bass build one chord in one undo step', asyn
   expect(getChart()).toBe('Ebadd9/Bb');
   await press('Undo');
   expect(getChart()).toBe('%');
+});
+
+test('keys that are tapped before the pad is redrawn build on each other', async () => {
+  const { getChart } = await renderEntry('%');
+  const keys = ['Root E', 'Quality m7'].map((label) => screen.getByLabelText(label));
+  await runAndSettle(() => keys.forEach((key) => fireEvent.press(key)));
+  expect(getChart()).toBe('Em7');
 });
 
 test('a chord sounds as it is entered', async () => {

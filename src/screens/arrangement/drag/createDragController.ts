@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -54,7 +55,7 @@ const IDLE_STATE: DragState = {
 };
 
 export interface ChartLayout {
-  list: ChartListRef | null;
+  listRef: RefObject<ChartListRef | null>;
   rows: readonly FormRow[];
   grid: ChartGrid;
   viewportHeight: number;
@@ -83,12 +84,19 @@ export function createDragController(
   let frameId = 0;
   let transitionTimer: ReturnType<typeof setTimeout> | undefined;
 
+  /** `null` until the list has mounted, which is after the first `setLayout`. */
+  function getChart(): (ChartLayout & { list: ChartListRef }) | null {
+    const list = layout?.listRef.current;
+    return layout && list ? { ...layout, list } : null;
+  }
+
   function trackPointer(): { y: number; target: DropTarget | null } | null {
     const { item, origin } = store.getState();
     const { x: dx, y: dy } = translation.get();
     hasMoved ||= Math.hypot(dx, dy) > MOVE_THRESHOLD;
-    if (!item || !layout?.list || !hasMoved) return null;
-    const { list, rows, grid } = layout;
+    const chart = getChart();
+    if (!item || !chart || !hasMoved) return null;
+    const { list, rows, grid } = chart;
     const y = origin.y + dy;
     const rowIndex = findItemIndex(list, y, rows.length - 1);
     return {
@@ -101,8 +109,9 @@ export function createDragController(
     frameId = requestAnimationFrame((timeMs) => {
       requestFrame(timeMs);
       const pointer = trackPointer();
-      if (!pointer || !layout?.list) return;
-      const { list, rows, grid, viewportHeight } = layout;
+      const chart = getChart();
+      if (!pointer || !chart) return;
+      const { list, rows, grid, viewportHeight } = chart;
       const marker = pointer.target && locateMarker(pointer.target, list, grid);
       if (!shallow(marker, store.getState().marker)) store.setState({ marker });
 
@@ -131,8 +140,9 @@ export function createDragController(
   function requestDropTransition(item: DraggedItem): void {
     frameId = requestAnimationFrame(() => {
       if (isLayoutStale()) return requestDropTransition(item);
-      if (layout?.list)
-        store.setState({ destination: locateItem(item, layout.list, layout.rows, layout.grid) });
+      const chart = getChart();
+      if (chart)
+        store.setState({ destination: locateItem(item, chart.list, chart.rows, chart.grid) });
       transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
     });
   }
@@ -155,8 +165,9 @@ export function createDragController(
     },
 
     startAtPoint(point) {
-      if (!layout?.list) return;
-      const { list, rows, grid } = layout;
+      const chart = getChart();
+      if (!chart) return;
+      const { list, rows, grid } = chart;
       const rowIndex = findItemIndex(list, point.y, rows.length - 1);
       const bounds = getItemBounds(list, rowIndex);
       if (!bounds || point.y < bounds.top || point.y > bounds.bottom) return;
@@ -164,10 +175,11 @@ export function createDragController(
     },
 
     startSection(sectionId) {
-      if (!layout?.list) return;
+      const chart = getChart();
+      if (!chart) return;
       const bounds = getItemBounds(
-        layout.list,
-        layout.rows.findIndex(({ key }) => key === sectionId),
+        chart.list,
+        chart.rows.findIndex(({ key }) => key === sectionId),
       );
       if (bounds)
         startDrag(

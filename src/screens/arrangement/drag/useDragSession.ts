@@ -1,8 +1,7 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { useStores } from '../../../hooks/useStores';
-import type { ChartListRef } from '../chart/listGeometry';
 import {
   createDragController,
   type ChartLayout,
@@ -15,16 +14,12 @@ export interface DragSession extends DragController {
   translation: SharedValue<Point>;
 }
 
-interface DragSessionOptions extends Omit<ChartLayout, 'list'> {
-  listRef: RefObject<ChartListRef | null>;
-}
-
 /** The chart's drag state. The returned object keeps its identity. */
-export function useDragSession({ listRef, ...layout }: DragSessionOptions): DragSession {
+export function useDragSession(layout: ChartLayout): DragSession {
   const { song } = useStores();
   const translation = useSharedValue({ x: 0, y: 0 });
   const [session] = useState(() => ({ ...createDragController(translation, song), translation }));
-  useEffect(() => session.setLayout({ ...layout, list: listRef.current }));
+  useEffect(() => session.setLayout(layout));
   useEffect(() => () => session.finish(false), [session]);
   return session;
 }
