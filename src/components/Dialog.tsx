@@ -7,8 +7,9 @@ import { usePane } from '../hooks/usePane';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
 import { Button, type ButtonProps } from './Button';
 import { joinClasses } from './joinClasses';
-import { useOverlayRegistration } from './overlays';
+import { useDialogRegistration } from './overlays';
 import { Text } from './Text';
+import { ToastHost } from './Toasts';
 
 const TWO_COLUMN_MAX_WIDTH = 680;
 
@@ -49,7 +50,7 @@ function OpenDialog({
   const { isShort } = usePane();
   const hasTwoColumns = isShort && secondColumn !== undefined;
   const columnClasses = joinClasses('gap-3', hasTwoColumns && 'flex-1');
-  useOverlayRegistration(true);
+  useDialogRegistration();
   return (
     <Modal
       transparent
@@ -108,6 +109,7 @@ function OpenDialog({
             </View>
           </View>
         </KeyboardAvoidingView>
+        <ToastHost />
       </ThemeProvider>
     </Modal>
   );
