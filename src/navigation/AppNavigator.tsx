@@ -15,6 +15,7 @@ import { useTheme } from '../theme/ThemeProvider';
 import { KeyboardShortcuts } from './KeyboardShortcuts';
 import { RootStack } from './RootStack';
 import type { RouteName, RouteParameters } from './routes';
+import { ScreenLayer } from './ScreenLayer';
 import { SplitView } from './SplitView';
 import { useNavigationRequests } from './useNavigationRequests';
 
@@ -71,9 +72,14 @@ export function AppNavigator({ children }: { children?: ReactNode }): ReactEleme
     >
       <BottomSheetModalProvider>
         <LibraryProvider>
-          <SplitView sidebar={<LibraryPane />} isSidebarHidden={needsWholeWindow(routeName, width)}>
-            <RootStack />
-          </SplitView>
+          <ScreenLayer>
+            <SplitView
+              sidebar={<LibraryPane />}
+              isSidebarHidden={needsWholeWindow(routeName, width)}
+            >
+              <RootStack />
+            </SplitView>
+          </ScreenLayer>
         </LibraryProvider>
         {visibleDocument && <KeyboardShortcuts key={routeName} />}
         {isReady && children}

@@ -33,6 +33,7 @@ test('acceptance 4: a tempo typed during playback applies from the next beat, wi
 
   expect(listIntervals(engine, METRONOME_TRACK_ID)).toEqual([0.5, 0.5, 0.5, 0.667, 0.667]);
   expect(engine.calls.filter(({ method }) => method === 'stopAll')).toEqual([]);
+  await press('Close');
   expect(screen.getByLabelText('Tempo: 90')).toBeTruthy();
 });
 

@@ -5,10 +5,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...require('@gorhom/bottom-sheet/mock'),
-}));
+// The library's mock renders a sheet inside its screen. As in the library, a portal moves it out.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const mock = require('@gorhom/bottom-sheet/mock');
+  const { Portal, PortalProvider } = require('@gorhom/portal');
+  const { createElement: createReactElement } = require('react');
+  class BottomSheetModal extends mock.BottomSheetModal {
+    render() {
+      return createReactElement(Portal, null, super.render());
+    }
+  }
+  return { __esModule: true, ...mock, BottomSheetModal, BottomSheetModalProvider: PortalProvider };
+});
 
 // Lists are 400 by 2,000 points, and each item is 60 points tall.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

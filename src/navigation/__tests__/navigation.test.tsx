@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createTestSong } from '../../../test/createTestSong';
-import { renderApp, runAndSettle } from '../../../test/renderApp';
+import { press, renderApp, runAndSettle } from '../../../test/renderApp';
 
 test('deleting the open song leaves its screens', async () => {
   const song = createTestSong('C | G');
@@ -29,6 +30,38 @@ test('a notice is shown as a toast', async () => {
   await runAndSettle(app.stores.notices.getState().showSaveError);
 
   expect(screen.getByText('That change could not be saved')).toBeOnTheScreen();
+});
+
+test('a toast is drawn inside an open dialog, and stays after the dialog closes', async () => {
+  const app = await renderApp();
+  await press('New song');
+
+  await runAndSettle(app.stores.notices.getState().showSaveError);
+  const dialog = within(screen.UNSAFE_getByType(Modal));
+  expect(dialog.getByText('That change could not be saved')).toBeOnTheScreen();
+  await press('Cancel');
+
+  expect(screen.getByText('That change could not be saved')).toBeOnTheScreen();
+});
+
+test('a toast that has timed out is not repeated by a dialog', async () => {
+  const app = await renderApp();
+  await runAndSettle(app.stores.notices.getState().showSaveError);
+  await runAndSettle(() => jest.advanceTimersByTime(10_000));
+
+  await press('New song');
+
+  expect(screen.queryByText('That change could not be saved')).toBeNull();
+});
+
+test('the screens are hidden from screen readers until a modal sheet closes', async () => {
+  await renderApp({ openSong: createTestSong('C | G') });
+
+  await press('Song options');
+  expect(screen.queryByLabelText('Play')).toBeNull();
+  await press('Close');
+
+  expect(screen.getByLabelText('Play')).toBeOnTheScreen();
 });
 
 test('a rendering error offers a restart, and a pending edit is saved', async () => {

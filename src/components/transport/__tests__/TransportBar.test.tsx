@@ -28,6 +28,7 @@ test('tapping sets the tempo', async () => {
       fireEvent.press(screen.getByLabelText('Tap the tempo'), { timeStamp }),
     );
   }
+  await press('Close');
   expect(screen.getByLabelText('Tempo: 80')).toBeTruthy();
 });
 
@@ -35,8 +36,10 @@ test('the key moves by a semitone or to a chosen key, and Undo restores it', asy
   await renderApp({ openSong });
   await press('Key: C major');
   await press('Up a semitone');
-  expect(screen.getByLabelText('Key: D♭ major')).toBeTruthy();
+  await press('Close');
+  await press('Key: D♭ major');
   await press('A major');
+  await press('Close');
   expect(screen.getByLabelText('Key: A major')).toBeTruthy();
   await press('Undo');
   expect(screen.getByLabelText('Key: C major')).toBeTruthy();

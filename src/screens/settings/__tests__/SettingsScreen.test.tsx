@@ -44,6 +44,7 @@ test('the licences include the sound bank’s and the font’s', async () => {
 
   await press('FluidR3');
   expect(screen.getByText(/Frank Wen/)).toBeOnTheScreen();
+  await press('Close');
   await press('Inter');
   expect(screen.getByText(/The Inter Project Authors/)).toBeOnTheScreen();
 });
