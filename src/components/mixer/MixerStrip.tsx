@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useStores } from '../../hooks/useStores';
 import { getInstrumentName } from '../../music/instruments';
@@ -31,8 +31,12 @@ interface MixerStripProps extends MixerStripHandlers {
   isHalfWidth: boolean;
 }
 
-function describeTrack(track: Track, isAudible: boolean): string {
-  if (track.mute) return track.kind === 'style' ? 'Muted · you play this part' : 'Muted';
+function describeTrack(track: Track, isAudible: boolean, fontScale: number): string {
+  if (track.mute && track.kind === 'style') {
+    // A second line would move the strips below when the track is muted.
+    return fontScale > 1 ? 'Muted · your part' : 'Muted · you play this part';
+  }
+  if (track.mute) return 'Muted';
   return isAudible ? getInstrumentName(getTrackInstrument(track)) : 'Not soloed';
 }
 
@@ -46,6 +50,7 @@ export const MixerStrip = memo(function MixerStrip({
   onOpenInstruments,
   onOpenMenu,
 }: MixerStripProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { toggleMute, toggleSolo } = useStores().song.getState();
   const theme = useTheme();
@@ -74,7 +79,7 @@ export const MixerStrip = memo(function MixerStrip({
                 {part}
               </Text>
               <Text variant="meta" numberOfLines={2}>
-                {describeTrack(track, isAudible)}
+                {describeTrack(track, isAudible, fontScale)}
               </Text>
             </View>
           </Touchable>

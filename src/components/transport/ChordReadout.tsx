@@ -41,7 +41,13 @@ export function ChordReadout(): ReactElement {
         />
       </View>
       {isLoading || isCountingIn ? (
-        <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1} className="shrink">
+        // "Count-in" keeps its width, since it would otherwise break at the hyphen.
+        <Text
+          variant="caption"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1}
+          className={isLoading ? 'shrink' : 'shrink-0'}
+        >
           {isLoading ? 'Loading sounds' : 'Count-in'}
         </Text>
       ) : (

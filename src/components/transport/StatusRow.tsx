@@ -12,6 +12,9 @@ import { Touchable } from '../Touchable';
 import { formatKey, KEY_CYCLE_LABELS } from './transportLabels';
 import { useSoundingKey, useSoundingTempo } from './useSoundingValues';
 
+/** Both chips share one line of a 360 pt window. */
+const MAX_FONT_SCALE = 1.05;
+
 /** Says which trainers are on, and turns them off with one tap. */
 function TrainerChip(): ReactElement {
   const { transport } = useStores();
@@ -43,7 +46,7 @@ function TrainerChip(): ReactElement {
         variant="label"
         isTabular
         numberOfLines={1}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="shrink text-[13px]"
       >
         {text}
@@ -82,6 +85,7 @@ export function StatusRow({ className }: { className?: string }): ReactElement |
           accessibilityLabel={`Cancel: ${COMMAND_LABELS[commandName]}`}
           role="button"
           icon="close"
+          maxFontScale={MAX_FONT_SCALE}
           onPress={commands[commandName]}
         />
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { getDisplayNote } from '../../components/chart/ChordDisplaySheet';
 import { useChordSpeller } from '../../components/chart/useChordSpeller';
@@ -19,6 +19,10 @@ import type { OpenOverlay } from './overlays/Overlay';
 
 const ONE_ROW_MIN_WIDTH = 760;
 const MIXER_ICON_MIN_WIDTH = 380;
+/** Compared with `scaledWidth`. Below it, Export is only in the song menu. */
+const EXPORT_BUTTON_MIN_WIDTH = 350;
+/** Compared with `scaledWidth`. Below it, the key and the tempo are only in the transport. */
+const FULL_DETAILS_MIN_WIDTH = 365;
 
 function StyleButton({ className }: { className: string }): ReactElement | null {
   const navigation = useNavigation();
@@ -68,14 +72,18 @@ export function ArrangementHeader({
   const hasOneRow = isShort || width >= ONE_ROW_MIN_WIDTH;
   // A small phone in landscape. What its header leaves out is in the song menu.
   const isCrowded = isShort && width < ONE_ROW_MIN_WIDTH;
+  const scaledWidth = width / Math.min(useWindowDimensions().fontScale, HEADER_MAX_FONT_SCALE);
   const { concertKey } = speller;
+  const keyName = toAccidentalGlyphs(formatKeyName(concertKey));
 
   const songButtons = (
     <>
       <StyleButton className={hasOneRow ? 'max-w-[180px]' : 'flex-1'} />
       {!isCrowded && (
         <Chip
-          label={`${toAccidentalGlyphs(formatKeyName(concertKey))} · ${tempo} · ${timeSig}`}
+          label={
+            scaledWidth < FULL_DETAILS_MIN_WIDTH ? timeSig : `${keyName} · ${tempo} · ${timeSig}`
+          }
           accessibilityLabel={`Song details: ${describeKey(concertKey)}, ${tempo} bpm, ${timeSig}`}
           maxFontScale={HEADER_MAX_FONT_SCALE}
           onPress={() => openOverlay({ kind: 'details' })}
@@ -101,19 +109,19 @@ export function ArrangementHeader({
             {hasOneRow && songButtons}
             <View className="-mr-3 flex-row">
               {!isCrowded && (
-                <>
-                  <IconButton
-                    icon="fullscreen"
-                    iconSize={24}
-                    accessibilityLabel="Reading view"
-                    onPress={() => navigation.navigate('ReadingView')}
-                  />
-                  <IconButton
-                    icon="export-variant"
-                    accessibilityLabel="Export"
-                    onPress={() => navigation.navigate('Export')}
-                  />
-                </>
+                <IconButton
+                  icon="fullscreen"
+                  iconSize={24}
+                  accessibilityLabel="Reading view"
+                  onPress={() => navigation.navigate('ReadingView')}
+                />
+              )}
+              {!isCrowded && scaledWidth >= EXPORT_BUTTON_MIN_WIDTH && (
+                <IconButton
+                  icon="export-variant"
+                  accessibilityLabel="Export"
+                  onPress={() => navigation.navigate('Export')}
+                />
               )}
               <IconButton
                 icon="dots-vertical"

@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../components/ChipGroup';
 import type { NoteEditor } from '../../components/pianoRoll/useNoteEditor';
 import { Text } from '../../components/Text';
+import { usePane } from '../../hooks/usePane';
 import type { NoteRole, NoteVariation, StylePart } from '../../song/style';
 
 const ROLES = {
@@ -37,6 +38,7 @@ export function NoteRoleFields({
   part: StylePart;
   editor: NoteEditor;
 }): ReactElement {
+  const { hasLibraryPane } = usePane();
   const [note] = editor.selectedNotes;
   const roles = listRoles(part);
   const role = note?.role ?? 'none';
@@ -46,6 +48,19 @@ export function NoteRoleFields({
     roles.length > 0 && ROLES[role].description,
     CONDITIONS[condition].description,
   ];
+  const conditionChips = (
+    <ChipGroup
+      accessibilityLabel="When it plays"
+      options={conditions.map((value) => ({ value, label: CONDITIONS[value].label }))}
+      value={condition}
+      onChange={(value) =>
+        editor.update({
+          isOptional: value === 'optional' || undefined,
+          variation: value === 'always' || value === 'optional' ? undefined : value,
+        })
+      }
+    />
+  );
   return (
     <>
       {roles.length > 0 && (
@@ -57,19 +72,14 @@ export function NoteRoleFields({
           onChange={(value) => editor.update({ role: value === 'none' ? undefined : value })}
         />
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-        <ChipGroup
-          accessibilityLabel="When it plays"
-          options={conditions.map((value) => ({ value, label: CONDITIONS[value].label }))}
-          value={condition}
-          onChange={(value) =>
-            editor.update({
-              isOptional: value === 'optional' || undefined,
-              variation: value === 'always' || value === 'optional' ? undefined : value,
-            })
-          }
-        />
-      </ScrollView>
+      {/* The chips wrap on a tablet. A phone has the height for only one row. */}
+      {hasLibraryPane ? (
+        conditionChips
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {conditionChips}
+        </ScrollView>
+      )}
       <Text variant="meta">{description.filter(Boolean).join(' ') || 'Plays in every pass.'}</Text>
     </>
   );
