@@ -1,5 +1,6 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { Dimensions } from 'react-native';
 
 import { useStores } from '../src/hooks/useStores';
 import type { RouteParameters } from '../src/navigation/routes';
@@ -13,11 +14,20 @@ export interface Automation {
   navigation: NavigationProp<RouteParameters>;
   addSampleSongs(songCount: number): Promise<void>;
   listSampleSongs(songCount: number): void;
+  /** Sets the `fontScale` that components mounted from now on read. A browser's is always 1. */
+  setFontScale(fontScale: number): void;
 }
 
 declare global {
   /** Defined by the dev entry once the first screen is shown. */
   var barline: Automation;
+}
+
+function setFontScale(fontScale: number): void {
+  // `Dimensions.set` throws in a browser, and a resize replaces the window's object.
+  const applyFontScale = (): void => void Object.assign(Dimensions.get('window'), { fontScale });
+  applyFontScale();
+  Dimensions.addEventListener('change', applyFontScale);
 }
 
 /** Exposes the running app as the global `barline`, for Playwright and the browser's console. */
@@ -31,6 +41,7 @@ export function AutomationBridge({ services }: { services: DevServices }): null 
       navigation,
       addSampleSongs: (songCount) => addSampleSongs(services, stores, songCount),
       listSampleSongs: (songCount) => listSampleSongs(services, stores, songCount),
+      setFontScale,
     };
   }, [services, stores, navigation]);
   return null;

@@ -7,7 +7,8 @@ interface Fiber {
 
 /**
  * Runs in the page. Scales present and future text as a phone's text size setting does, within each
- * element's `allowFontScaling` and `maxFontSizeMultiplier`, which react-native-web ignores.
+ * element's `allowFontScaling` and `maxFontSizeMultiplier`, which react-native-web ignores. Layouts
+ * that depend on the window's `fontScale` receive `scale` too.
  */
 export function scaleText(scale: number): void {
   function getElementScale(element: Element): number {
@@ -32,6 +33,7 @@ export function scaleText(scale: number): void {
     }
   }
 
+  barline.setFontScale(scale);
   scaleElements();
   new MutationObserver(scaleElements).observe(document.body, { childList: true, subtree: true });
 }

@@ -3,6 +3,8 @@ import { defineScene } from './defineScene';
 defineScene('settings', async (app, capture) => {
   await app.tap('Settings');
   await capture('top');
+  await app.getText('Daylight').scrollIntoViewIfNeeded();
+  await capture('themes');
   await app.tap('Keyboard shortcuts');
   await capture('shortcuts');
   await app.tap('Close');

@@ -34,3 +34,18 @@ defineScene('status', async (app, capture) => {
   await app.page.evaluate(() => barline.stores.song.setState({ status: 'loading' }));
   await capture('song-loading');
 });
+
+defineScene('status-toast-over-dialog', async (app) => {
+  await app.tap('New song');
+  await app.page.evaluate(() => barline.stores.notices.getState().showSaveError());
+  await app.getText('That change could not be saved').waitFor();
+});
+
+defineScene('status-error-boundary', async (app) => {
+  await app.page.evaluate(() => {
+    // React logs the error that the boundary catches, and a console error fails a scene.
+    console.error = () => undefined;
+    barline.stores.library.setState({ demos: [null as never] });
+  });
+  await app.getControl('Restart').waitFor();
+});
