@@ -14,7 +14,7 @@ export interface Automation {
   navigation: NavigationProp<RouteParameters>;
   addSampleSongs(songCount: number): Promise<void>;
   listSampleSongs(songCount: number): void;
-  /** Sets the `fontScale` that components mounted from now on read. A browser's is always 1. */
+  /** Sets the `fontScale` that `useWindowDimensions` returns from the next render. It is 1 in a browser. */
   setFontScale(fontScale: number): void;
 }
 

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaneContext, usePane } from '../hooks/usePane';
@@ -7,6 +7,8 @@ import { PaneContext, usePane } from '../hooks/usePane';
 const NARROW_SIDEBAR_WIDTH = 300;
 const SIDEBAR_WIDTH = 340;
 const SIDEBAR_MIN_WINDOW_WIDTH = 1000;
+/** Above this scale, the Library's two buttons are wider than the narrow sidebar. */
+const NARROW_SIDEBAR_MAX_FONT_SCALE = 1.1;
 
 interface PaneProps {
   left: number;
@@ -41,7 +43,9 @@ export function SplitView({ sidebar, isSidebarHidden, children }: SplitViewProps
   const { width, hasLibraryPane } = usePane();
   const insets = useSafeAreaInsets();
   const hasSidebar = hasLibraryPane && !isSidebarHidden;
-  const contentWidth = width < SIDEBAR_MIN_WINDOW_WIDTH ? NARROW_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isNarrow = width < SIDEBAR_MIN_WINDOW_WIDTH && fontScale <= NARROW_SIDEBAR_MAX_FONT_SCALE;
+  const contentWidth = isNarrow ? NARROW_SIDEBAR_WIDTH : SIDEBAR_WIDTH;
   const sidebarWidth = hasSidebar ? contentWidth + insets.left : 0;
   return (
     <View className="flex-1 flex-row bg-background">

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -17,7 +17,9 @@ export function StyleEditorScreen({ route, navigation }: ScreenProps<'StyleEdito
   const { styleId } = route.params;
   const { styleEditor, access, transport } = useStores();
   const { isShort, width, height } = usePane();
-  const isLandscape = width > height;
+  const { fontScale } = useWindowDimensions();
+  // With large text, the sections would hide the last parts.
+  const hasOneChipRow = width / fontScale > height;
   const style = useAppStore('styleEditor', (state) => state.style);
   const part = useAppStore('styleEditor', findShownPart);
   const isAllowed = useAppStore('access', ({ allowed }) => allowed.myStyles);
@@ -67,9 +69,9 @@ export function StyleEditorScreen({ route, navigation }: ScreenProps<'StyleEdito
         eyebrow={`Style Editor · ${style.timeSig}`}
         actions={<EditorUndoButtons />}
       />
-      <View className={isLandscape ? 'flex-row items-center pb-1' : 'pb-1'}>
+      <View className={hasOneChipRow ? 'flex-row items-center pb-1' : 'pb-1'}>
         <PartRail style={style} shownPart={part} />
-        <SectionChips isSegmented={!isLandscape} />
+        <SectionChips isSegmented={!hasOneChipRow} />
       </View>
     </>
   );
