@@ -15,3 +15,9 @@ textarea:focus {
 [data-testid='sheet-container'] > div {
   overflow: clip !important;
 }
+
+/* A covered screen keeps its layout, as on a phone. A list that measured its rows as 0 would mount them all. */
+[style*='display: none'][aria-hidden='true'] {
+  display: flex !important;
+  visibility: hidden;
+}

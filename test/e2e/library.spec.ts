@@ -44,6 +44,22 @@ test('a long library mounts only the visible rows, and is searched and sorted', 
   await expect(app.getControl('Open Blue Harbour 2')).toBeInViewport();
 });
 
+test('a long library keeps its position and its few rows behind another screen', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(() => barline.listSampleSongs(500));
+  await expect(app.getControl('Open Late Train')).toBeInViewport();
+  await app.touch.drag({ x: 200, y: 700 }, { x: 200, y: 250 }, { holdMs: 200 });
+  await expect(page.getByLabel('Open Late Train', { exact: true })).not.toBeInViewport();
+
+  await app.tap('Settings');
+  await app.tap('Back');
+
+  await expect(page.getByLabel('Open Late Train', { exact: true })).not.toBeInViewport();
+  expect(await app.getControl(/^Open /).count()).toBeLessThan(40);
+});
+
 test('rotating between the phone and tablet layouts keeps the song playing', async ({ app }) => {
   await app.openSong(
     createTestSong([{ bars: 'C | Am | F | G', repeatCount: 16 }], { title: 'Turn' }),
