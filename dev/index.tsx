@@ -9,9 +9,9 @@ import { AutomationBridge } from './AutomationBridge';
 import { createDevServices } from './createDevServices';
 import { holdScrollWhileDragging } from './holdScrollWhileDragging';
 import { DevPanel } from './panel/DevPanel';
-import { releaseButtonFocus } from './releaseButtonFocus';
+import { preventButtonFocus } from './preventButtonFocus';
 
-if (Platform.OS === 'web') releaseButtonFocus();
+if (Platform.OS === 'web') preventButtonFocus();
 
 const services = createDevServices();
 holdScrollWhileDragging();

@@ -48,9 +48,13 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   const stores = useStores();
   const { editor } = stores;
   const { slotKey } = target;
-  const { control, setValue } = useForm<ChordFormValues>({ defaultValues: { field: 'root' } });
+  const { control, getValues, setValue } = useForm<ChordFormValues>({
+    defaultValues: { field: 'root' },
+  });
   // Each slot starts at its root. Resetting the form instead would render the pad a second time.
-  useEffect(() => setValue('field', 'root'), [slotKey, setValue]);
+  useEffect(() => {
+    if (getValues('field') !== 'root') setValue('field', 'root');
+  }, [slotKey, getValues, setValue]);
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
   const { chord, noteName } = getSlotValues(target, writtenKey, isBassField);
 

@@ -82,7 +82,7 @@ export function createDragController(
   let hasMoved = false;
   let isHeld = false;
   let frameId = 0;
-  let transitionTimer: ReturnType<typeof setTimeout> | undefined;
+  let dropTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** `null` until the list has mounted, which is after the first `setLayout`. */
   function getChart(): (ChartLayout & { list: ChartListRef }) | null {
@@ -126,7 +126,7 @@ export function createDragController(
 
   function resetState(): void {
     cancelAnimationFrame(frameId);
-    clearTimeout(transitionTimer);
+    clearTimeout(dropTimer);
     isHeld = false;
     store.setState(IDLE_STATE);
   }
@@ -143,7 +143,7 @@ export function createDragController(
       const chart = getChart();
       if (chart)
         store.setState({ destination: locateItem(item, chart.list, chart.rows, chart.grid) });
-      transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
+      dropTimer = setTimeout(resetState, DROP_TRANSITION_MS);
     });
   }
 
@@ -197,8 +197,11 @@ export function createDragController(
         cancelAnimationFrame(frameId);
         isHeld = false;
         store.setState({ marker: null });
-        requestDropTransition(item);
-        if (target) song.getState().editSong(target.edit);
+        // The edit and its save get a task of their own, apart from the handling of the touch.
+        dropTimer = setTimeout(() => {
+          if (target) song.getState().editSong(target.edit);
+          requestDropTransition(item);
+        });
         return;
       }
       resetState();
