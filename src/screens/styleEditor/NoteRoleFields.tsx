@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { ChipGroup } from '../../components/ChipGroup';
 import type { NoteEditor } from '../../components/pianoRoll/useNoteEditor';
@@ -39,6 +39,7 @@ export function NoteRoleFields({
   editor: NoteEditor;
 }): ReactElement {
   const { hasLibraryPane } = usePane();
+  const { fontScale } = useWindowDimensions();
   const [note] = editor.selectedNotes;
   const roles = listRoles(part);
   const role = note?.role ?? 'none';
@@ -72,8 +73,8 @@ export function NoteRoleFields({
           onChange={(value) => editor.update({ role: value === 'none' ? undefined : value })}
         />
       )}
-      {/* The chips wrap on a tablet. A phone has the height for only one row. */}
-      {hasLibraryPane ? (
+      {/* One row saves height on a phone, but with large text nothing would show that it scrolls. */}
+      {hasLibraryPane || fontScale > 1 ? (
         conditionChips
       ) : (
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
