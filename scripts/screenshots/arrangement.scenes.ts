@@ -28,6 +28,8 @@ defineScene('arrangement', async (app, capture) => {
   });
   await app.page.waitForTimeout(SETTLE_MS);
 
+  // The trial waits until the chart has scrolled back to the bar.
+  await app.getControl(/^Bar 1:/).tap({ trial: true });
   await app.touch.press(app.getControl(/^Bar 1:/));
   await app.page.getByTestId('drag-preview').waitFor();
   await app.touch.release();

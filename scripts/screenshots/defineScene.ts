@@ -10,8 +10,20 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const THEME_IDS = (process.env.THEMES ?? 'graphite,daylight').split(',') as ThemeId[];
 const TEXT_PERCENT = Number(process.env.TEXT_PERCENT ?? 100);
 const ANIMATION_MS = 450;
+const STABLE_FRAME_COUNT = 8;
 
 type Capture = (state: string) => Promise<void>;
+
+/** Runs in the page. Waits for lists that mount row by row: until no element is added or removed. */
+async function waitUntilMounted(requiredFrameCount: number): Promise<void> {
+  let previousCount = 0;
+  for (let stableFrameCount = 0; stableFrameCount < requiredFrameCount;) {
+    await new Promise(requestAnimationFrame);
+    const elementCount = document.querySelectorAll('*').length;
+    stableFrameCount = elementCount === previousCount ? stableFrameCount + 1 : 0;
+    previousCount = elementCount;
+  }
+}
 
 /**
  * Declares a scene, which starts from a fresh install. `capture(state)` writes
@@ -31,6 +43,7 @@ export function defineScene(
       for (const themeId of THEME_IDS) {
         await app.page.evaluate((id) => barline.stores.theme.getState().setValue(id), themeId);
         await app.page.waitForTimeout(ANIMATION_MS);
+        await app.page.evaluate(waitUntilMounted, STABLE_FRAME_COUNT);
         const fileName = `${baseName}.${project.name}.${themeId}${textSuffix}.png`;
         await app.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
       }

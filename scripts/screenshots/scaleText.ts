@@ -34,6 +34,8 @@ export function scaleText(scale: number): void {
   }
 
   barline.setFontScale(scale);
+  // Re-renders the mounted components that read `fontScale`.
+  window.visualViewport?.dispatchEvent(new Event('resize'));
   scaleElements();
   new MutationObserver(scaleElements).observe(document.body, { childList: true, subtree: true });
 }
