@@ -1,6 +1,6 @@
-import { yieldToEventLoop } from '../formats/task';
 import type { Pitch } from '../music/units';
 import type { AudioPlatform, GraphContext, SampleBuffer } from './AudioPlatform';
+import { waitForIdle } from './waitForIdle';
 import { LOOP_CROSSFADE_FRAMES, type Articulation, type SampleRegion } from './zoneMap';
 
 export interface Sample {
@@ -65,7 +65,7 @@ export async function loadInstrument(
     samples.push(sliceSample(platform.getContext(), file, region));
     byteCount += region.frameCount * region.channelCount * Float32Array.BYTES_PER_ELEMENT;
     if (Date.now() - taskStartMs > MAX_TASK_MS) {
-      await yieldToEventLoop();
+      await waitForIdle();
       taskStartMs = Date.now();
     }
   }

@@ -11,9 +11,9 @@ import { usePane } from '../hooks/usePane';
 import { SheetHandle } from './SheetHandle';
 
 const SLIDE_TIMING = { duration: 220 };
-/** A drag closes the sheet if it would travel this far after coasting for `COAST_SECONDS`. */
+/** A drag closes the sheet if its translation, extrapolated by its velocity, exceeds this. */
 const CLOSE_DISTANCE = 100;
-const COAST_SECONDS = 0.2;
+const VELOCITY_PROJECTION_SECONDS = 0.2;
 
 const styles = StyleSheet.create({
   open: { flexShrink: 1 },
@@ -37,7 +37,7 @@ function SlidingSheet({ isOpen, onClose, children }: DockedSheetProps): ReactEle
   const insets = useSafeAreaInsets();
   const closedOffset = usePane().height * 0.6;
   const offset = useSharedValue(closedOffset);
-  // A closing sheet gives its space back at once, and slides away from where it stood.
+  // A closing sheet is positioned absolutely at its last `top`, so the layout above expands at once.
   const [top, setTop] = useState(0);
   useAndroidBack(isOpen, onClose);
   useEffect(() => {
@@ -49,7 +49,7 @@ function SlidingSheet({ isOpen, onClose, children }: DockedSheetProps): ReactEle
       Gesture.Pan()
         .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
         .onEnd(({ translationY, velocityY }, isCompleted) => {
-          const distance = translationY + velocityY * COAST_SECONDS;
+          const distance = translationY + velocityY * VELOCITY_PROJECTION_SECONDS;
           if (isCompleted && distance > CLOSE_DISTANCE) scheduleOnRN(onClose);
           else offset.set(withTiming(0, SLIDE_TIMING));
         }),

@@ -107,7 +107,7 @@ function OpenSheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useAndroidBack(true, onClose);
-  useOverlayRegistration(true);
+  useOverlayRegistration();
 
   useLayoutEffect(() => {
     const modal = modalRef.current;

@@ -1,5 +1,5 @@
 import type { TimeSignature } from '../music/timeSignature';
-import { describeSongLosses } from '../song/describeMeterLosses';
+import { describeSongLosses } from '../song/meterLosses';
 import type { Song } from '../song/song';
 
 /** The warning to show before `song` changes to `timeSig`, or `null` if everything fits. */

@@ -21,9 +21,9 @@ function registerOverlay(fields: (keyof OverlayCounts)[]): () => void {
   return () => changeCounts(-1);
 }
 
-/** Counts the calling component as an open overlay while it is mounted and `isModal`. */
-export function useOverlayRegistration(isModal: boolean): void {
-  useEffect(() => (isModal ? registerOverlay(['openCount']) : undefined), [isModal]);
+/** Counts the calling component as an open overlay while it is mounted. */
+export function useOverlayRegistration(): void {
+  useEffect(() => registerOverlay(['openCount']), []);
 }
 
 /** Counts the calling component as an open overlay and as a dialog while it is mounted. */

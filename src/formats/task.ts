@@ -11,15 +11,8 @@ export function runTask<Result>(task: Task<Result>): Result {
   }
 }
 
-/**
- * Prefers an idle callback, which React Native queues on the JS thread, because Android stops
- * timers while the screen is locked. Node and Safari have only the timer.
- */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => {
-    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve, 0);
-    else requestIdleCallback(() => resolve(), { timeout: SLICE_DURATION_MS });
-  });
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Runs `task` in short time slices, so that playback and touches go on meanwhile. */

@@ -5,7 +5,7 @@ import { useAppStore, useStores } from '../../hooks/useStores';
 import { isActiveStatus } from '../../store/transport/transportState';
 import { Button } from '../Button';
 import { EntryKey, KEY_GAP, KeyRow } from './EntryKey';
-import type { EntryTarget } from './entryTarget';
+import { readEntryTarget, type EntryTarget } from './entryTarget';
 
 const NextBarButton = memo(function NextBarButton({
   isLastInSection,
@@ -40,12 +40,13 @@ export function EntryNavigation({
   keyWidth,
   isStacked,
 }: EntryNavigationProps): ReactElement {
-  const { editor, transport } = useStores();
+  const stores = useStores();
+  const { editor, transport } = stores;
   const isPlaying = useAppStore('transport', ({ status }) => isActiveStatus(status));
 
   function togglePlayback(): void {
     if (isPlaying) transport.getState().stop();
-    else void transport.getState().playFrom(target.barStartTick);
+    else void transport.getState().playFrom((readEntryTarget(stores) ?? target).barStartTick);
   }
 
   return (

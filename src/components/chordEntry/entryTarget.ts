@@ -2,6 +2,7 @@ import type { Chord } from '../../music/chord';
 import { getMeter, type TimeSignature } from '../../music/timeSignature';
 import { getRecord, getSectionName, type ChordSlot, type Song } from '../../song/song';
 import { findChordAtTick, getTimeline, locateBar } from '../../song/timeline';
+import type { Stores } from '../../store/createStores';
 import type { EntrySlot } from '../../store/editor/editorState';
 
 /** What the sheet shows of the slot that it writes to. */
@@ -40,4 +41,11 @@ export function findEntryTarget(song: Song, entry: EntrySlot): EntryTarget | nul
     slot: chords.find(({ beat }) => beat === entry.beat),
     soundingChord: findChordAtTick(song, barStartTick + entry.beat * chordBeatTicks),
   };
+}
+
+/** The current target, for a handler whose rendered one may be deferred. */
+export function readEntryTarget(stores: Pick<Stores, 'song' | 'editor'>): EntryTarget | null {
+  const { song } = stores.song.getState();
+  const { entry } = stores.editor.getState();
+  return song && entry && findEntryTarget(song, entry);
 }

@@ -6,7 +6,7 @@ import { toAbsoluteChord, toRelativeChord, type AbsoluteChord } from '../../musi
 import type { ChordQuality } from '../../music/chordQuality';
 import type { Key } from '../../music/key';
 import { formatNoteName, parseNoteName } from '../../music/noteName';
-import { findEntryTarget, type EntryTarget } from './entryTarget';
+import { readEntryTarget, type EntryTarget } from './entryTarget';
 
 type Accidental = 'b' | '#';
 
@@ -47,23 +47,27 @@ function getSlotValues(target: EntryTarget, writtenKey: Key, isBassField: boolea
 export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   const stores = useStores();
   const { editor } = stores;
-  const { slotKey } = target;
   const { control, getValues, setValue } = useForm<ChordFormValues>({
     defaultValues: { field: 'root' },
   });
   // Each slot starts at its root. Resetting the form instead would render the pad a second time.
-  useEffect(() => {
-    if (getValues('field') !== 'root') setValue('field', 'root');
-  }, [slotKey, getValues, setValue]);
+  useEffect(
+    () =>
+      editor.subscribe(({ entry }, previous) => {
+        const isSameSlot =
+          entry?.barId === previous.entry?.barId && entry?.beat === previous.entry?.beat;
+        if (!isSameSlot && getValues('field') !== 'root') setValue('field', 'root');
+      }),
+    [editor, getValues, setValue],
+  );
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
   const { chord, noteName } = getSlotValues(target, writtenKey, isBassField);
 
-  /** `target` is drawn late, so a quick second tap reads the slot from the stores. */
+  const hasBassField = (): boolean => getValues('field') === 'bass';
+
+  /** `target` is deferred, so a quick second tap reads the slot from the stores. */
   function readSlot(): SlotValues {
-    const { song } = stores.song.getState();
-    const { entry } = editor.getState();
-    const currentTarget = song && entry && findEntryTarget(song, entry);
-    return getSlotValues(currentTarget ?? target, writtenKey, isBassField);
+    return getSlotValues(readEntryTarget(stores) ?? target, writtenKey, hasBassField());
   }
 
   function changeChord(changes: Partial<AbsoluteChord>): void {
@@ -74,7 +78,7 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   function changeNote(name: string): void {
     const newNote = parseNoteName(name);
     if (!newNote) return;
-    if (isBassField) changeChord({ bass: newNote });
+    if (hasBassField()) changeChord({ bass: newNote });
     else changeChord({ root: newNote, quality: readSlot().chord?.quality ?? 'maj' });
   }
 
@@ -91,10 +95,11 @@ export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
       setValue('field', 'root');
       changeChord({ quality });
     },
-    toggleBassField: () => setValue('field', isBassField ? 'root' : 'bass'),
+    toggleBassField: () => setValue('field', hasBassField() ? 'root' : 'bass'),
     clearField() {
+      const wasBassField = hasBassField();
       setValue('field', 'root');
-      if (!isBassField) editor.getState().clearChord();
+      if (!wasBassField) editor.getState().clearChord();
       else if (readSlot().chord?.bass) changeChord({ bass: null });
     },
   };

@@ -119,14 +119,12 @@ export function useRollPan(options: PanOptions): Pan {
     if (!isDragging) delta.set(NO_DELTA);
   }, [isDragging, edgeScroll, delta]);
 
-  // Both render as transitions, in time slices, since the UI thread already shows the drag.
   function startDrag(startedAction: NoteGrab | Marquee): void {
-    startTransition(() => {
-      setIsDragging(true);
-      if (startedAction.kind !== 'marquee') onPickUp(startedAction.note);
-    });
+    setIsDragging(true);
+    if (startedAction.kind !== 'marquee') onPickUp(startedAction.note);
   }
 
+  /** Renders as a transition, in time slices, since the UI thread already shows the result. */
   function finishDrag(finishedAction: PanAction, finalDelta: NoteDelta): void {
     startTransition(() => {
       if (finishedAction?.kind === 'marquee') onMarquee(finishedAction);

@@ -58,7 +58,7 @@ export function ArrangementScreen(): ReactElement {
   const { editor } = useStores();
   const hasEntry = useAppStore('editor', ({ entry }) => entry !== null);
   const isEntryOpen = useQueuedValue(hasEntry);
-  // A keyboard that belongs to another field would squeeze the sheet, and the sheet's own would outlast it.
+  // Dismisses another field's keyboard on opening, and the sheet's own on closing.
   useEffect(() => Keyboard.dismiss(), [hasEntry]);
   useFocusEffect(
     useCallback(() => {

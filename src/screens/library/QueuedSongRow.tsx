@@ -7,7 +7,7 @@ import type { ListedSong } from './listLibraryItems';
 import { SongRow } from './SongRow';
 
 /** The height of a row with a one-line title, and the gap below it. */
-const USUAL_ROW_HEIGHT = 78;
+const ESTIMATED_ROW_HEIGHT = 78;
 
 interface QueuedSongRowProps {
   item: ListedSong;
@@ -15,20 +15,20 @@ interface QueuedSongRowProps {
   onOpenMenu: (item: ListedSong) => void;
 }
 
-/** Drawn in its turn. Until then it keeps the height that the list has for `index`. */
+/** Renders `item` through the queue. Until then it has the list's stored height for `index`. */
 export function QueuedSongRow({ item, index, onOpenMenu }: QueuedSongRowProps): ReactElement {
   const { song, isDemo } = item;
-  const drawnItem = useQueuedValue<ListedSong | null>(
+  const renderedItem = useQueuedValue<ListedSong | null>(
     useMemo(() => ({ song, isDemo }), [song, isDemo]),
     null,
   );
   const layout = useFlashListContext()?.getRef()?.getLayout(index);
-  const reservedHeight = layout?.isHeightMeasured ? layout.height : USUAL_ROW_HEIGHT;
-  const isDrawn = drawnItem?.song.id === song.id;
+  const reservedHeight = layout?.isHeightMeasured ? layout.height : ESTIMATED_ROW_HEIGHT;
+  const isRendered = renderedItem?.song.id === song.id;
   return (
-    <View cssInterop={false} style={isDrawn ? undefined : { height: reservedHeight }}>
-      {drawnItem && (
-        <SongRow song={drawnItem.song} isDemo={drawnItem.isDemo} onOpenMenu={onOpenMenu} />
+    <View cssInterop={false} style={isRendered ? undefined : { height: reservedHeight }}>
+      {renderedItem && (
+        <SongRow song={renderedItem.song} isDemo={renderedItem.isDemo} onOpenMenu={onOpenMenu} />
       )}
     </View>
   );

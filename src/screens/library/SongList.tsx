@@ -86,7 +86,7 @@ function renderMarker(type: Exclude<LibraryItem['type'], 'song'>): ReactElement 
   }
 }
 
-const Rows = memo(function Rows({ items, query }: SearchResult): ReactElement {
+const SongListRows = memo(function SongListRows({ items, query }: SearchResult): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const [menuSong, setMenuSong] = useState<ListedSong | null>(null);
@@ -125,5 +125,5 @@ const Rows = memo(function Rows({ items, query }: SearchResult): ReactElement {
 
 /** A key press, the search and the list's layout each take a task of their own. */
 export function SongList(): ReactElement {
-  return <Rows {...useDelayedValue(useSearchResult())} />;
+  return <SongListRows {...useDelayedValue(useSearchResult())} />;
 }

@@ -1,7 +1,7 @@
 import { createTestSong, formatChart } from '../../../test/createTestSong';
 import { addTestTrack, applyEdits } from '../../../test/editTestSong';
 import { createKey } from '../../music/key';
-import { describeSongLosses } from '../describeMeterLosses';
+import { describeSongLosses } from '../meterLosses';
 import { copyBars } from '../edits/barEdits';
 import { setStyle, setTempo, transposeSong, updateDetails } from '../edits/detailEdits';
 import { changeNotes } from '../edits/noteEdits';

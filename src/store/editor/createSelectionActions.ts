@@ -1,4 +1,4 @@
-import { describePasteLosses } from '../../song/describeMeterLosses';
+import { describePasteLosses } from '../../song/meterLosses';
 import {
   copyBars,
   deleteBars,

@@ -29,11 +29,23 @@ test('root, accidental, quality and bass build one chord in one undo step', asyn
   expect(getChart()).toBe('%');
 });
 
-test('keys that are tapped before the pad is redrawn build on each other', async () => {
+/** Presses the keys without a render between them. */
+function pressKeysAtOnce(...labels: string[]) {
+  const keys = labels.map((label) => screen.getByLabelText(label));
+  return runAndSettle(() => keys.forEach((key) => fireEvent.press(key)));
+}
+
+test('keys that are tapped before the pad renders again build on each other', async () => {
   const { getChart } = await renderEntry('%');
-  const keys = ['Root E', 'Quality m7'].map((label) => screen.getByLabelText(label));
-  await runAndSettle(() => keys.forEach((key) => fireEvent.press(key)));
+  await pressKeysAtOnce('Root E', 'Quality m7');
   expect(getChart()).toBe('Em7');
+});
+
+test('a letter that is tapped at once after Next bar is a root, not a bass note', async () => {
+  const { getChart } = await renderEntry('C | %');
+  await pressKeys('Slash bass', 'Bass E');
+  await pressKeysAtOnce('Next bar', 'Bass G');
+  expect(getChart()).toBe('C/E | G');
 });
 
 test('a chord sounds as it is entered', async () => {

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { BAR_GAP } from '../../../components/chart/chartRows';
@@ -13,6 +13,8 @@ import { SectionHeader } from './SectionHeader';
 
 /** The height of a section's header and of a lane, and the least of the other rows without bars. */
 const MIN_ROW_HEIGHT = 44;
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });
 
 function AddSectionButton(): ReactElement {
   const { openOverlay } = useChartContext();
@@ -43,18 +45,15 @@ const RowContent = memo(function RowContent({ item }: { item: ChartItem }): Reac
   }
 });
 
-/** Takes its space at once and is drawn in its turn. Until then, a recycled row hides its old bars. */
+/** Has its height at once, and renders `item` through the queue. A recycled row is hidden until then. */
 export function ChartRow({ item }: { item: ChartItem }): ReactElement {
   const { grid } = useChartContext();
-  const drawnItem = useQueuedValue<ChartItem | null>(item, null);
+  const renderedItem = useQueuedValue<ChartItem | null>(item, null);
   const minHeight = item.kind === 'bars' ? grid.barSize.height + BAR_GAP : MIN_ROW_HEIGHT;
+  const isStale = renderedItem?.key !== item.key;
   return (
-    <View
-      cssInterop={false}
-      collapsable={false}
-      style={{ minHeight, opacity: drawnItem?.key === item.key ? 1 : 0 }}
-    >
-      {drawnItem && <RowContent item={drawnItem} />}
+    <View cssInterop={false} collapsable={false} style={[{ minHeight }, isStale && styles.hidden]}>
+      {renderedItem && <RowContent item={renderedItem} />}
     </View>
   );
 }

@@ -82,7 +82,7 @@ export function createDragController(
   let hasMoved = false;
   let isHeld = false;
   let frameId = 0;
-  let dropTimer: ReturnType<typeof setTimeout> | undefined;
+  let transitionTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** `null` until the list has mounted, which is after the first `setLayout`. */
   function getChart(): (ChartLayout & { list: ChartListRef }) | null {
@@ -126,7 +126,7 @@ export function createDragController(
 
   function resetState(): void {
     cancelAnimationFrame(frameId);
-    clearTimeout(dropTimer);
+    clearTimeout(transitionTimer);
     isHeld = false;
     store.setState(IDLE_STATE);
   }
@@ -143,7 +143,7 @@ export function createDragController(
       const chart = getChart();
       if (chart)
         store.setState({ destination: locateItem(item, chart.list, chart.rows, chart.grid) });
-      dropTimer = setTimeout(resetState, DROP_TRANSITION_MS);
+      transitionTimer = setTimeout(resetState, DROP_TRANSITION_MS);
     });
   }
 
@@ -197,10 +197,12 @@ export function createDragController(
         cancelAnimationFrame(frameId);
         isHeld = false;
         store.setState({ marker: null });
+        const { openCount } = song.getState();
         // The edit and its save get a task of their own, apart from the handling of the touch.
-        dropTimer = setTimeout(() => {
-          if (target) song.getState().editSong(target.edit);
-          requestDropTransition(item);
+        setTimeout(() => {
+          if (target && song.getState().openCount === openCount)
+            song.getState().editSong(target.edit);
+          if (store.getState().item === item) requestDropTransition(item);
         });
         return;
       }
