@@ -2,8 +2,8 @@ import { Asset } from 'expo-asset';
 import type { AudioEngine, AudioInterruption } from '../../src/audio/AudioEngine';
 import { BUS_OPTIONS, CLOCK_INTERVAL_MS } from '../../src/audio/AudioPlatform';
 import { createSampler } from '../../src/audio/createSampler';
+import { waitForIdle } from '../../src/audio/waitForIdle';
 import { FILE_SAMPLE_RATE } from '../../src/audio/zoneMap';
-import { yieldToEventLoop } from '../../src/formats/task';
 import { getInstrumentFiles } from '../../src/services/audio/instrumentFiles';
 import { createEmitter } from '../../src/services/createEmitter';
 
@@ -21,7 +21,7 @@ export function createBrowserAudioEngine(): BrowserAudioEngine {
   const sampler = createSampler({
     getContext,
     // As on a phone, this resolves in a later task, also when the context is already running.
-    resumeOutput: () => getContext().resume().then(yieldToEventLoop),
+    resumeOutput: () => getContext().resume().then(waitForIdle),
     suspendOutput: () => getContext().suspend(),
     createBusGain: () => new GainNode(getContext(), BUS_OPTIONS),
     async decodeInstrument(fileName) {

@@ -11,7 +11,7 @@ export function runTask<Result>(task: Task<Result>): Result {
   }
 }
 
-function yieldToEventLoop(): Promise<void> {
+export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
