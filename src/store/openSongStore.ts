@@ -151,11 +151,6 @@ export function createOpenSongStore(
       return showDocument(storedDocument);
     }
     store.setState({ status: 'error' });
-    notices.getState().showNotice({
-      kind: 'error',
-      title: 'This song could not be read',
-      message: 'It is still stored, and your other songs are not affected.',
-    });
   }
 
   function toggleTrackId(field: 'mutedTrackIds' | 'soloedTrackIds', trackId: string): void {

@@ -25,7 +25,7 @@ export function NudgeButtons({ nudges }: { nudges: Nudge[] }): ReactElement {
     <View className="flex-row flex-wrap gap-x-4 gap-y-2">
       {nudges.map(({ name, kind, labels, onNudge }) => (
         <View key={name} className="grow basis-[136px] flex-row items-center gap-2">
-          <Text variant="meta" aria-hidden className="flex-1">
+          <Text variant="meta" aria-hidden className="flex-1 text-right">
             {name}
           </Text>
           <IconChip

@@ -58,7 +58,7 @@ export const SongRow = memo(function SongRow({
           <Text variant="rowTitle" numberOfLines={2}>
             {song.title}
           </Text>
-          <View className="flex-row flex-wrap gap-x-2">
+          <View className={hasLibraryPane ? undefined : 'flex-row flex-wrap gap-x-2'}>
             <Text variant="meta" numberOfLines={2}>{`${style.name} · ${song.tempo}\u00a0bpm`}</Text>
             {date !== '' && (
               <View className="flex-row items-center gap-1">
