@@ -48,10 +48,11 @@ function isSameBar(first: BarProps, second: BarProps): boolean {
   );
 }
 
+/** Keyed by index, so that a recycled bar reuses its views. */
 function renderNotes({ notes, selectedIds, look }: BarProps, shape: 'block' | 'stem') {
-  return notes.map((note) => (
+  return notes.map((note, index) => (
     <NoteView
-      key={note.id}
+      key={index}
       note={note}
       look={look}
       shape={shape}

@@ -2,6 +2,7 @@ import { useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useRecycledKeys } from '../../hooks/useRecycledKeys';
 import { getMeter } from '../../music/timeSignature';
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -88,6 +89,8 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     { length: Math.min(endBar, roll.barCount) - startBar },
     (_, index) => startBar + index,
   );
+  const barKeys = useRecycledKeys(barIndexes);
+  const blockKeys = useRecycledKeys([...blocksByBar.keys()]);
   const barProps = { layoutZooms, look, selectedIds };
   const laneTop = frame.top + frame.height;
   const rowsStyle = { top: frame.top, height: frame.height };
@@ -124,7 +127,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
           <ScrollLayer viewport={viewport} axis="time">
             {barIndexes.map((barIndex) => (
               <RulerCell
-                key={barIndex}
+                key={barKeys.get(barIndex)}
                 barIndex={barIndex}
                 frame={frame}
                 getBarLabel={roll.getBarLabel}
@@ -148,7 +151,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
           <ScaledLayer viewport={viewport} axes="time">
             {barIndexes.map((barIndex) => (
               <BarGrid
-                key={barIndex}
+                key={barKeys.get(barIndex)}
                 {...barProps}
                 barIndex={barIndex}
                 notes={stemsByBar.get(barIndex) ?? []}
@@ -160,7 +163,12 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
           <View className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
             <ScaledLayer viewport={viewport} axes="both">
               {[...blocksByBar].map(([barIndex, barNotes]) => (
-                <BarNotes key={barIndex} {...barProps} barIndex={barIndex} notes={barNotes} />
+                <BarNotes
+                  key={blockKeys.get(barIndex)}
+                  {...barProps}
+                  barIndex={barIndex}
+                  notes={barNotes}
+                />
               ))}
             </ScaledLayer>
             {roll.renderOverlay?.(viewport)}

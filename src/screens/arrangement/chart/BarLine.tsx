@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -6,11 +6,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { BAR_GAP, type BarRow } from '../../../components/chart/chartRows';
 import { getBarIndex, isWrittenBar } from '../../../components/chart/position';
 import { useFocusedTransport } from '../../../hooks/useFocusedTransport';
+import { useRecycledKeys } from '../../../hooks/useRecycledKeys';
 import { useAppStore } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
 import type { ChordSlot } from '../../../song/song';
 import { isBarInRange } from '../../../store/editor/writtenRange';
-import { assignCellKeys, type CellKeys } from './assignCellKeys';
 import { BarCell } from './BarCell';
 import { useChartContext } from './ChartContext';
 import { GUTTER } from './chartItems';
@@ -21,17 +21,11 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: BAR_GAP, paddingHorizontal: GUTTER, paddingBottom: BAR_GAP },
 });
 
-function useCellKeys(barIds: readonly string[]): CellKeys {
-  const [cells, setCells] = useState(() => ({ barIds, keys: assignCellKeys(barIds, new Map()) }));
-  if (cells.barIds !== barIds) setCells({ barIds, keys: assignCellKeys(barIds, cells.keys) });
-  return cells.keys;
-}
-
 /** One line of bars. It subscribes to its own state, so a beat or an edit redraws no other line. */
 export function BarLine({ row }: { row: BarRow }): ReactElement {
   const { barIds, span, firstIndex } = row;
   const { timeSig, drag } = useChartContext();
-  const cellKeys = useCellKeys(barIds);
+  const cellKeys = useRecycledKeys(barIds);
   const chordsByColumn = useAppStore(
     'song',
     useShallow(({ song }) => barIds.map((barId) => song?.bars[barId]?.chords)),

@@ -1,7 +1,7 @@
-import { assignCellKeys } from '../chart/assignCellKeys';
+import { assignRecycledKeys } from '../useRecycledKeys';
 
-const initialKeys = assignCellKeys(['a', 'b', 'c'], new Map());
-const listKeys = (barIds: string[]) => [...assignCellKeys(barIds, initialKeys).values()];
+const initialKeys = assignRecycledKeys(['a', 'b', 'c'], new Map());
+const listKeys = (barIds: string[]) => [...assignRecycledKeys(barIds, initialKeys).values()];
 
 test('a bar that changes its column keeps its key', () => {
   expect(listKeys(['b', 'c', 'd'])).toEqual([1, 2, 0]);
