@@ -9,7 +9,9 @@ export function holdScrollWhileDragging(): void {
   document.addEventListener(
     'touchmove',
     (event) => {
-      const isDragging = document.querySelector('[data-testid="drag-preview"]') !== null;
+      const chart =
+        event.target instanceof Element && event.target.closest('[data-testid="chart"]');
+      const isDragging = chart && chart.querySelector('[data-testid="drag-preview"]') !== null;
       if (isDragging && event.cancelable) event.preventDefault();
     },
     { passive: false },

@@ -17,7 +17,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.2;
 
 const styles = StyleSheet.create({
   open: { flexShrink: 1 },
-  closing: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  closing: { position: 'absolute', left: 0, right: 0 },
 });
 
 interface DockedSheetProps {

@@ -20,6 +20,8 @@ import { SongMenu } from './SongMenu';
 
 /** Searching and sorting redraw every mounted row, so only about three are kept out of view. */
 const DRAW_DISTANCE = 130;
+/** Two frames, so that the chart shows an edit before this list shows its save. */
+const LIST_DELAY_MS = 32;
 
 interface SearchResult {
   query: string;
@@ -125,5 +127,5 @@ const SongListRows = memo(function SongListRows({ items, query }: SearchResult):
 
 /** A key press, the search and the list's layout each take a task of their own. */
 export function SongList(): ReactElement {
-  return <SongListRows {...useDelayedValue(useSearchResult())} />;
+  return <SongListRows {...useDelayedValue(useSearchResult(), LIST_DELAY_MS)} />;
 }

@@ -114,7 +114,7 @@ export function moveBar(barId: string, target: BarPosition): SongEdit {
     const { barIds, repeatCount } = getRecord(song.sections, target.sectionId);
     getRecord(draft.sections, target.sectionId).barIds = moveItem(barIds, barId, target.index);
     if (source.id === target.sectionId) return;
-    removeBarNotes(draft, song, [barId], repeatCount);
+    if (repeatCount < source.repeatCount) removeBarNotes(draft, song, [barId], repeatCount);
     if (source.barIds.length === 1) removeSectionRecords(draft, song, [source.id]);
     else getRecord(draft.sections, source.id).barIds = source.barIds.filter((id) => id !== barId);
   };

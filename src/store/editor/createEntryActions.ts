@@ -100,7 +100,9 @@ export function createEntryActions(
         (slot) => slot.beat !== beat,
       );
       const isEntered = editInVisit(setBarChords(barId, [...otherSlots, { beat, chord }]));
-      if (isEntered && chord && shouldAudition) auditionChord(current.song, chord);
+      // Starting the voices takes about as long as the edit, so it gets a task of its own.
+      if (isEntered && chord && shouldAudition)
+        setTimeout(() => auditionChord(current.song, chord), 0);
     },
 
     clearChord() {

@@ -1,4 +1,3 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -16,26 +15,11 @@ import { DragOverlay } from '../drag/DragOverlay';
 import { usePickUpGesture } from '../drag/useDragGestures';
 import { useDragSession } from '../drag/useDragSession';
 import type { OpenOverlay } from '../overlays/Overlay';
-import { SongBanners } from '../SongBanners';
 import { ChartContext } from './ChartContext';
-import { GUTTER, listChartItems, listFormRows, type ChartItem } from './chartItems';
-import { ChartRow } from './ChartRow';
+import { GUTTER, listChartItems, listFormRows } from './chartItems';
+import { ChartRows } from './ChartRows';
 import type { ChartListRef } from './listGeometry';
 import { useChartScrolling } from './useChartScrolling';
-
-const DRAW_DISTANCE = 130;
-/** By default the first rows mount two at a time, with a synchronous layout after each pair. */
-const INITIAL_BATCH = { initialDrawBatchSize: 16 };
-const CONTENT_STYLE = { paddingBottom: 16 };
-/** Reordering must not move the viewport along with the row that happened to be first. */
-const FIXED_SCROLL_POSITION = { disabled: true };
-
-function renderItem({ item }: ListRenderItemInfo<ChartItem>): ReactElement {
-  return <ChartRow item={item} />;
-}
-
-const getItemKey = (item: ChartItem): string => item.key;
-const getItemType = (item: ChartItem): string => item.kind;
 
 /** The sections, their bars and the track lanes, as one virtualised list. */
 export const ChartList = memo(function ChartList({
@@ -77,20 +61,7 @@ export const ChartList = memo(function ChartList({
           onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         >
           <QueuedMount>
-            <FlashList
-              ref={listRef}
-              data={items}
-              renderItem={renderItem}
-              keyExtractor={getItemKey}
-              getItemType={getItemType}
-              drawDistance={DRAW_DISTANCE}
-              overrideProps={INITIAL_BATCH}
-              ListHeaderComponent={SongBanners}
-              contentContainerStyle={CONTENT_STYLE}
-              maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-              keyboardShouldPersistTaps="handled"
-              onScrollBeginDrag={handleUserScroll}
-            />
+            <ChartRows listRef={listRef} items={items} onUserScroll={handleUserScroll} />
           </QueuedMount>
           <DragOverlay />
         </View>

@@ -36,5 +36,6 @@ export function listChartItems(
 
 /** The index of the row that shows `barId`, or -1. */
 export function findBarRowIndex(rows: readonly FormRow[], barId: string | undefined): number {
-  return rows.findIndex((row) => row.kind === 'bars' && row.barIds.some((id) => id === barId));
+  if (barId === undefined) return -1;
+  return rows.findIndex((row) => row.kind === 'bars' && row.barIds.includes(barId));
 }
