@@ -25,8 +25,7 @@ export function countOmittedParts(song: Song, style: Style): number {
   return Math.max(0, style.parts.length + song.trackOrder.length - MAX_TRACK_COUNT);
 }
 
-/** The song's tracks in mixer order: the style's parts, then the recorded tracks. */
-export function listTracks(song: Song, style: Style): Track[] {
+function createTracks(song: Song, style: Style): Track[] {
   const toTrack = (track: RecordedTrack, kind: Track['kind']): Track => ({
     ...track,
     kind,
@@ -50,6 +49,27 @@ export function listTracks(song: Song, style: Style): Track[] {
     ...styleTracks.map((track) => toTrack(track, 'style')),
     ...song.trackOrder.map((trackId) => toTrack(getRecord(song.tracks, trackId), 'recorded')),
   ];
+}
+
+const trackCache = new WeakMap<Song['tracks'], { inputs: unknown[]; tracks: Track[] }>();
+
+/**
+ * The song's tracks in mixer order: the style's parts, then the recorded tracks. The same array is
+ * returned until a track changes.
+ */
+export function listTracks(song: Song, style: Style): Track[] {
+  const inputs = [
+    style,
+    song.trackOrder,
+    song.partSettings,
+    song.mutedTrackIds,
+    song.soloedTrackIds,
+  ];
+  const cached = trackCache.get(song.tracks);
+  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.tracks;
+  const tracks = createTracks(song, style);
+  trackCache.set(song.tracks, { inputs, tracks });
+  return tracks;
 }
 
 /** Mute wins over solo; if any track is soloed, only soloed tracks sound. */
