@@ -1,10 +1,12 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Profiler, useLayoutEffect, useReducer } from 'react';
 
 import { useQueuedValue } from '../useQueuedValue';
 
+beforeEach(() => jest.useFakeTimers());
+
 /** Renders one row for each value, and records what every commit shows. */
-function renderRows(values: string[]) {
+function renderRows(values: string[], commitDurationMs = 0) {
   const shownValues: string[] = [];
   const commits: string[] = [];
 
@@ -16,8 +18,13 @@ function renderRows(values: string[]) {
     return null;
   }
 
+  function recordCommit() {
+    commits.push(shownValues.join(''));
+    jest.setSystemTime(Date.now() + commitDurationMs);
+  }
+
   const createRows = (rowValues: string[]) => (
-    <Profiler id="rows" onRender={() => commits.push(shownValues.join(''))}>
+    <Profiler id="rows" onRender={recordCommit}>
       {rowValues.map((value, index) => (
         <Row key={index} value={value} index={index} />
       ))}
@@ -36,6 +43,13 @@ test('a row whose value is unchanged takes no commit', () => {
   commits.length = 0;
   update(['x', 'b', 'z']);
   expect(commits).toEqual(['abc', 'xbc', 'xbz']);
+});
+
+test('slow rows wait for a frame, and then go on', () => {
+  const { commits } = renderRows(['a', 'b', 'c'], 15);
+  expect(commits.at(-1)).toBe('ab-');
+  act(() => jest.runOnlyPendingTimers());
+  expect(commits.at(-1)).toBe('abc');
 });
 
 test('more rows than React allows nested updates are all drawn', () => {
