@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useQueuedValue } from '../../hooks/useQueuedValue';
 import type { Ticks } from '../../music/units';
 import type { Grid } from '../../song/grid';
 import { applyOpacity } from '../../theme/color';
@@ -31,6 +32,15 @@ interface BarGridProps extends BarProps {
   beatTicks: Ticks;
   /** `null` draws only the beats. */
   grid: Grid | null;
+}
+
+interface QueueState {
+  /** The view has been recycled for another bar, and keeps showing the last one for now. */
+  isQueued: boolean;
+}
+
+function useIsQueued(barIndex: number): boolean {
+  return useQueuedValue(barIndex) !== barIndex;
 }
 
 /** Compares notes by value, so that an edit or a selection renders only the bars that it changes. */
@@ -70,9 +80,8 @@ function getLayerProps({ look, layoutZooms, barIndex, notes, selectedIds }: BarP
   };
 }
 
-/** One bar's lines from top to bottom, and the velocity stems of `notes`. */
-export const BarGrid = memo(
-  function BarGrid(props: BarGridProps): ReactElement {
+const GridLayer = memo(
+  function GridLayer(props: BarGridProps & QueueState): ReactElement {
     const { look, beatTicks, grid } = props;
     const { barTicks, top, height } = look.frame;
     const { colors } = useTheme();
@@ -107,13 +116,28 @@ export const BarGrid = memo(
     );
   },
   (first, second) =>
-    first.beatTicks === second.beatTicks && first.grid === second.grid && isSameBar(first, second),
+    second.isQueued ||
+    (first.beatTicks === second.beatTicks &&
+      first.grid === second.grid &&
+      isSameBar(first, second)),
 );
 
-export const BarNotes = memo(function BarNotes(props: BarProps): ReactElement {
-  return (
-    <BarLayer {...getLayerProps(props)} axes="both">
-      {renderNotes(props, 'block')}
-    </BarLayer>
-  );
-}, isSameBar);
+const NotesLayer = memo(
+  function NotesLayer(props: BarProps & QueueState): ReactElement {
+    return (
+      <BarLayer {...getLayerProps(props)} axes="both">
+        {renderNotes(props, 'block')}
+      </BarLayer>
+    );
+  },
+  (first, second) => second.isQueued || isSameBar(first, second),
+);
+
+/** One bar's lines from top to bottom, and the velocity stems of `notes`. */
+export function BarGrid(props: BarGridProps): ReactElement {
+  return <GridLayer {...props} isQueued={useIsQueued(props.barIndex)} />;
+}
+
+export function BarNotes(props: BarProps): ReactElement {
+  return <NotesLayer {...props} isQueued={useIsQueued(props.barIndex)} />;
+}
