@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useQueuedValue } from '../../hooks/useQueuedValue';
 import type { Ticks } from '../../music/units';
 import type { Grid } from '../../song/grid';
 import { applyOpacity } from '../../theme/color';
@@ -11,6 +10,7 @@ import { LANE_PADDING } from './hitTesting';
 import { isSameNote } from './noteOperations';
 import { NoteView, type NoteLook } from './NoteViews';
 import type { RollNote } from './rollTypes';
+import { useIsQueued, type QueueState } from './useIsQueued';
 import type { LayoutZooms } from './useLayoutZooms';
 import { toPercent } from './viewport';
 
@@ -32,15 +32,6 @@ interface BarGridProps extends BarProps {
   beatTicks: Ticks;
   /** `null` draws only the beats. */
   grid: Grid | null;
-}
-
-interface QueueState {
-  /** The view has been recycled for another bar, and keeps showing the last one for now. */
-  isQueued: boolean;
-}
-
-function useIsQueued(barIndex: number): boolean {
-  return useQueuedValue(barIndex) !== barIndex;
 }
 
 /** Compares notes by value, so that an edit or a selection renders only the bars that it changes. */

@@ -1,8 +1,10 @@
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { Text } from '../Text';
 import type { BarLabel } from './rollTypes';
+import { useIsQueued, type QueueState } from './useIsQueued';
 import { toPercent, type RollFrame } from './viewport';
 
 interface RulerCellProps {
@@ -11,8 +13,7 @@ interface RulerCellProps {
   getBarLabel(barIndex: number): BarLabel;
 }
 
-/** One bar's number, section and chords. It is outside `BarLayer`, which would stretch the text. */
-export const RulerCell = memo(function RulerCell({ barIndex, frame, getBarLabel }: RulerCellProps) {
+function CellContent({ barIndex, frame, getBarLabel }: RulerCellProps & QueueState): ReactElement {
   const { barTicks, endTick } = frame;
   const { number, caption, color, chords } = getBarLabel(barIndex);
   return (
@@ -61,4 +62,14 @@ export const RulerCell = memo(function RulerCell({ barIndex, frame, getBarLabel 
       ))}
     </View>
   );
-});
+}
+
+const MemoizedContent = memo(
+  CellContent,
+  (first, second) => second.isQueued || shallow(first, second),
+);
+
+/** One bar's number, section and chords. It is outside `BarLayer`, which would stretch the text. */
+export function RulerCell(props: RulerCellProps): ReactElement {
+  return <MemoizedContent {...props} isQueued={useIsQueued(props.barIndex)} />;
+}
