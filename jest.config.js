@@ -52,5 +52,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker with a larger heap is too slow to exit, and jest warns that it had to kill it.
+  workerIdleMemoryLimit: '1200MB',
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
 };
