@@ -1,21 +1,16 @@
-import { enablePatches, Immer } from 'immer';
+import { enablePatches, Immer, type Patch } from 'immer';
 import { refuseEdit, type SongEdit } from './edits/songEdit';
 import { formatCount } from './formatCount';
 import { MAX_BAR_COUNT, MAX_BARS_PER_SECTION, MAX_NOTE_COUNT, MAX_SECTION_COUNT } from './limits';
 import { countSongNotes } from './noteSummary';
 import { diffNotes, type PatchPair } from './patches';
-import type { NotesByTrackId, Song } from './song';
+import type { Song } from './song';
 import { getTimeline } from './timeline';
 
 enablePatches();
 
 // Freezing would visit every note of a large song on its first edit.
 const immer = new Immer({ autoFreeze: false });
-
-/** immer does not draft a class instance, so an edit writes to this copy of `Song.notes` directly. */
-class UndraftedNotes {
-  [barId: string]: NotesByTrackId;
-}
 
 export interface EditResult extends PatchPair {
   song: Song;
@@ -35,23 +30,24 @@ function enforceLimits(song: Song, previousSong: Song): void {
   }
 }
 
+/** immer's patch for the notes replaces them all, so `diffNotes` makes theirs. */
+function isFieldPatch({ path }: Patch): boolean {
+  return path[0] !== 'notes';
+}
+
 /** Throws `EditRefusedError` if the edit is invalid or takes the song past a limit. */
 export function applyEdit(song: Song, edit: SongEdit): EditResult {
-  const editedNotes = Object.assign(new UndraftedNotes(), song.notes);
-  const [editedFields, patches, inversePatches] = immer.produceWithPatches(
-    { ...song, notes: editedNotes },
-    (draft) => {
-      edit(draft, song);
-    },
-  );
-  const noteChanges = diffNotes(song.notes, editedNotes);
-  const notes = noteChanges.patches.length > 0 ? { ...editedNotes } : song.notes;
+  const [editedFields, patches, inversePatches] = immer.produceWithPatches(song, (draft) => {
+    edit(draft, song);
+  });
+  const noteChanges = diffNotes(song.notes, editedFields.notes);
+  const notes = noteChanges.patches.length > 0 ? { ...editedFields.notes } : song.notes;
   const editedSong = { ...editedFields, notes };
   enforceLimits(editedSong, song);
   return {
     song: editedSong,
-    patches: [...patches, ...noteChanges.patches],
-    inversePatches: [...inversePatches, ...noteChanges.inversePatches],
+    patches: [...patches.filter(isFieldPatch), ...noteChanges.patches],
+    inversePatches: [...inversePatches.filter(isFieldPatch), ...noteChanges.inversePatches],
   };
 }
 

@@ -1,9 +1,11 @@
+import { castDraft, isDraft, original } from 'immer';
 import { readBarNotes } from '../barNotes';
 import type { NotesByBarId } from '../recordedNotes';
 import {
   getRecord,
   type ChordSlot,
   type CreateId,
+  type NotesByTrackId,
   type RecordedNote,
   type Song,
   type StoredNotes,
@@ -13,6 +15,18 @@ import {
 export interface BarContent {
   chords: ChordSlot[];
   notesByTrackId: Record<string, readonly RecordedNote[]>;
+}
+
+/** immer does not draft a class instance, so writes to this copy of `Song.notes` are direct. */
+class UndraftedNotes {
+  [barId: string]: NotesByTrackId;
+}
+
+/** Copies the table at an edit's first write, so that an edit of anything else never visits it. */
+function getWritableNotes(draft: Song): Song['notes'] {
+  if (isDraft(draft.notes))
+    draft.notes = Object.assign(new UndraftedNotes(), original(castDraft(draft.notes)));
+  return draft.notes;
 }
 
 export function createEmptyBars(barCount: number): BarContent[] {
@@ -31,7 +45,7 @@ export function readBarContent(song: Song, barId: string): BarContent {
 /** Replaces the track's notes in the bars of `notesByBarId`. `draft` may also be a new song. */
 export function writeTrackNotes(draft: Song, trackId: string, notesByBarId: NotesByBarId): void {
   const timeSigIndex = draft.timeSigHistory.length - 1;
-  const songNotes = draft.notes;
+  const songNotes = getWritableNotes(draft);
   for (const [barId, notes] of Object.entries(notesByBarId)) {
     const notesByTrackId = { ...getRecord(songNotes, barId) };
     if (notes.length > 0) notesByTrackId[trackId] = { timeSigIndex, notes };
@@ -49,6 +63,7 @@ export function addBarRecords(
 ): string[] {
   const timeSigIndex = draft.timeSigHistory.length - 1;
   const trackIds = new Set(draft.trackOrder);
+  const songNotes = getWritableNotes(draft);
   return contents.map(({ chords, notesByTrackId }) => {
     const barId = createId();
     const copiesByTrackId: Record<string, StoredNotes> = {};
@@ -60,7 +75,7 @@ export function addBarRecords(
       if (copies.length > 0) copiesByTrackId[trackId] = { timeSigIndex, notes: copies };
     }
     draft.bars[barId] = { id: barId, chords };
-    draft.notes[barId] = copiesByTrackId;
+    songNotes[barId] = copiesByTrackId;
     return barId;
   });
 }
@@ -84,8 +99,9 @@ export function removeBarNotes(
 }
 
 export function removeBarRecords(draft: Song, barIds: readonly string[]): void {
+  const songNotes = getWritableNotes(draft);
   for (const barId of barIds) {
     delete draft.bars[barId];
-    delete draft.notes[barId];
+    delete songNotes[barId];
   }
 }

@@ -2,7 +2,7 @@ import type { Song } from '../song';
 
 /**
  * A pure edit. It writes to `draft`, an immer draft, and reads from `song`, the same song as plain
- * data, which is faster to read. It replaces a bar's entry in `draft.notes`, and an array, whole.
+ * data, which is faster to read. It replaces an array whole, and writes notes through `barContent.ts`.
  */
 export type SongEdit = (draft: Song, song: Song) => void;
 
