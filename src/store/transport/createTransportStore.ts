@@ -91,6 +91,10 @@ export function createTransportStore(
 
   function setPlanValues(values: Partial<TransportState>): void {
     set(values);
+    applyPlan();
+  }
+
+  function applyPlan(): void {
     controller.applySongPlan();
     const plan = getSongPlan();
     if (plan && !isActiveStatus(get().status)) set(getStoppedValues(plan, get().cursorTick));
@@ -108,7 +112,9 @@ export function createTransportStore(
     // The trainer's tempo would hide one that is set in the details or by Undo.
     if (oldSong && oldSong.tempo !== newSong?.tempo)
       set({ speedTrainer: null, trainerTempo: null });
-    setPlanValues(oldSong && newSong ? followSongEdit(get(), oldSong, newSong) : {});
+    const movedValues = oldSong && newSong && followSongEdit(get(), oldSong, newSong);
+    if (movedValues) set(movedValues);
+    applyPlan();
     if (newSong && !oldSong) liveSound.loadPiano();
   }
 

@@ -18,14 +18,14 @@ function moveTick(tick: Ticks, oldSong: Song, newSong: Song): Ticks {
   return clampToSong(newSong, barTick + (keepsOffset ? tick % oldBarTicks : 0));
 }
 
-/** The values that keep the cursor, the selection and the loop on their bars after an edit. */
+/** The values that keep the cursor, the selection and the loop on their bars, if an edit moved any. */
 export function followSongEdit(
   { cursorTick, positionTick, selection, loopRange, isLoopingForm }: TransportValues,
   oldSong: Song,
   newSong: Song,
-): Partial<TransportValues> {
+): Partial<TransportValues> | null {
   const hasSameForm = getTimeline(oldSong) === getTimeline(newSong);
-  if (hasSameForm && oldSong.timeSig === newSong.timeSig) return {};
+  if (hasSameForm && oldSong.timeSig === newSong.timeSig) return null;
   return {
     // A cursor at the start stays there, so that Play does not skip a new intro.
     cursorTick: cursorTick === 0 ? 0 : moveTick(cursorTick, oldSong, newSong),
