@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { ActionMenu } from '../../components/ActionMenu';
 import { Badge } from '../../components/Badge';
@@ -65,7 +65,7 @@ function SongCountBadge({ songCount }: { songCount: number }): ReactElement {
   );
 }
 
-export function OwnSongsHeading(): ReactElement {
+export const OwnSongsHeading = memo(function OwnSongsHeading(): ReactElement {
   const songCount = useAppStore('songIndex', (state) => state.songs.length);
   const isReady = useAppStore('songIndex', (state) => state.status === 'ready');
   return (
@@ -82,4 +82,4 @@ export function OwnSongsHeading(): ReactElement {
       }
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useFlashListContext } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useQueuedValue } from '../../hooks/useQueuedValue';
@@ -17,14 +17,10 @@ interface QueuedSongRowProps {
 
 /** Renders `item` through the queue. Until then it has the list's stored height for `index`. */
 export function QueuedSongRow({ item, index, onOpenMenu }: QueuedSongRowProps): ReactElement {
-  const { song, isDemo } = item;
-  const renderedItem = useQueuedValue<ListedSong | null>(
-    useMemo(() => ({ song, isDemo }), [song, isDemo]),
-    null,
-  );
+  const renderedItem = useQueuedValue<ListedSong | null>(item, null);
   const layout = useFlashListContext()?.getRef()?.getLayout(index);
   const reservedHeight = layout?.isHeightMeasured ? layout.height : ESTIMATED_ROW_HEIGHT;
-  const isRendered = renderedItem?.song.id === song.id;
+  const isRendered = renderedItem?.song.id === item.song.id;
   return (
     <View cssInterop={false} style={isRendered ? undefined : { height: reservedHeight }}>
       {renderedItem && (

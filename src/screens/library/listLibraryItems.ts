@@ -42,6 +42,15 @@ function sortSongs(
   return songs.sort(comparators[sortOrder]);
 }
 
+/** An unchanged song keeps its item, so that the list does not render its row again. */
+const itemsBySong = new WeakMap<SongSummary, LibraryItem>();
+
+function getSongItem(song: SongSummary, isDemo: boolean): LibraryItem {
+  const item = itemsBySong.get(song) ?? { type: 'song', key: song.id, song, isDemo };
+  itemsBySong.set(song, item);
+  return item;
+}
+
 function createMarker(type: Exclude<LibraryItem['type'], 'song'>): LibraryItem {
   return { type, key: type };
 }
@@ -55,7 +64,7 @@ export function listLibraryItems(content: LibraryContent): LibraryItem[] {
       (song) => !isSearching || matchesSearch(`${song.title} ${getStyleName(song.styleId)}`, query),
     );
   const createRows = (songs: SongSummary[], isDemo: boolean): LibraryItem[] =>
-    songs.map((song) => ({ type: 'song', key: song.id, song, isDemo }));
+    songs.map((song) => getSongItem(song, isDemo));
 
   const ownRows = ownSongs
     ? createRows(sortSongs(filterSongs(ownSongs), content), false)
