@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
 
 import { useAppStore, useStores } from '../hooks/useStores';
+import { QueuedUpdate } from './QueuedUpdate';
 import { UndoButtons } from './UndoButtons';
 
 export function SongUndoButtons(): ReactElement {
   const { undo, redo } = useStores().commands;
   const canUndo = useAppStore('song', (state) => state.canUndo);
   const canRedo = useAppStore('song', (state) => state.canRedo);
-  return <UndoButtons canUndo={canUndo} canRedo={canRedo} onUndo={undo} onRedo={redo} />;
+  return (
+    <QueuedUpdate>
+      <UndoButtons canUndo={canUndo} canRedo={canRedo} onUndo={undo} onRedo={redo} />
+    </QueuedUpdate>
+  );
 }

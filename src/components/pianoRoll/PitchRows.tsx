@@ -72,7 +72,11 @@ interface PitchRowsProps extends PitchRange {
   viewport: Viewport;
 }
 
-export function PitchRows({ viewport, lowestPitch, highestPitch }: PitchRowsProps): ReactElement {
+export const PitchRows = memo(function PitchRows({
+  viewport,
+  lowestPitch,
+  highestPitch,
+}: PitchRowsProps): ReactElement {
   const pitches = Array.from(
     { length: highestPitch - lowestPitch + 1 },
     (_, row) => highestPitch - row,
@@ -84,4 +88,4 @@ export function PitchRows({ viewport, lowestPitch, highestPitch }: PitchRowsProp
       ))}
     </ScrollLayer>
   );
-}
+});

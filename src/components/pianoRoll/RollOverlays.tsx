@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -21,7 +21,12 @@ interface PlayheadProps extends OverlayProps {
   isFollowed: boolean;
 }
 
-export function Playhead({ viewport, panAction, tick, isFollowed }: PlayheadProps): ReactElement {
+export const Playhead = memo(function Playhead({
+  viewport,
+  panAction,
+  tick,
+  isFollowed,
+}: PlayheadProps): ReactElement {
   const { colors } = useTheme();
   const { frame, scrollX, tickWidth } = viewport;
   const style = useAnimatedStyle(() => ({
@@ -49,10 +54,13 @@ export function Playhead({ viewport, panAction, tick, isFollowed }: PlayheadProp
       ]}
     />
   );
-}
+});
 
 /** The rectangle that a finger draws around notes. Its parent is the note area. */
-export function MarqueeView({ viewport, panAction }: OverlayProps): ReactElement {
+export const MarqueeView = memo(function MarqueeView({
+  viewport,
+  panAction,
+}: OverlayProps): ReactElement {
   const { scrollX, scrollY, tickWidth, rowHeight } = viewport;
   const { colors } = useTheme();
   const style = useAnimatedStyle(() => {
@@ -79,4 +87,4 @@ export function MarqueeView({ viewport, panAction }: OverlayProps): ReactElement
       ]}
     />
   );
-}
+});
