@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useDelayedValue } from '../hooks/useDelayedValue';
 import { usePane } from '../hooks/usePane';
+import { QueuedUnmount } from './QueuedMount';
 import { SheetHandle } from './SheetHandle';
 
 const SLIDE_TIMING = { duration: 220 };
@@ -28,9 +29,10 @@ interface DockedSheetProps {
 }
 
 /** A sheet in the screen's own layout, so that what is above it stays whole and usable. */
-export function DockedSheet(props: DockedSheetProps): ReactElement | null {
+export function DockedSheet(props: DockedSheetProps): ReactElement {
   const wasOpen = useDelayedValue(props.isOpen, SLIDE_TIMING.duration);
-  return props.isOpen || wasOpen ? <SlidingSheet {...props} /> : null;
+  const sheet = <SlidingSheet {...props} />;
+  return <QueuedUnmount isPresent={props.isOpen || wasOpen}>{sheet}</QueuedUnmount>;
 }
 
 function SlidingSheet({ isOpen, onClose, children }: DockedSheetProps): ReactElement {

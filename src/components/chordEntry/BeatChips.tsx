@@ -5,6 +5,7 @@ import { useStores } from '../../hooks/useStores';
 import { getMeter } from '../../music/timeSignature';
 import { getChordCapacity } from '../../song/barText';
 import { joinClasses } from '../joinClasses';
+import { QueuedMount } from '../QueuedMount';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { KEY_GAP } from './EntryKey';
@@ -56,19 +57,21 @@ const BeatChip = memo(function BeatChip({
 export function BeatChips({ target }: { target: EntryTarget }): ReactElement {
   const isBarFull = target.chords.length >= getChordCapacity(target.timeSig);
   return (
-    <View role="tablist" aria-label="Beat" className="flex-row" style={{ gap: KEY_GAP }}>
-      {Array.from({ length: getMeter(target.timeSig).chordBeatCount }, (_, beat) => {
-        const hasChord = target.chords.some((slot) => slot.beat === beat);
-        return (
-          <BeatChip
-            key={beat}
-            beat={beat}
-            hasChord={hasChord}
-            isSelected={beat === target.beat}
-            isDisabled={isBarFull && !hasChord}
-          />
-        );
-      })}
+    <View role="tablist" aria-label="Beat" className="h-9 flex-row" style={{ gap: KEY_GAP }}>
+      <QueuedMount>
+        {Array.from({ length: getMeter(target.timeSig).chordBeatCount }, (_, beat) => {
+          const hasChord = target.chords.some((slot) => slot.beat === beat);
+          return (
+            <BeatChip
+              key={beat}
+              beat={beat}
+              hasChord={hasChord}
+              isSelected={beat === target.beat}
+              isDisabled={isBarFull && !hasChord}
+            />
+          );
+        })}
+      </QueuedMount>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import type { Song } from '../../song/song';
 import type { EditorState, EntrySlot } from '../../store/editor/editorState';
 import { DockedSheet } from '../DockedSheet';
+import { ChordFormProvider } from './ChordFormProvider';
 import { ChordPad } from './ChordPad';
 import { ChordTyping } from './ChordTyping';
 import { findEntryTarget } from './entryTarget';
@@ -66,8 +67,10 @@ export const ChordEntrySheet = memo(function ChordEntrySheet({
 }): ReactElement {
   const { closeEntry } = useStores().editor.getState();
   return (
-    <DockedSheet isOpen={isOpen} onClose={closeEntry}>
-      <DeferredContent />
-    </DockedSheet>
+    <ChordFormProvider>
+      <DockedSheet isOpen={isOpen} onClose={closeEntry}>
+        <DeferredContent />
+      </DockedSheet>
+    </ChordFormProvider>
   );
 });

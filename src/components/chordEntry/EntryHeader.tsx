@@ -6,6 +6,7 @@ import { ChordSymbol } from '../chart/ChordSymbol';
 import { REPEAT_SPELLING } from '../chart/symbolLayout';
 import type { ChordSpeller } from '../chart/useChordSpeller';
 import { IconButton } from '../IconButton';
+import { QueuedMount } from '../QueuedMount';
 import { Text } from '../Text';
 import type { EntryTarget } from './entryTarget';
 
@@ -13,7 +14,7 @@ const HeaderButtons = memo(function HeaderButtons(): ReactElement {
   const { editor, song } = useStores();
   const canUndo = useAppStore('song', (state) => state.canUndo);
   return (
-    <View className="flex-row">
+    <>
       <IconButton
         icon="undo"
         accessibilityLabel="Undo"
@@ -25,7 +26,7 @@ const HeaderButtons = memo(function HeaderButtons(): ReactElement {
         accessibilityLabel="Type chords"
         onPress={() => editor.getState().startTyping()}
       />
-    </View>
+    </>
   );
 });
 
@@ -61,7 +62,11 @@ export function EntryHeader({
         </Text>
       )}
       {children}
-      <HeaderButtons />
+      <View className="w-[88px] flex-row">
+        <QueuedMount>
+          <HeaderButtons />
+        </QueuedMount>
+      </View>
     </View>
   );
 }

@@ -1,19 +1,14 @@
-import { useEffect } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useStores } from '../../hooks/useStores';
 import { toAbsoluteChord, toRelativeChord, type AbsoluteChord } from '../../music/chord';
 import type { ChordQuality } from '../../music/chordQuality';
 import type { Key } from '../../music/key';
 import { formatNoteName, parseNoteName } from '../../music/noteName';
+import type { ChordFormValues } from './ChordFormProvider';
 import { readEntryTarget, type EntryTarget } from './entryTarget';
 
 type Accidental = 'b' | '#';
-
-interface ChordFormValues {
-  /** The note that the letter and accidental keys change. */
-  field: 'root' | 'bass';
-}
 
 export interface ChordForm {
   /** The slot's chord in the written key, or `null` if it has none. */
@@ -47,19 +42,7 @@ function getSlotValues(target: EntryTarget, writtenKey: Key, isBassField: boolea
 export function useChordForm(target: EntryTarget, writtenKey: Key): ChordForm {
   const stores = useStores();
   const { editor } = stores;
-  const { control, getValues, setValue } = useForm<ChordFormValues>({
-    defaultValues: { field: 'root' },
-  });
-  // Each slot starts at its root. Resetting the form instead would render the pad a second time.
-  useEffect(
-    () =>
-      editor.subscribe(({ entry }, previous) => {
-        const isSameSlot =
-          entry?.barId === previous.entry?.barId && entry?.beat === previous.entry?.beat;
-        if (!isSameSlot && getValues('field') !== 'root') setValue('field', 'root');
-      }),
-    [editor, getValues, setValue],
-  );
+  const { control, getValues, setValue } = useFormContext<ChordFormValues>();
   const isBassField = useWatch({ control, name: 'field' }) === 'bass';
   const { chord, noteName } = getSlotValues(target, writtenKey, isBassField);
 

@@ -1,14 +1,15 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePlayheadTick } from '../../hooks/usePlayheadTick';
+import { useQueuedValue } from '../../hooks/useQueuedValue';
 import { useAppStore, useOpenSong, useStores } from '../../hooks/useStores';
 import { getMeter } from '../../music/timeSignature';
 import { getSectionName } from '../../song/song';
-import { findPlayedBar, getTimeline, type BarRange } from '../../song/timeline';
+import { findPlayedBar, getTimeline, type BarRange, type Timeline } from '../../song/timeline';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SectionSegment } from './SectionSegment';
 
@@ -32,11 +33,13 @@ function fitsName(name: string, width: number): boolean {
   return width >= Math.min(name.length, MIN_NAME_CHARACTER_COUNT) * NAME_CHARACTER_WIDTH;
 }
 
-/** The song's sections, named and in their colours, with the playhead. A tap or a drag seeks to a bar. */
-export function ProgressLine(): ReactElement {
+const TimelineSlider = memo(function TimelineSlider({
+  timeline,
+}: {
+  timeline: Timeline;
+}): ReactElement {
   const { transport, commands } = useStores();
   const { colors, sectionColors } = useTheme();
-  const timeline = useOpenSong(getTimeline);
   const { spans, barCount } = timeline;
   const { barTicks } = getMeter(useOpenSong((song) => song.timeSig));
   const currentSpan = useAppStore(
@@ -123,4 +126,9 @@ export function ProgressLine(): ReactElement {
       </View>
     </GestureDetector>
   );
+});
+
+/** The song's sections, named and in their colours, with the playhead. A tap or a drag seeks to a bar. */
+export function ProgressLine(): ReactElement {
+  return <TimelineSlider timeline={useQueuedValue(useOpenSong(getTimeline))} />;
 }

@@ -48,7 +48,9 @@ const ArrangementLayout = memo(function ArrangementLayout({
         <ChartList openOverlay={setOverlay} />
       </QueuedMount>
       {selection && <SelectionToolbar selection={selection} />}
-      <ChordEntrySheet isOpen={isEntryOpen} />
+      <QueuedMount>
+        <ChordEntrySheet isOpen={isEntryOpen} />
+      </QueuedMount>
       {overlay && <ArrangementOverlay overlay={overlay} onChange={setOverlay} />}
     </Screen>
   );

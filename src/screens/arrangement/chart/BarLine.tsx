@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -26,9 +26,12 @@ export function BarLine({ row }: { row: BarRow }): ReactElement {
   const { barIds, span, firstIndex } = row;
   const { timeSig, drag } = useChartContext();
   const cellKeys = useRecycledKeys(barIds);
-  const chordsByColumn = useAppStore(
-    'song',
-    useShallow(({ song }) => barIds.map((barId) => song?.bars[barId]?.chords)),
+  // An edit and the drawing of its chords each take a task of their own.
+  const bars = useDeferredValue(
+    useAppStore(
+      'song',
+      useShallow(({ song }) => barIds.map((barId) => song?.bars[barId])),
+    ),
   );
   const editedId = useAppStore('editor', ({ entry }) => barIds.find((id) => id === entry?.barId));
   const draggedId = useStore(drag.store, ({ item }) =>
@@ -57,7 +60,7 @@ export function BarLine({ row }: { row: BarRow }): ReactElement {
           key={cellKeys.get(barId)}
           barId={barId}
           barNumber={span.firstWrittenIndex + firstIndex + column + 1}
-          chords={chordsByColumn[column] ?? NO_CHORDS}
+          chords={bars.find((bar) => bar?.id === barId)?.chords ?? NO_CHORDS}
           sectionType={span.section.type}
           marker={column === markerColumn ? marker : null}
           isEdited={barId === editedId}

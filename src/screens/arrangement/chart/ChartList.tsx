@@ -10,7 +10,7 @@ import { QueuedMount } from '../../../components/QueuedMount';
 import { useDelayedValue } from '../../../hooks/useDelayedValue';
 import { usePane } from '../../../hooks/usePane';
 import { useAppStore, useOpenSong } from '../../../hooks/useStores';
-import { getTimeline } from '../../../song/timeline';
+import { getTimeline, type Timeline } from '../../../song/timeline';
 import { DragOverlay } from '../drag/DragOverlay';
 import { usePickUpGesture } from '../drag/useDragGestures';
 import { useDragSession } from '../drag/useDragSession';
@@ -21,18 +21,19 @@ import { ChartRows } from './ChartRows';
 import type { ChartListRef } from './listGeometry';
 import { useChartScrolling } from './useChartScrolling';
 
-/** The sections, their bars and the track lanes, as one virtualised list. */
-export const ChartList = memo(function ChartList({
-  openOverlay,
-}: {
+interface ChartListProps {
   openOverlay: OpenOverlay;
-}): ReactElement {
+}
+
+const TimelineList = memo(function TimelineList({
+  timeline,
+  openOverlay,
+}: ChartListProps & { timeline: Timeline }): ReactElement {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const width = usePane().width - insets.left - insets.right - 2 * GUTTER;
   const [viewportHeight, setViewportHeight] = useState(0);
   const listRef = useRef<ChartListRef>(null);
-  const timeline = useDelayedValue(useOpenSong(getTimeline));
   const timeSig = useOpenSong((song) => song.timeSig);
   const trackIds = useAppStore(
     'band',
@@ -69,3 +70,9 @@ export const ChartList = memo(function ChartList({
     </ChartContext>
   );
 });
+
+/** The sections, their bars and the track lanes, as one virtualised list. */
+export function ChartList({ openOverlay }: ChartListProps): ReactElement {
+  const timeline = useDelayedValue(useOpenSong(getTimeline));
+  return <TimelineList timeline={timeline} openOverlay={openOverlay} />;
+}
