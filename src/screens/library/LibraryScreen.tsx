@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { BarlineMark } from '../../components/BarlineMark';
 import { Button } from '../../components/Button';
@@ -13,7 +14,10 @@ import { LibraryPane } from './LibraryPane';
 /** Fills the main pane of a wide window until a song is chosen in the Library pane. */
 function NoSongPlaceholder(): ReactElement {
   const { demos, showSong } = useAppStore('library', (state) => state);
-  const openSong = useAppStore('song', (state) => state.song);
+  const openSong = useAppStore(
+    'song',
+    useShallow(({ song }) => song && { id: song.id, title: song.title }),
+  );
   const suggestedSong = openSong ?? demos[0];
   return (
     <Screen isScrollable>
