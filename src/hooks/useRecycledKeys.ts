@@ -12,7 +12,8 @@ export function assignRecycledKeys<Id>(
   ids: readonly Id[],
   previousKeys: RecycledKeys<Id>,
 ): RecycledKeys<Id> {
-  const vacatedKeys = [...previousKeys].flatMap(([id, key]) => (ids.includes(id) ? [] : key));
+  const idSet = new Set(ids);
+  const vacatedKeys = [...previousKeys].flatMap(([id, key]) => (idSet.has(id) ? [] : key));
   let highestKey = Math.max(-1, ...previousKeys.values());
   return new Map(
     ids.map((id) => [id, previousKeys.get(id) ?? vacatedKeys.shift() ?? ++highestKey]),

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useRecycledKeys } from '../../hooks/useRecycledKeys';
 import type { Ticks } from '../../music/units';
 import type { Grid } from '../../song/grid';
 import { applyOpacity } from '../../theme/color';
@@ -49,11 +50,17 @@ function isSameBar(first: BarProps, second: BarProps): boolean {
   );
 }
 
-/** Keyed by index, so that a recycled bar reuses its views. */
-function renderNotes({ notes, selectedIds, look }: BarProps, shape: 'block' | 'stem') {
-  return notes.map((note, index) => (
+/** A recycled bar reuses its views, and a note that is added or removed changes no other's. */
+function NoteViews({
+  notes,
+  selectedIds,
+  look,
+  shape,
+}: BarProps & { shape: 'block' | 'stem' }): ReactElement[] {
+  const keys = useRecycledKeys(notes.map(({ id }) => id));
+  return notes.map((note) => (
     <NoteView
-      key={index}
+      key={keys.get(note.id)}
       note={note}
       look={look}
       shape={shape}
@@ -101,7 +108,7 @@ const GridLayer = memo(
           />
         ))}
         <View cssInterop={false} style={[styles.lane, { top: top + height + LANE_PADDING }]}>
-          {renderNotes(props, 'stem')}
+          <NoteViews {...props} shape="stem" />
         </View>
       </BarLayer>
     );
@@ -117,7 +124,7 @@ const NotesLayer = memo(
   function NotesLayer(props: BarProps & QueueState): ReactElement {
     return (
       <BarLayer {...getLayerProps(props)} axes="both">
-        {renderNotes(props, 'block')}
+        <NoteViews {...props} shape="block" />
       </BarLayer>
     );
   },

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { clamp, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 
 import { MAX_MIDI_VALUE } from '../../music/units';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MIN_NOTE_WIDTH } from './hitTesting';
 import { isSameNote } from './noteOperations';
 import { NO_DELTA, type NoteDelta, type RollNote } from './rollTypes';
+import type { DragPreview } from './useRollPan';
 import { countRows, toPercent, type RollFrame } from './viewport';
 
 export const NOTE_RADIUS = 6;
@@ -29,7 +30,7 @@ const styles = StyleSheet.create({
 export interface NoteLook {
   frame: RollFrame;
   color: string;
-  delta: SharedValue<NoteDelta>;
+  preview: DragPreview;
   describeNote(note: RollNote): string;
   /** Called when a screen reader activates a note. */
   onActivate(noteId: string): void;
@@ -74,8 +75,12 @@ function DraggableView({
   style,
   ...props
 }: Omit<NoteViewProps, 'isSelected'> & ViewProps): ReactElement {
-  const { delta, frame } = look;
-  const position = useAnimatedStyle(() => getPosition(shape, note, delta.get(), frame));
+  const { frame } = look;
+  const { delta, soleNoteId } = look.preview;
+  const position = useAnimatedStyle(() => {
+    const isDragged = (soleNoteId.get() ?? note.id) === note.id;
+    return getPosition(shape, note, isDragged ? delta.get() : NO_DELTA, frame);
+  });
   return <Animated.View style={[style, position]} {...props} />;
 }
 

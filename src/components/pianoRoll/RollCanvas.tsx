@@ -63,7 +63,7 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
       }),
     [notes, frame, startBar, endBar],
   );
-  const { gesture, panAction, delta } = useRollGestures({
+  const { gesture, panAction, preview } = useRollGestures({
     viewport,
     grid,
     laneHeight,
@@ -75,8 +75,8 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     onSeek: roll.onSeek,
   });
   const look = useMemo(
-    () => ({ frame, color, delta, describeNote, onActivate: onActivateNote }),
-    [frame, color, delta, describeNote, onActivateNote],
+    () => ({ frame, color, preview, describeNote, onActivate: onActivateNote }),
+    [frame, color, preview, describeNote, onActivateNote],
   );
 
   const { selectedIds } = editor;

@@ -7,9 +7,15 @@ import { findAdjacentLine, snapTick, type Grid } from '../../song/grid';
 import { playHaptic } from '../haptics';
 import { findNoteAt, findRegion, findStemAt, getDragDelta, grabNote } from './hitTesting';
 import { listNotesInArea } from './noteOperations';
-import type { NoteDelta, RollNote } from './rollTypes';
+import type { RollNote } from './rollTypes';
 import type { NoteEditor } from './useNoteEditor';
-import { DRAG_THRESHOLD, useRollPan, type Marquee, type PanAction } from './useRollPan';
+import {
+  DRAG_THRESHOLD,
+  useRollPan,
+  type DragPreview,
+  type Marquee,
+  type PanAction,
+} from './useRollPan';
 import { useRollPinch } from './useRollPinch';
 import { getPitchAt, getTickAt, type Point, type Viewport } from './viewport';
 
@@ -31,7 +37,7 @@ interface RollGestureOptions {
 interface RollGestures {
   gesture: ComposedGesture;
   panAction: SharedValue<PanAction>;
-  delta: SharedValue<NoteDelta>;
+  preview: DragPreview;
 }
 
 /** Turns taps, and the results of drags, into selections and edits. */
@@ -112,6 +118,6 @@ export function useRollGestures(options: RollGestureOptions): RollGestures {
   return {
     gesture: Gesture.Simultaneous(pinch, Gesture.Race(pan.gesture, tap)),
     panAction: pan.action,
-    delta: pan.delta,
+    preview: pan.preview,
   };
 }

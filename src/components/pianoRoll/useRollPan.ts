@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -59,12 +59,19 @@ interface PanOptions {
   onMarquee(marquee: Marquee): void;
 }
 
+/** What selected notes show during a drag. The object keeps its identity. */
+export interface DragPreview {
+  /** The change to the selected notes that is being dragged. */
+  delta: SharedValue<NoteDelta>;
+  /** A note grabbed outside the selection. It moves alone, even before React has selected it. */
+  soleNoteId: SharedValue<string | null>;
+}
+
 interface Pan {
   gesture: PanGesture;
   /** What the finger is doing. Setting it to `null` abandons that. */
   action: SharedValue<PanAction>;
-  /** The change to the selected notes that is being dragged. */
-  delta: SharedValue<NoteDelta>;
+  preview: DragPreview;
 }
 
 function getEdgeDirection(position: number, start: number, length: number): number {
@@ -79,6 +86,8 @@ export function useRollPan(options: PanOptions): Pan {
   const { onAudition, onPickUp, onDrop, onMarquee } = options;
   const action = useSharedValue<PanAction>(null);
   const delta = useSharedValue(NO_DELTA);
+  const soleNoteId = useSharedValue<string | null>(null);
+  const preview = useMemo(() => ({ delta, soleNoteId }), [delta, soleNoteId]);
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
   const [isDragging, setIsDragging] = useState(false);
 
@@ -119,9 +128,12 @@ export function useRollPan(options: PanOptions): Pan {
     if (!isDragging) delta.set(NO_DELTA);
   }, [isDragging, edgeScroll, delta]);
 
+  /** Renders as a transition, in time slices, so that the finger's movement is not held up. */
   function startDrag(startedAction: NoteGrab | Marquee): void {
-    setIsDragging(true);
-    if (startedAction.kind !== 'marquee') onPickUp(startedAction.note);
+    startTransition(() => {
+      setIsDragging(true);
+      if (startedAction.kind !== 'marquee') onPickUp(startedAction.note);
+    });
   }
 
   /** Renders as a transition, in time slices, since the UI thread already shows the result. */
@@ -172,6 +184,8 @@ export function useRollPan(options: PanOptions): Pan {
       // A short note is mostly handle, so a drag that starts up or down moves it.
       const isVertical = Math.abs(y - finger.get().y) > Math.abs(x - finger.get().x);
       if (current.kind === 'resize' && isVertical) action.set({ ...current, kind: 'move' });
+      if (current.kind !== 'marquee')
+        soleNoteId.set(selectedIds.includes(current.note.id) ? null : current.note.id);
       scheduleOnRN(startDrag, current);
     })
     .onUpdate(({ x, y }) => {
@@ -198,5 +212,5 @@ export function useRollPan(options: PanOptions): Pan {
       action.set(null);
     });
 
-  return { gesture, action, delta };
+  return { gesture, action, preview };
 }
