@@ -1,7 +1,7 @@
 import { startTransition, useLayoutEffect, useState } from 'react';
 
 /** After this long without a frame, the queue waits for one, so that no frame has much to lay out. */
-const MAX_BATCH_MS = 24;
+const MAX_BATCH_MS = 16;
 
 /** Only the first update is being rendered. */
 const updateQueue: (() => void)[] = [];
