@@ -13,6 +13,7 @@ export interface SampleSongSize {
   barCount: number;
   recordedTrackCount: number;
   noteCount: number;
+  isDrumKit?: boolean;
 }
 
 export const USUAL_SONG: SampleSongSize = { barCount: 32, recordedTrackCount: 1, noteCount: 120 };
@@ -27,6 +28,7 @@ export const LARGE_SONG: SampleSongSize = {
 const BARS_PER_SECTION = 16;
 const BAR_TEXTS = 'C|Am7|F G|Em7|Dm7 G7|Cmaj7|Bb9|A7b9|Dm9|G/B|C . . A7|Fm6|E7'.split('|');
 const SCALE_PITCHES = [60, 62, 64, 67, 69, 72, 74];
+const DRUM_PITCHES = [36, 37, 38, 41, 42, 45, 46];
 
 function createBarChords(barIndex: number, timeSig: TimeSignature): ChordSlot[] {
   const result = parseBarText(BAR_TEXTS[barIndex % BAR_TEXTS.length] ?? '', C_MAJOR, '4/4');
@@ -35,7 +37,7 @@ function createBarChords(barIndex: number, timeSig: TimeSignature): ChordSlot[] 
 
 /** A generated song for benchmarks and the dev panel, with its notes spread evenly. */
 export function createSampleSong(
-  { barCount, recordedTrackCount, noteCount }: SampleSongSize,
+  { barCount, recordedTrackCount, noteCount, isDrumKit = false }: SampleSongSize,
   createId: CreateId,
   timeSig: TimeSignature = '4/4',
 ): Song {
@@ -57,18 +59,19 @@ export function createSampleSong(
     new Date().toISOString(),
   );
 
+  const pitches = isDrumKit ? DRUM_PITCHES : SCALE_PITCHES;
   const songTicks = getSongTicks(song);
   for (let trackIndex = 0; trackIndex < recordedTrackCount; trackIndex++) {
     const id = createId();
     const part = `Melody ${trackIndex + 1}`;
     song.trackOrder.push(id);
-    song.tracks[id] = { id, part, instrument: 0, isDrumKit: false, ...DEFAULT_MIX_LEVELS };
+    song.tracks[id] = { id, part, instrument: 0, isDrumKit, ...DEFAULT_MIX_LEVELS };
     const trackNoteCount = Math.floor((noteCount + trackIndex) / recordedTrackCount);
     const notes = Array.from({ length: trackNoteCount }, (_, index) => ({
       id: createId(),
       tick: Math.floor((index * songTicks) / trackNoteCount / 120) * 120,
       duration: 240,
-      pitch: SCALE_PITCHES[(index * 3 + trackIndex) % SCALE_PITCHES.length] ?? 60,
+      pitch: pitches[(index * 3 + trackIndex) % pitches.length] ?? 60,
       velocity: 70 + (index % 40),
     }));
     writeTrackNotes(song, id, anchorNotes(song, id, notes));
