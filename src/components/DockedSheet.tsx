@@ -18,7 +18,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.2;
 
 const styles = StyleSheet.create({
   open: { flexShrink: 1 },
-  closing: { position: 'absolute', left: 0, right: 0 },
+  closing: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
 });
 
 interface DockedSheetProps {
@@ -79,6 +79,8 @@ function SlidingSheet({ isOpen, onClose, children }: DockedSheetProps): ReactEle
             {children}
           </ScrollView>
         </View>
+        {/* Covers the controls of a closing sheet, without restyling each of them. */}
+        {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </Animated.View>
     </View>
   );

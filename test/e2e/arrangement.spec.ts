@@ -63,6 +63,36 @@ test('a first song is entered by taps and by typing, plays, and is there after a
   await expectChart(app, 'C | Am | F | G | Dm7 | G/B | F G | %');
 });
 
+test('closing chord entry covers its keys, and frees the chart as it slides', async ({
+  app,
+  page,
+}) => {
+  await app.openSong(createLongSong(1));
+  await app.tap('Bar 1: C');
+  await app.tap('Chord G');
+  const handle = await getCenter(page.getByTestId('sheet-handle'));
+
+  const touchedLabels = await app.getControl('Type chords').evaluate(async (button, point) => {
+    const findLabel = (x: number, y: number) =>
+      document.elementFromPoint(x, y)?.closest('[aria-label]')?.ariaLabel;
+    const labels = { onButton: [] as unknown[], aboveSheet: [] as unknown[] };
+    barline.stores.editor.getState().closeEntry();
+    for (; button.isConnected; await new Promise(requestAnimationFrame)) {
+      if (!button.closest('[aria-hidden="true"]')) continue;
+      const { left, top } = button.getBoundingClientRect();
+      labels.onButton.push(findLabel(left + 20, top + 20));
+      labels.aboveSheet.push(
+        findLabel(point.x + 30, point.y),
+        findLabel(point.x + 30, point.y + 10),
+      );
+    }
+    return labels;
+  }, handle);
+
+  expect(touchedLabels.onButton).not.toContain('Type chords');
+  expect(touchedLabels.aboveSheet).toContainEqual(expect.stringMatching(/^Bar \d+: /));
+});
+
 test('chord entry stays after a short drag of its handle, and closes after a long one', async ({
   app,
   page,

@@ -16,10 +16,10 @@ export function ChordFormProvider({ children }: { children: ReactNode }): ReactE
   // Each slot starts at its root. Resetting the form instead would render the pad a second time.
   useEffect(
     () =>
-      editor.subscribe(({ entry }, previous) => {
+      editor.subscribe(({ entry, isTyping }, previous) => {
         const isSameSlot =
           entry?.barId === previous.entry?.barId && entry?.beat === previous.entry?.beat;
-        if (!isSameSlot && getValues('field') !== 'root') setValue('field', 'root');
+        if ((!isSameSlot || isTyping) && getValues('field') !== 'root') setValue('field', 'root');
       }),
     [editor, getValues, setValue],
   );

@@ -48,6 +48,12 @@ test('a letter that is tapped at once after Next bar is a root, not a bass note'
   expect(getChart()).toBe('C/E | G');
 });
 
+test('a letter that is tapped after a visit to typing mode is a root, not a bass note', async () => {
+  const { getChart } = await renderEntry('C');
+  await pressKeys('Slash bass', 'Type chords', 'Chord keys', 'Root G');
+  expect(getChart()).toBe('G');
+});
+
 test('a chord sounds as it is entered', async () => {
   const { services } = await renderEntry('%');
   await press('Chord Am');
