@@ -14,7 +14,9 @@ import { useChartContext } from './ChartContext';
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Bar options' }];
 
 const styles = StyleSheet.create({
-  cell: { overflow: 'hidden', borderRadius: 8, borderWidth: 1 },
+  cell: { borderRadius: 8, borderWidth: 1 },
+  /** For the progress line. A rounded clip is slow to draw, so no other bar has one. */
+  clipped: { overflow: 'hidden' },
   pressed: { opacity: 0.6 },
   dragged: { opacity: 0.3 },
 });
@@ -88,6 +90,7 @@ export const BarCell = memo(function BarCell(props: BarCellProps): ReactElement 
         styles.cell,
         { width: grid.barSize.width, height: grid.barSize.height },
         getStateStyle(),
+        marker === 'playhead' && styles.clipped,
         pressed && styles.pressed,
         isDragged && styles.dragged,
       ]}

@@ -9,7 +9,7 @@ import { useFocusedTransport } from '../../../hooks/useFocusedTransport';
 import { useRecycledKeys } from '../../../hooks/useRecycledKeys';
 import { useAppStore } from '../../../hooks/useStores';
 import { getMeter } from '../../../music/timeSignature';
-import type { ChordSlot } from '../../../song/song';
+import type { Bar, ChordSlot } from '../../../song/song';
 import { isBarInRange } from '../../../store/editor/writtenRange';
 import { BarCell } from './BarCell';
 import { useChartContext } from './ChartContext';
@@ -21,18 +21,23 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: BAR_GAP, paddingHorizontal: GUTTER, paddingBottom: BAR_GAP },
 });
 
+/** Follows an edit in a render of its own, unless it also changed the key or the time signature. */
+function useDeferredBars(barIds: readonly string[]): (Bar | undefined)[] {
+  const context = useChartContext();
+  const bars = useAppStore(
+    'song',
+    useShallow(({ song }) => barIds.map((barId) => song?.bars[barId])),
+  );
+  const deferredBars = useDeferredValue(bars);
+  return useDeferredValue(context) === context ? deferredBars : bars;
+}
+
 /** One line of bars. It subscribes to its own state, so a beat or an edit redraws no other line. */
 export function BarLine({ row }: { row: BarRow }): ReactElement {
   const { barIds, span, firstIndex } = row;
   const { timeSig, drag } = useChartContext();
   const cellKeys = useRecycledKeys(barIds);
-  // An edit and the drawing of its chords each take a task of their own.
-  const bars = useDeferredValue(
-    useAppStore(
-      'song',
-      useShallow(({ song }) => barIds.map((barId) => song?.bars[barId])),
-    ),
-  );
+  const bars = useDeferredBars(barIds);
   const editedId = useAppStore('editor', ({ entry }) => barIds.find((id) => id === entry?.barId));
   const draggedId = useStore(drag.store, ({ item }) =>
     [span.section.id, ...barIds].find((id) => id === item?.id),

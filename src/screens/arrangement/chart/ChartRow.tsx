@@ -45,15 +45,31 @@ const RowContent = memo(function RowContent({ item }: { item: ChartItem }): Reac
   }
 });
 
+interface RowFrameProps {
+  item: ChartItem | null;
+  minHeight: number;
+  isHidden: boolean;
+}
+
+/** Memoised, because an edit of the form gives every mounted row a new item at once. */
+const RowFrame = memo(function RowFrame({
+  item,
+  minHeight,
+  isHidden,
+}: RowFrameProps): ReactElement {
+  return (
+    <View cssInterop={false} collapsable={false} style={[{ minHeight }, isHidden && styles.hidden]}>
+      {item && <RowContent item={item} />}
+    </View>
+  );
+});
+
 /** Has its height at once, and renders `item` through the queue. A recycled row is hidden until then. */
 export function ChartRow({ item }: { item: ChartItem }): ReactElement {
   const { grid } = useChartContext();
   const renderedItem = useQueuedValue<ChartItem | null>(item, null);
   const minHeight = item.kind === 'bars' ? grid.barSize.height + BAR_GAP : MIN_ROW_HEIGHT;
-  const isStale = renderedItem?.key !== item.key;
   return (
-    <View cssInterop={false} collapsable={false} style={[{ minHeight }, isStale && styles.hidden]}>
-      {renderedItem && <RowContent item={renderedItem} />}
-    </View>
+    <RowFrame item={renderedItem} minHeight={minHeight} isHidden={renderedItem?.key !== item.key} />
   );
 }
