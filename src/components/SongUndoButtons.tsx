@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAppStore, useStores } from '../hooks/useStores';
 import { QueuedUpdate } from './QueuedUpdate';
+import { scheduleTransition } from './scheduleTransition';
 import { UndoButtons } from './UndoButtons';
 
 export function SongUndoButtons(): ReactElement {
@@ -10,7 +11,12 @@ export function SongUndoButtons(): ReactElement {
   const canRedo = useAppStore('song', (state) => state.canRedo);
   return (
     <QueuedUpdate>
-      <UndoButtons canUndo={canUndo} canRedo={canRedo} onUndo={undo} onRedo={redo} />
+      <UndoButtons
+        canUndo={canUndo}
+        canRedo={canRedo}
+        onUndo={() => scheduleTransition(undo)}
+        onRedo={() => scheduleTransition(redo)}
+      />
     </QueuedUpdate>
   );
 }

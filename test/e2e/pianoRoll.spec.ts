@@ -136,6 +136,41 @@ test('a note is moved, resized, made softer and added by touch, each as one undo
   await expect(app.getControl('Undo')).toBeDisabled();
 });
 
+/** Returns a function that lists each note's label and left edge after every change to the roll. */
+async function recordNotePositions(app: AppPage): Promise<() => Promise<[string, number][]>> {
+  const positions = await app.page.getByTestId('piano-roll').evaluateHandle((roll) => {
+    const entries: [string, number][] = [];
+    new MutationObserver(() => {
+      for (const note of roll.querySelectorAll('[aria-label*=" beat "]'))
+        entries.push([note.ariaLabel!, Math.round(note.getBoundingClientRect().left)]);
+    }).observe(roll, { subtree: true, attributes: true, childList: true });
+    return entries;
+  });
+  return () => positions.jsonValue();
+}
+
+test('the selected note stays still while another note is dragged', async ({ app, page }) => {
+  await openPianoRoll(app, [
+    [480, 64, 480],
+    [480, 60, 480],
+  ]);
+  const selected = await getNoteBox(app, FIRST_NOTE);
+  const { center, width } = await getNoteBox(app, 'C4, bar 1 beat 2');
+  await app.touch.tap(selected.center);
+  await expect(app.getControl(FIRST_NOTE)).toHaveAttribute('aria-selected', 'true');
+  const listPositions = await recordNotePositions(app);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 10 });
+
+  await app.touch.drag(center, { x: center.x + 2 * width, y: center.y });
+  await expect(app.getControl('C4, bar 1 beat 4')).toBeVisible();
+
+  const lefts = (await listPositions()).flatMap(([label, left]) =>
+    label === FIRST_NOTE ? left : [],
+  );
+  expect(new Set(lefts)).toEqual(new Set([Math.round(selected.x)]));
+});
+
 test('a pinch zooms time or pitch, and changes no note', async ({ app, page }) => {
   await openPianoRoll(app, [[480, 64, 480]]);
   const before = await getNoteBox(app, FIRST_NOTE);

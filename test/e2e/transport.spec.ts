@@ -38,7 +38,7 @@ test('a fader drag is one undo step, and a mute survives a restart', async ({ ap
   );
   expect((await app.getOpenSong()).partSettings.Bass?.volume).toBeLessThan(40);
   await app.tap('Undo');
-  expect((await app.getOpenSong()).partSettings).toEqual({});
+  await expect.poll(async () => (await app.getOpenSong()).partSettings).toEqual({});
 
   await app.page.evaluate(() => barline.stores.song.getState().flushSaves());
   await app.launch();

@@ -13,7 +13,6 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { getMeter } from '../../music/timeSignature';
 import type { Pitch, Ticks } from '../../music/units';
 import { IconChip } from '../IconChip';
-import { QueuedUpdate } from '../QueuedUpdate';
 import { Text } from '../Text';
 import { getPitchRange } from './noteOperations';
 import { NotePanel } from './NotePanel';
@@ -105,15 +104,13 @@ export function PianoRoll({ ref, ...roll }: PianoRollProps): ReactElement {
 
   return (
     <View className="flex-1">
-      <QueuedUpdate>
-        <RollToolbar
-          roll={roll}
-          editor={editor}
-          onAddNote={addNoteAtCursor}
-          onEditNotes={editNotes}
-          onAdjustView={() => setOpenPanel('view')}
-        />
-      </QueuedUpdate>
+      <RollToolbar
+        roll={roll}
+        editor={editor}
+        onAddNote={addNoteAtCursor}
+        onEditNotes={editNotes}
+        onAdjustView={() => setOpenPanel('view')}
+      />
       <View className={isPanelBeside ? 'flex-1 flex-row' : 'flex-1'}>
         <View
           testID="piano-roll-area"

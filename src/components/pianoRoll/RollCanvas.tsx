@@ -90,7 +90,8 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     (_, index) => startBar + index,
   );
   const barKeys = useRecycledKeys(barIndexes);
-  const blockKeys = useRecycledKeys([...blocksByBar.keys()]);
+  // A bar without notes keeps a key too, so that a note moved into it does not wait in the queue.
+  const blockKeys = useRecycledKeys([...new Set([...blocksByBar.keys(), ...barIndexes])]);
   const barProps = { layoutZooms, look, selectedIds };
   const laneTop = frame.top + frame.height;
   const rowsStyle = { top: frame.top, height: frame.height };

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, type Pitch, type Ticks } from '../../music/units';
 import { findAdjacentLine, snapTick, type Grid } from '../../song/grid';
 import { playHaptic } from '../haptics';
+import { scheduleTransition } from '../scheduleTransition';
 import { findNoteAt, findRegion, findStemAt, getDragDelta, grabNote } from './hitTesting';
 import { listNotesInArea } from './noteOperations';
 import type { RollNote } from './rollTypes';
@@ -87,6 +88,10 @@ export function useRollGestures(options: RollGestureOptions): RollGestures {
     else options.onSeek(Math.min(snapTick(grid, tick), findAdjacentLine(grid, frame.endTick, -1)));
   }
 
+  function scheduleTap(point: Point): void {
+    scheduleTransition(() => handleTap(point));
+  }
+
   const pan = useRollPan({
     viewport,
     grid,
@@ -112,7 +117,7 @@ export function useRollGestures(options: RollGestureOptions): RollGestures {
     })
     .onEnd(({ x, y }, isCompleted) => {
       'worklet';
-      if (isCompleted) scheduleOnRN(handleTap, { x, y });
+      if (isCompleted) scheduleOnRN(scheduleTap, { x, y });
     });
 
   return {

@@ -11,6 +11,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Pitch } from '../../music/units';
 import type { Grid } from '../../song/grid';
+import { scheduleTransition } from '../scheduleTransition';
 import {
   findNoteAt,
   findRegion,
@@ -63,7 +64,7 @@ interface PanOptions {
 export interface DragPreview {
   /** The change to the selected notes that is being dragged. */
   delta: SharedValue<NoteDelta>;
-  /** A note grabbed outside the selection. It moves alone, even before React has selected it. */
+  /** A note grabbed outside the selection. The old selection stays still while React replaces it. */
   soleNoteId: SharedValue<string | null>;
 }
 
@@ -136,21 +137,16 @@ export function useRollPan(options: PanOptions): Pan {
     });
   }
 
-  /** Renders as a transition, in time slices, since the UI thread already shows the result. */
+  /** The edit need not render at once, since the UI thread already shows its result. */
   function finishDrag(finishedAction: PanAction, finalDelta: NoteDelta): void {
-    startTransition(() => {
+    scheduleTransition(() => {
       if (finishedAction?.kind === 'marquee') onMarquee(finishedAction);
       else if (finishedAction && finishedAction.kind !== 'scroll')
         onDrop(finishedAction.note, finalDelta);
       setIsDragging(false);
+      // After a very short drag, React has not yet seen `isDragging` turn on.
+      if (!isDragging) delta.set(NO_DELTA);
     });
-    // After a very short drag, React has not yet seen `isDragging` turn on.
-    if (!isDragging) delta.set(NO_DELTA);
-  }
-
-  /** The edit and its save get a task of their own, apart from the handling of the touch. */
-  function scheduleFinishDrag(finishedAction: PanAction, finalDelta: NoteDelta): void {
-    setTimeout(() => finishDrag(finishedAction, finalDelta), 0);
   }
 
   const gesture = Gesture.Pan()
@@ -198,7 +194,7 @@ export function useRollPan(options: PanOptions): Pan {
     .onEnd(({ velocityX, velocityY }, isCompleted) => {
       'worklet';
       if (action.get()?.kind !== 'scroll') {
-        scheduleOnRN(scheduleFinishDrag, isCompleted ? action.get() : null, delta.get());
+        scheduleOnRN(finishDrag, isCompleted ? action.get() : null, delta.get());
       } else if (isCompleted) {
         const { frame, scrollX, scrollY, tickWidth, rowHeight } = viewport;
         const limits = getScrollLimits(frame, tickWidth.get(), rowHeight.get());

@@ -100,6 +100,7 @@ test('a pasted chord sheet gets a style and a melody, is rearranged, and exports
 
     const wrongNote = app.getControl(/^F4, bar/);
     await wrongNote.tap();
+    await expect(wrongNote).toHaveAttribute('aria-selected', 'true');
     const { x, y, width, height } = (await wrongNote.boundingBox())!;
     const grabPoint = { x: x + width / 3, y: y + height / 2 };
     await app.touch.drag(grabPoint, { ...grabPoint, y: grabPoint.y + height });

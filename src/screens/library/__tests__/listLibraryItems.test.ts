@@ -13,7 +13,7 @@ const OWN_SONGS = [
   createSummary('Été', 'Swing', 200, 2, 5),
 ];
 
-function listKeys(options) {
+function listItems(options) {
   return listLibraryItems({
     ownSongs: OWN_SONGS,
     demos: [createSummary('Porch', 'Swing', 100, 1, 1)],
@@ -21,8 +21,16 @@ function listKeys(options) {
     sortOrder: 'updated',
     getStyleName: (styleId) => styleId,
     ...options,
-  }).map(({ key }) => key);
+  });
 }
+
+const listKeys = (options) => listItems(options).map(({ key }) => key);
+
+test('a song keeps its item when another song changes', () => {
+  const [editedSong, ...otherSongs] = OWN_SONGS;
+  const items = listItems({ ownSongs: [{ ...editedSong, tempo: 91 }, ...otherSongs] });
+  expect(items[2]).toBe(listItems({})[2]);
+});
 
 test.each([
   ['updated', ['Song 10', 'Été', 'song 2']],
