@@ -21,3 +21,8 @@ textarea:focus {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone moves a row of the chart without painting its bars again. */
+[data-testid='chart-row'] {
+  contain: layout paint;
+}

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useAndroidBack } from '../hooks/useAndroidBack';
-import { useDelayedValue } from '../hooks/useDelayedValue';
 import { usePane } from '../hooks/usePane';
 import { QueuedUnmount } from './QueuedMount';
 import { SheetHandle } from './SheetHandle';
@@ -30,9 +29,11 @@ interface DockedSheetProps {
 
 /** A sheet in the screen's own layout, so that what is above it stays whole and usable. */
 export function DockedSheet(props: DockedSheetProps): ReactElement {
-  const wasOpen = useDelayedValue(props.isOpen, SLIDE_TIMING.duration);
-  const sheet = <SlidingSheet {...props} />;
-  return <QueuedUnmount isPresent={props.isOpen || wasOpen}>{sheet}</QueuedUnmount>;
+  return (
+    <QueuedUnmount isPresent={props.isOpen} delayMs={SLIDE_TIMING.duration}>
+      <SlidingSheet {...props} />
+    </QueuedUnmount>
+  );
 }
 
 function SlidingSheet({ isOpen, onClose, children }: DockedSheetProps): ReactElement {

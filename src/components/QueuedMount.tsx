@@ -1,5 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 
+import { useDelayedValue } from '../hooks/useDelayedValue';
 import { useQueuedValue } from '../hooks/useQueuedValue';
 
 const PresenceContext = createContext(true);
@@ -11,12 +12,13 @@ export function QueuedMount({ children }: { children: ReactNode }): ReactNode {
 
 interface QueuedUnmountProps {
   isPresent: boolean;
+  delayMs: number;
   children: ReactNode;
 }
 
-/** Once `isPresent` is false, unmounts each `QueuedMount` in `children` in turn, and then the rest. */
-export function QueuedUnmount({ isPresent, children }: QueuedUnmountProps): ReactNode {
-  const wasPresent = useQueuedValue(isPresent);
-  if (!isPresent && !wasPresent) return null;
-  return <PresenceContext value={isPresent}>{children}</PresenceContext>;
+/** `delayMs` after `isPresent` turns false, unmounts each `QueuedMount` in turn, and then the rest. */
+export function QueuedUnmount({ isPresent, delayMs, children }: QueuedUnmountProps): ReactNode {
+  const arePartsMounted = useDelayedValue(isPresent, delayMs) || isPresent;
+  const isRestMounted = useQueuedValue(arePartsMounted) || arePartsMounted;
+  return isRestMounted && <PresenceContext value={arePartsMounted}>{children}</PresenceContext>;
 }

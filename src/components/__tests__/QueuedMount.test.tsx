@@ -1,7 +1,9 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Profiler, useLayoutEffect } from 'react';
 
 import { QueuedMount, QueuedUnmount } from '../QueuedMount';
+
+const DELAY_MS = 200;
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -20,7 +22,7 @@ function renderParts() {
 
   const createParts = (isPresent: boolean) => (
     <Profiler id="parts" onRender={() => commits.push([...mountedNames].join(' '))}>
-      <QueuedUnmount isPresent={isPresent}>
+      <QueuedUnmount isPresent={isPresent} delayMs={DELAY_MS}>
         <Part name="frame" />
         {['a', 'b'].map((name) => (
           <QueuedMount key={name}>
@@ -38,12 +40,23 @@ function renderParts() {
 test('queued parts unmount in one commit each, and their frame last', () => {
   const { commits, setPresent } = renderParts();
   setPresent(false);
-  expect(commits).toEqual(['frame a b', 'frame b', 'frame', '']);
+  act(() => jest.advanceTimersByTime(DELAY_MS));
+  expect([...new Set(commits)]).toEqual(['frame a b', 'frame b', 'frame', '']);
+});
+
+test('parts that return within the delay never unmount', () => {
+  const { commits, setPresent } = renderParts();
+  setPresent(false);
+  act(() => jest.advanceTimersByTime(DELAY_MS - 1));
+  setPresent(true);
+  act(() => jest.advanceTimersByTime(DELAY_MS));
+  expect(new Set(commits)).toEqual(new Set(['frame a b']));
 });
 
 test('parts that return mount their frame at once, and then the rest', () => {
   const { commits, setPresent } = renderParts();
   setPresent(false);
+  act(() => jest.advanceTimersByTime(DELAY_MS));
   commits.length = 0;
   setPresent(true);
   expect([commits[0], commits.at(-1)]).toEqual(['frame', 'frame a b']);

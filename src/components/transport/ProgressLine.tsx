@@ -130,5 +130,6 @@ const TimelineSlider = memo(function TimelineSlider({
 
 /** The song's sections, named and in their colours, with the playhead. A tap or a drag seeks to a bar. */
 export function ProgressLine(): ReactElement {
-  return <TimelineSlider timeline={useQueuedValue(useOpenSong(getTimeline))} />;
+  const timeline = useQueuedValue<Timeline | null>(useOpenSong(getTimeline), null);
+  return timeline ? <TimelineSlider timeline={timeline} /> : <View className="h-11" />;
 }

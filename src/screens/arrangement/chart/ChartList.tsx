@@ -21,9 +21,6 @@ import { ChartRows } from './ChartRows';
 import type { ChartListRef } from './listGeometry';
 import { useChartScrolling } from './useChartScrolling';
 
-/** One frame, so that the list does not lay out the rest of an edit's changes along with its own. */
-const LIST_DELAY_MS = 16;
-
 interface ChartListProps {
   openOverlay: OpenOverlay;
 }
@@ -76,6 +73,6 @@ const TimelineList = memo(function TimelineList({
 
 /** The sections, their bars and the track lanes, as one virtualised list. */
 export function ChartList({ openOverlay }: ChartListProps): ReactElement {
-  const timeline = useDelayedValue(useOpenSong(getTimeline), LIST_DELAY_MS);
+  const timeline = useDelayedValue(useOpenSong(getTimeline));
   return <TimelineList timeline={timeline} openOverlay={openOverlay} />;
 }

@@ -58,7 +58,12 @@ const RowFrame = memo(function RowFrame({
   isHidden,
 }: RowFrameProps): ReactElement {
   return (
-    <View cssInterop={false} collapsable={false} style={[{ minHeight }, isHidden && styles.hidden]}>
+    <View
+      testID="chart-row"
+      cssInterop={false}
+      collapsable={false}
+      style={[{ minHeight }, isHidden && styles.hidden]}
+    >
       {item && <RowContent item={item} />}
     </View>
   );

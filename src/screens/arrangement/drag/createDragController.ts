@@ -131,7 +131,7 @@ export function createDragController(
     store.setState(IDLE_STATE);
   }
 
-  /** The list follows an edit of the form a frame later. */
+  /** The list follows an edit of the form a task later. */
   function isLayoutStale(): boolean {
     const openSong = song.getState().song;
     return openSong !== null && layout?.rows[0]?.span !== getTimeline(openSong).spans[0];
