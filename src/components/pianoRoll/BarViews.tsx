@@ -6,6 +6,7 @@ import type { Ticks } from '../../music/units';
 import type { Grid } from '../../song/grid';
 import { applyOpacity } from '../../theme/color';
 import { useTheme } from '../../theme/ThemeProvider';
+import { QueuedMount } from '../QueuedMount';
 import { BarLayer } from './BarLayer';
 import { LANE_PADDING } from './hitTesting';
 import { isSameNote } from './noteOperations';
@@ -133,9 +134,17 @@ const NotesLayer = memo(
 
 /** One bar's lines from top to bottom, and the velocity stems of `notes`. */
 export function BarGrid(props: BarGridProps): ReactElement {
-  return <GridLayer {...props} isQueued={useIsQueued(props.barIndex)} />;
+  return (
+    <QueuedMount>
+      <GridLayer {...props} isQueued={useIsQueued(props.barIndex)} />
+    </QueuedMount>
+  );
 }
 
 export function BarNotes(props: BarProps): ReactElement {
-  return <NotesLayer {...props} isQueued={useIsQueued(props.barIndex)} />;
+  return (
+    <QueuedMount>
+      <NotesLayer {...props} isQueued={useIsQueued(props.barIndex)} />
+    </QueuedMount>
+  );
 }

@@ -90,8 +90,10 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
     (_, index) => startBar + index,
   );
   const barKeys = useRecycledKeys(barIndexes);
-  // A bar without notes keeps a key too, so that a note moved into it does not wait in the queue.
-  const blockKeys = useRecycledKeys([...new Set([...blocksByBar.keys(), ...barIndexes])]);
+  // A bar without notes has a layer too, so that a note moved into it does not wait in the queue.
+  const blockKeys = useRecycledKeys(
+    [...new Set([...blocksByBar.keys(), ...barIndexes])].sort((first, second) => first - second),
+  );
   const barProps = { layoutZooms, look, selectedIds };
   const laneTop = frame.top + frame.height;
   const rowsStyle = { top: frame.top, height: frame.height };
@@ -163,12 +165,12 @@ export function RollCanvas(props: RollCanvasProps): ReactElement {
           </ScaledLayer>
           <View className="absolute inset-x-0 overflow-hidden" style={rowsStyle}>
             <ScaledLayer viewport={viewport} axes="both">
-              {[...blocksByBar].map(([barIndex, barNotes]) => (
+              {[...blockKeys].map(([barIndex, key]) => (
                 <BarNotes
-                  key={blockKeys.get(barIndex)}
+                  key={key}
                   {...barProps}
                   barIndex={barIndex}
-                  notes={barNotes}
+                  notes={blocksByBar.get(barIndex) ?? []}
                 />
               ))}
             </ScaledLayer>
